@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatPhoneNumber, normalizePhoneNumber, parsePhoneNumber } from './phoneNumber';
+
+test.each([
+  '0 (555) 111 22 33',
+  '905551112233',
+  '05551112233',
+  '0090 555 111 22 33',
+  '+90 (0555) 111-22-33',
+  'tel:+905551112233',
+  '\u202a+90\u00a0555\u202f111\u201122\u201133\u202c',
+])('parses %j as the same E.164 number', (text) => {
+  expect(parsePhoneNumber(text, 'TR')).toBe('+905551112233');
+});
+
+test.each(['101', 'anonymous', ''])('does not parse %j as a phone number', (text) => {
+  expect(parsePhoneNumber(text, 'TR')).toBeNull();
+});
+
+test('keeps a number that does not parse as typed', () => {
+  expect(normalizePhoneNumber(' ask reception ', 'TR')).toBe('ask reception');
+});
+
+test('a formatted number parses back to itself in any default country', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\+905[345]\d{8}$/), fc.constantFrom('TR', 'FR', 'GB'), (number, country) => {
+      expect(parsePhoneNumber(formatPhoneNumber(number), country)).toBe(number);
+    }),
+  );
+});

@@ -1,0 +1,25 @@
+import { deburr } from 'es-toolkit';
+
+/** Lowercases `text` and removes accents for matching: `Işık` and `ISIK` both become `isik`. */
+export function foldText(text: string): string {
+  return deburr(text).toLowerCase();
+}
+
+/** True when every word of `searchText` occurs in one of `fields`, ignoring case and accents. */
+export function matchesSearch(searchText: string, fields: readonly (string | null)[]): boolean {
+  const foldedFields = foldText(fields.join(' '));
+  return foldText(searchText)
+    .split(/\s+/)
+    .every((word) => foldedFields.includes(word));
+}
+
+const MAX_PREVIEW_LENGTH = 140;
+
+/** Collapses `text` to one short line without splitting a surrogate pair. */
+export function toPreview(text: string): string {
+  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_PREVIEW_LENGTH).join('');
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.trim().split(/\s+/)[0] ?? '';
+}
