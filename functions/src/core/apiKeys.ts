@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+import { z } from 'zod';
+import { AppError } from '@/domain/errors';
+import { firestore, getDocumentRef, readDocument } from './firestore';
+import { hashSecret } from './hash';
+
+export const apiScopeSchema = z.enum(['panel', 'site', 'pbx']);
+export type ApiScope = z.infer<typeof apiScopeSchema>;
+
+const apiKeySchema = z.object({ companyId: z.string(), scope: apiScopeSchema });
+
+/** Creates the company's key for `scope` and revokes the previous one. Only the key's hash is stored. */
+export async function rotateApiKey(companyId: string, scope: ApiScope): Promise<string> {
+  const key = `ahize_${scope}_${randomBytes(32).toString('base64url')}`;
+  const hashesRef = getDocumentRef(companyId, 'secrets/apiKeyHashes');
+  await firestore.runTransaction(async (transaction) => {
+    const previousHash: string | undefined = (await transaction.get(hashesRef)).get(scope);
+    if (previousHash) transaction.delete(firestore.doc(`apiKeys/${previousHash}`));
+    transaction.create(firestore.doc(`apiKeys/${hashSecret(key)}`), { companyId, scope });
+    transaction.set(hashesRef, { [scope]: hashSecret(key) }, { merge: true });
+  });
+  return key;
+}
+
+/** Returns the id of the company that owns the bearer key in `authorization`, or throws `unauthenticated`. */
+export async function authenticateApiKey(authorization: string | undefined, scope: ApiScope): Promise<string> {
+  const key = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  const record = key ? await readDocument(firestore.doc(`apiKeys/${hashSecret(key)}`), apiKeySchema) : null;
+  if (record?.scope !== scope) throw new AppError('unauthenticated', `Authorization: expected a valid ${scope} key`);
+  return record.companyId;
+}
