@@ -1,0 +1,52 @@
+import { once } from 'es-toolkit';
+import { getLocales } from 'expo-localization';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { startPhone } from '@/calls/startPhone';
+import { languageSchema } from '@/domain/fields';
+import { setLanguage } from '@/i18n/i18n';
+import { startInboxGuard } from '@/inbox/startInboxGuard';
+import { startFollowUpReminders } from '@/leads/startFollowUpReminders';
+import { startNotifications } from '@/notifications/startNotifications';
+import { reportUnexpectedError } from '@/services/errorReporting';
+import { loadDevicePreferences } from '@/session/devicePreferences';
+import { restoreSession, type SessionTask } from '@/session/sessionLifecycle';
+import { useSessionStore } from '@/session/sessionStore';
+import { useAppFonts } from '@/theme/useAppFonts';
+import { startWidgets } from '@/widgets/startWidgets';
+
+const routes = require.context('./app', true, /\.tsx?$/);
+
+const SESSION_TASKS: SessionTask[] = [
+  startPhone,
+  startNotifications,
+  startFollowUpReminders,
+  startInboxGuard,
+  startWidgets,
+];
+
+/** Runs on the first mount rather than at import: Android also loads this bundle, headless, to redraw widgets. */
+const bootstrapApp = once(async () => {
+  const deviceLanguages = getLocales().flatMap(({ languageCode }) => languageSchema.safeParse(languageCode).data ?? []);
+  setLanguage(deviceLanguages[0] ?? 'en');
+  await loadDevicePreferences().catch(reportUnexpectedError);
+  await restoreSession(SESSION_TASKS).catch((error: unknown) => {
+    reportUnexpectedError(error);
+    useSessionStore.setState({ phase: 'unlinked' });
+  });
+});
+
+export function Root() {
+  const areFontsReady = useAppFonts();
+  const isSessionKnown = useSessionStore(({ phase }) => phase !== 'restoring');
+  const isReady = areFontsReady && isSessionKnown;
+
+  useEffect(() => void bootstrapApp(), []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  // The router mounts only once the session is known, or it would redirect a deep link to Link.
+  return isReady ? <ExpoRoot context={routes} /> : null;
+}

@@ -1,0 +1,3 @@
+export function useCallBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '@/services/backend';
+
+export function startPhone(): Unsubscribe {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function AvailabilityButton() {
+  return null;
+}

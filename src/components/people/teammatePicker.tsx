@@ -1,0 +1,82 @@
+import { sortBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPresence, type Presence } from '@/domain/directory/presence';
+import { queryDepartmentMembers, queryUsers } from '@/domain/directory/queries';
+import type { User } from '@/domain/directory/user';
+import { matchesSearch } from '@/domain/text';
+import { getNow } from '@/lib/clock';
+import { useLiveList } from '@/sync/useLiveList';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { CardList, CardRow } from '../Card';
+import { closeSheet, showSheet } from '../overlays/sheet';
+import { LoadStateView } from '../States';
+import { SearchField } from '../TextField';
+import { PresenceLabel } from './PresenceLabel';
+
+interface TeammatePickerProps {
+  /** Limits the list to one department's members. */
+  departmentId?: string;
+  excludedUserIds?: readonly (string | null)[];
+  /** Rows for which this returns false are shown disabled. */
+  isSelectable?(user: User, presence: Presence): boolean;
+  onPick(user: User): void;
+}
+
+function TeammatePicker({ departmentId, excludedUserIds = [], isSelectable, onPick }: TeammatePickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const users = useLiveList(departmentId ? queryDepartmentMembers({ departmentId }) : queryUsers({}));
+  const { hasMore, loadMore } = users;
+
+  useEffect(() => {
+    if (searchText && hasMore) loadMore();
+  }, [searchText, hasMore, loadMore]);
+
+  const matches = users.items
+    .filter(
+      (user) => !excludedUserIds.includes(user.id) && matchesSearch(searchText, [user.name, user.extensionNumber]),
+    )
+    .map((user) => ({ user, presence: getPresence(user, getNow()) }));
+
+  return (
+    <>
+      <SearchField label={t('common.teammates.search')} value={searchText} onChangeText={setSearchText} />
+      {matches.length === 0 ? (
+        <LoadStateView
+          state={users}
+          empty={{
+            icon: 'people-outline',
+            title: t('common.states.noMatchTitle'),
+            message: t('common.teammates.none'),
+          }}
+        />
+      ) : (
+        <CardList>
+          {sortBy(matches, [({ presence }) => presence !== 'available']).map(({ user, presence }) => (
+            <CardRow
+              key={user.id}
+              title={user.name}
+              subtitle={user.extensionNumber ?? undefined}
+              label={`${user.name}, ${t(`common.presence.${presence}`)}`}
+              leading={<Avatar name={user.name} imageUrl={user.avatarUrl} size={36} />}
+              trailing={<PresenceLabel presence={presence} />}
+              disabled={isSelectable?.(user, presence) === false}
+              onPress={() => {
+                closeSheet();
+                onPick(user);
+              }}
+            />
+          ))}
+        </CardList>
+      )}
+      {hasMore && <Button variant="plain" label={t('common.actions.showMore')} onPress={loadMore} />}
+    </>
+  );
+}
+
+/** Opens a searchable list of teammates with their live presence, available ones first. */
+export function showTeammatePicker(title: string, props: TeammatePickerProps): void {
+  showSheet({ title, isTall: true, content: <TeammatePicker {...props} /> });
+}

@@ -1,0 +1,38 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { GUTTER, SPACE } from '@/theme/metrics';
+import { Column } from '../Flex';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { ContentColumn } from './ContentColumn';
+import { LargeTitle, useTitleCollapse, type LargeTitleProps } from './LargeTitle';
+import { Screen } from './Screen';
+import { TopBar, type TopBarProps } from './TopBar';
+
+export interface ScrollScreenProps extends TopBarProps, LargeTitleProps {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen with a collapsing title. Its children get the gutter and a gap between them. */
+export function ScrollScreen({ footer, children, ...headerProps }: ScrollScreenProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { isCollapsed, handleScroll } = useTitleCollapse();
+  useScrollToTop(scrollRef);
+  return (
+    <Screen footer={footer && <ContentColumn>{footer}</ContentColumn>}>
+      <ContentColumn>
+        <TopBar {...headerProps} isCollapsed={isCollapsed} />
+      </ContentColumn>
+      <ScrollView ref={scrollRef} onScroll={handleScroll} scrollEventThrottle={32} keyboardShouldPersistTaps="handled">
+        <ContentColumn>
+          <LargeTitle {...headerProps} />
+          <Column gap={SPACE.md} style={{ paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xl }}>
+            <OfflineBanner />
+            {children}
+          </Column>
+        </ContentColumn>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import type { chats as english } from '../en/chats';
+import type { Translation } from '../translation';
+
+export const chats: Translation<typeof english> = {};

@@ -1,0 +1,11 @@
+import { memoize } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { languageSchema } from '@/domain/fields';
+import { createFormatters, type Formatters } from './formatters';
+
+export const getFormatters = memoize(createFormatters);
+
+export function useFormatters(): Formatters {
+  const { i18n } = useTranslation();
+  return getFormatters(languageSchema.parse(i18n.language));
+}

@@ -1,0 +1,3 @@
+export function useLeadBadgeCount(): number {
+  return 0;
+}

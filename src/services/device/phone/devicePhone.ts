@@ -1,0 +1,5 @@
+import type { PhoneServices } from '@/services/phone';
+
+export function createDevicePhone(): PhoneServices {
+  return {};
+}

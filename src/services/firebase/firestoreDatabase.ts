@@ -1,0 +1,126 @@
+import { isPlainObject, mapValues } from 'es-toolkit';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  endAt,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query as createQuery,
+  runTransaction,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+  Timestamp,
+  updateDoc,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase/firestore';
+import type { BoundQuery } from '@/domain/query';
+import { isTimeValue } from '@/domain/timeValue';
+import type { Database, DatabaseTransaction, DocumentFields, QueryRange, StoredDocument } from '../backend';
+import { convertFirebaseError, rethrowAsAppError } from './firebaseErrors';
+
+/** Without metadata changes, a listener is not told when the server confirms a cached result. */
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function encodeValue(value: unknown): unknown {
+  if (isTimeValue(value)) return value.$time === 'server' ? serverTimestamp() : Timestamp.fromMillis(value.$time);
+  if (Array.isArray(value)) return value.map(encodeValue);
+  return isPlainObject(value) ? encodeFields(value) : value;
+}
+
+function encodeFields(fields: DocumentFields): DocumentFields {
+  return mapValues(fields, encodeValue);
+}
+
+function decodeSnapshot(snapshot: QueryDocumentSnapshot): StoredDocument {
+  return { id: snapshot.id, fields: snapshot.data({ serverTimestamps: 'estimate' }), cursor: snapshot };
+}
+
+function decodeOptionalSnapshot(snapshot: DocumentSnapshot): StoredDocument | null {
+  return snapshot.exists() ? decodeSnapshot(snapshot) : null;
+}
+
+function buildQuery(firestore: Firestore, query: BoundQuery<unknown>, range: QueryRange): Query {
+  return createQuery(
+    collection(firestore, query.path),
+    ...query.filters.map(([field, operator, value]) => where(field, operator, encodeValue(value))),
+    ...query.orderBy.map(([field, direction]) => orderBy(field, direction)),
+    ...(range.startAfter ? [startAfter(range.startAfter)] : []),
+    ...(range.endAt ? [endAt(range.endAt)] : []),
+    ...(range.limit ? [limit(range.limit)] : []),
+  );
+}
+
+function wrapTransaction(firestore: Firestore, transaction: Transaction): DatabaseTransaction {
+  return {
+    getDocument: (path) => transaction.get(doc(firestore, path)).then(decodeOptionalSnapshot),
+    setDocument: (path, fields) => transaction.set(doc(firestore, path), encodeFields(fields)),
+    updateDocument: (path, fields) => transaction.update(doc(firestore, path), encodeFields(fields)),
+    deleteDocument: (path) => transaction.delete(doc(firestore, path)),
+  };
+}
+
+/** `getFirestore` returns the current instance, which the backend replaces at sign-out. */
+export function createFirestoreDatabase(getFirestore: () => Firestore): Database {
+  return {
+    watchDocument: (path, listener) =>
+      onSnapshot(
+        doc(getFirestore(), path),
+        LISTEN_OPTIONS,
+        (snapshot) => listener.onSnapshot(decodeOptionalSnapshot(snapshot), snapshot.metadata.fromCache),
+        (error) => listener.onError(convertFirebaseError(error)),
+      ),
+
+    watchQuery(query, range, listener) {
+      const documents: StoredDocument[] = [];
+      return onSnapshot(
+        buildQuery(getFirestore(), query, range),
+        LISTEN_OPTIONS,
+        (snapshot) => {
+          for (const change of snapshot.docChanges()) {
+            if (change.type !== 'added') documents.splice(change.oldIndex, 1);
+            if (change.type !== 'removed') documents.splice(change.newIndex, 0, decodeSnapshot(change.doc));
+          }
+          listener.onSnapshot([...documents], snapshot.metadata.fromCache);
+        },
+        (error) => listener.onError(convertFirebaseError(error)),
+      );
+    },
+
+    fetchDocument: (path) =>
+      getDocFromServer(doc(getFirestore(), path)).then(decodeOptionalSnapshot, rethrowAsAppError),
+
+    fetchQuery: (query, range) =>
+      getDocsFromServer(buildQuery(getFirestore(), query, range)).then(
+        ({ docs }) => docs.map(decodeSnapshot),
+        rethrowAsAppError,
+      ),
+
+    setDocument: (path, fields) => setDoc(doc(getFirestore(), path), encodeFields(fields)).catch(rethrowAsAppError),
+
+    updateDocument: (path, fields) =>
+      updateDoc(doc(getFirestore(), path), encodeFields(fields)).catch(rethrowAsAppError),
+
+    runTransaction(run, maxAttempts) {
+      const firestore = getFirestore();
+      return runTransaction(firestore, (transaction) => run(wrapTransaction(firestore, transaction)), {
+        maxAttempts,
+      }).catch(rethrowAsAppError);
+    },
+
+    async reconnect() {
+      const firestore = getFirestore();
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]).catch(rethrowAsAppError);
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { isEqual } from 'es-toolkit';
+import { getErrorCode } from '@/domain/errors';
+import { accessSchema } from '@/domain/linking/access';
+import { endSessionAction, refreshTokenAction, type LinkResult } from '@/domain/linking/actions';
+import { parseStoredJson } from '@/lib/json';
+import { applyTimeout } from '@/lib/timeout';
+import type { Unsubscribe } from '@/services/backend';
+import { reportUnexpectedError } from '@/services/errorReporting';
+import { getServices } from '@/services/services';
+import { callAction } from '@/sync/callAction';
+import { reportServerReachability, startConnectivityMonitor } from '@/sync/connectivity';
+import { startQueueReplay } from '@/sync/editQueue';
+import { resetLiveData, stopLiveData } from '@/sync/liveData';
+import { startHeartbeat } from './heartbeat';
+import { readSavedProfile, startProfileSync } from './profile';
+import { reloadScopedStores } from './scopedStore';
+import { getSession, sessionSchema, updateSession, useSessionStore, type Session } from './sessionStore';
+import { openUserStorage, wipeUserStorage } from './userStorage';
+
+const SESSION_KEY = 'ahize-session-v1';
+const ACCESS_RETRY_DELAY_MS = 5_000;
+
+/** Background work that runs while a phone is linked. Its cleanup must remove what the task left on the device. */
+export type SessionTask = () => Unsubscribe;
+
+let subjectTasks: readonly SessionTask[] = [];
+let taskCleanups: Unsubscribe[] = [];
+
+function saveSession(session: Session): Promise<void> {
+  return getServices().secretStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** A token refresh keeps the old claims, so a changed role or department needs a new custom token. */
+async function renewClaims(): Promise<void> {
+  const { backend } = getServices();
+  const { token, access } = await callAction(refreshTokenAction, {});
+  await backend.signIn(token);
+  if (useSessionStore.getState().phase !== 'linked') return;
+  // An open Firestore stream keeps the token that it was opened with.
+  await backend.database.reconnect();
+  updateSession({ access });
+  resetLiveData();
+  await saveSession(getSession());
+}
+
+/** Listens to `access/{uid}`, which the rules let only the current device read. */
+function watchAccess(): Unsubscribe {
+  let isStopped = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe = subscribe();
+
+  function handleError(error: unknown): void {
+    if (isStopped) return;
+    if (['forbidden', 'unauthenticated'].includes(getErrorCode(error))) {
+      closeSession({ wasRevoked: true }).catch(reportUnexpectedError);
+      return;
+    }
+    reportUnexpectedError(error);
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(() => {
+      unsubscribe();
+      unsubscribe = subscribe();
+    }, ACCESS_RETRY_DELAY_MS);
+  }
+
+  function subscribe(): Unsubscribe {
+    return getServices().backend.database.watchDocument(`access/${getSession().uid}`, {
+      onSnapshot(document, isFromCache) {
+        reportServerReachability(!isFromCache);
+        const isCurrent = isEqual(accessSchema.safeParse(document?.fields).data, getSession().access);
+        if (!isFromCache && !isCurrent) renewClaims().catch(handleError);
+      },
+      onError: handleError,
+    });
+  }
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribe();
+  };
+}
+
+async function openSession(session: Session): Promise<void> {
+  await openUserStorage(session.uid);
+  useSessionStore.setState({ session: { ...session, ...readSavedProfile() } });
+  reloadScopedStores();
+  useSessionStore.setState({ phase: 'linked', wasRevoked: false });
+  const tasks = [
+    startConnectivityMonitor,
+    watchAccess,
+    startProfileSync,
+    startHeartbeat,
+    startQueueReplay,
+    ...subjectTasks,
+  ];
+  taskCleanups = tasks.map((startTask) => startTask());
+}
+
+/** Stops all work and wipes everything that the session stored on this device. */
+async function closeSession({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
+  const { backend, secretStorage } = getServices();
+  for (const cleanUp of taskCleanups.splice(0).reverse()) cleanUp();
+  useSessionStore.setState({ phase: 'unlinked', wasRevoked });
+  stopLiveData();
+  const wipe = wipeUserStorage();
+  reloadScopedStores();
+  await Promise.all([wipe, secretStorage.removeItem(SESSION_KEY), backend.signOut()]);
+}
+
+/** Opens the stored session, if any, without waiting for the network. */
+export async function restoreSession(tasks: readonly SessionTask[]): Promise<void> {
+  subjectTasks = tasks;
+  const session = parseStoredJson(await getServices().secretStorage.getItem(SESSION_KEY), sessionSchema);
+  if (session) await openSession(session);
+  else useSessionStore.setState({ phase: 'unlinked' });
+}
+
+/** Starts the session for a redeemed link code, replacing any current one. */
+export async function startSession({ token, ...session }: LinkResult): Promise<void> {
+  await closeSession({ wasRevoked: false });
+  await applyTimeout(getServices().backend.signIn(token));
+  await saveSession(session);
+  await openSession(session);
+}
+
+/** Ends this phone's access on the server, then wipes it. Rejects, and changes nothing, when the server is unreachable. */
+export async function endSession(mode: 'unlink' | 'sign_out'): Promise<void> {
+  await callAction(endSessionAction, { mode });
+  await closeSession({ wasRevoked: false });
+}

@@ -1,0 +1,46 @@
+import { getServices } from '@/services/services';
+
+/** Increase it only together with a migration of the queue and the drafts. */
+const FORMAT_VERSION = 1;
+const ALL_USERS_PREFIX = 'ahize/users/';
+
+/** The open user's entries are held in memory, so that the first frame can read them synchronously. */
+let openStorage: { prefix: string; entries: Map<string, string> } | null = null;
+
+export async function openUserStorage(uid: string): Promise<void> {
+  const prefix = `${ALL_USERS_PREFIX}${uid}/v${FORMAT_VERSION}/`;
+  const storedEntries = await getServices().storage.readEntries(prefix);
+  openStorage = { prefix, entries: new Map(storedEntries.map(([key, value]) => [key.slice(prefix.length), value])) };
+}
+
+export function readUserEntry(name: string): string | undefined {
+  return openStorage?.entries.get(name);
+}
+
+/** Lists entries from the least to the most recently written. */
+export function listUserEntries(namePrefix: string): [name: string, value: string][] {
+  return [...(openStorage?.entries ?? [])].filter(([name]) => name.startsWith(namePrefix));
+}
+
+/** Does nothing once the session has ended, so that a late write cannot outlive the wipe. */
+export async function writeUserEntry(name: string, value: string): Promise<void> {
+  if (!openStorage) return;
+  openStorage.entries.delete(name);
+  openStorage.entries.set(name, value);
+  await getServices().storage.writeEntry(openStorage.prefix + name, value);
+}
+
+export async function removeUserEntries(names: string[]): Promise<void> {
+  if (!openStorage || names.length === 0) return;
+  const { prefix, entries } = openStorage;
+  for (const name of names) entries.delete(name);
+  await getServices().storage.removeEntries(names.map((name) => prefix + name));
+}
+
+/** Deletes every user's cache, drafts and queue from this device. */
+export async function wipeUserStorage(): Promise<void> {
+  openStorage = null;
+  const { storage } = getServices();
+  const keys = (await storage.readEntries(ALL_USERS_PREFIX)).map(([key]) => key);
+  if (keys.length > 0) await storage.removeEntries(keys);
+}

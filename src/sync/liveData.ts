@@ -1,0 +1,165 @@
+import { notifyManager, QueryClient, skipToken, useQuery } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { reportUnexpectedError } from '@/services/errorReporting';
+import { useIsOffline, watchReconnect } from './connectivity';
+import { clearMirror, writeMirror } from './mirror';
+import type { ListResult, ListSubscription } from './watchList';
+
+/** A listener outlives its last screen by this long, so that going back and forth costs no reads. */
+const LINGER_MS = 20_000;
+const MIRROR_THROTTLE_MS = 250;
+
+// The default scheduler is a timer, which delays every live update by a task or a frame.
+notifyManager.setScheduler(queueMicrotask);
+
+export const queryClient = new QueryClient({
+  // Listeners already keep unchanged items identical, and the app has its own notion of being offline.
+  defaultOptions: { queries: { structuralSharing: false, networkMode: 'always', retry: false } },
+});
+
+/** `offline` means that nothing is cached. Cached data is `ready`, whatever the connection. */
+export type LoadStatus = 'loading' | 'ready' | 'offline' | 'failed';
+
+export interface LoadState {
+  status: LoadStatus;
+  errorCode: ErrorCode | null;
+  retry(): void;
+}
+
+export interface LiveSource<Item> {
+  /** Identifies the data in react-query and in the mirror. */
+  key: string;
+  /** How many leading items to mirror. */
+  mirrorLimit: number;
+  readCached(): Item[] | null;
+  subscribe(onResult: (result: ListResult<Item>) => void, onError: (error: unknown) => void): ListSubscription;
+}
+
+interface LiveState<Item> extends ListResult<Item> {
+  errorCode: ErrorCode | null;
+}
+
+interface Feed {
+  source: LiveSource<unknown>;
+  subscription: ListSubscription;
+  observerCount: number;
+  lingerTimer?: ReturnType<typeof setTimeout>;
+}
+
+const NO_ITEMS: never[] = [];
+const feeds = new Map<string, Feed>();
+
+function getQueryKey(key: string | null) {
+  return ['live', key];
+}
+
+/** Connects a source's listener to react-query and the mirror. */
+function connectSource(source: LiveSource<unknown>): ListSubscription {
+  const setState = (state: LiveState<unknown>) => queryClient.setQueryData(getQueryKey(source.key), state);
+  const saveItems = throttle(
+    (items: unknown[]) => writeMirror(source.key, items.slice(0, source.mirrorLimit)),
+    MIRROR_THROTTLE_MS,
+    { edges: ['trailing'] },
+  );
+
+  const subscription = source.subscribe(
+    (result) => {
+      setState({ ...result, errorCode: null });
+      if (source.mirrorLimit > 0) saveItems(result.items);
+    },
+    (error) => {
+      reportUnexpectedError(error);
+      saveItems.cancel();
+      setState({ items: NO_ITEMS, hasMore: false, errorCode: getErrorCode(error) });
+      if (getErrorCode(error) === 'forbidden') clearMirror(source.key).catch(reportUnexpectedError);
+    },
+  );
+  return {
+    ...subscription,
+    unsubscribe() {
+      saveItems.cancel();
+      subscription.unsubscribe();
+    },
+  };
+}
+
+function stopFeed(feed: Feed): void {
+  clearTimeout(feed.lingerTimer);
+  feed.subscription.unsubscribe();
+  feeds.delete(feed.source.key);
+  queryClient.removeQueries({ queryKey: getQueryKey(feed.source.key) });
+}
+
+function restartFeed(feed: Feed | undefined): void {
+  if (!feed) return;
+  feed.subscription.unsubscribe();
+  queryClient.setQueryData(getQueryKey(feed.source.key), null);
+  feed.subscription = connectSource(feed.source);
+}
+
+/** Shares one listener among all the observers of a source. Returns the function that releases it. */
+function retainFeed(source: LiveSource<unknown>): () => void {
+  const feed: Feed = feeds.get(source.key) ?? { source, subscription: connectSource(source), observerCount: 0 };
+  feeds.set(source.key, feed);
+  clearTimeout(feed.lingerTimer);
+  feed.observerCount += 1;
+  return () => {
+    feed.observerCount -= 1;
+    if (feed.observerCount === 0 && feeds.get(source.key) === feed)
+      feed.lingerTimer = setTimeout(() => stopFeed(feed), LINGER_MS);
+  };
+}
+
+watchReconnect(() => {
+  for (const [key, feed] of feeds) {
+    if (queryClient.getQueryData<LiveState<unknown>>(getQueryKey(key))?.errorCode) restartFeed(feed);
+  }
+});
+
+/** Discards all cached data and listens again. Used when the user's role or departments change. */
+export function resetLiveData(): void {
+  clearMirror().catch(reportUnexpectedError);
+  for (const feed of feeds.values()) {
+    if (feed.observerCount > 0) restartFeed(feed);
+    else stopFeed(feed);
+  }
+}
+
+export function stopLiveData(): void {
+  feeds.forEach(stopFeed);
+  queryClient.clear();
+}
+
+function getLoadStatus(state: LiveState<unknown> | null | undefined, isOffline: boolean): LoadStatus {
+  if (state) return state.errorCode ? 'failed' : 'ready';
+  return isOffline ? 'offline' : 'loading';
+}
+
+/** Renders the mirrored data first and live data afterwards. A null `source` is ready and empty. */
+export function useLiveData<Item>(source: LiveSource<Item> | null) {
+  const key = source?.key ?? null;
+  const isOffline = useIsOffline();
+  const { data: state } = useQuery<LiveState<Item> | null>({
+    queryKey: getQueryKey(key),
+    queryFn: skipToken,
+    gcTime: 2 * LINGER_MS,
+    initialData() {
+      const items = source ? source.readCached() : NO_ITEMS;
+      return items && { items, hasMore: false, errorCode: null };
+    },
+  });
+
+  const retainCurrentFeed = useEffectEvent(() => (source ? retainFeed(source) : undefined));
+  useEffect(() => retainCurrentFeed(), [key]);
+
+  return {
+    items: state?.items ?? NO_ITEMS,
+    hasMore: state?.hasMore ?? false,
+    status: getLoadStatus(state, isOffline),
+    errorCode: state?.errorCode ?? null,
+    loadMore: () => feeds.get(key ?? '')?.subscription.loadMore?.(),
+    retry: () => restartFeed(feeds.get(key ?? '')),
+  };
+}

@@ -1,0 +1,3 @@
+export function useTeamBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,38 @@
+import { describe, expect, test } from 'vitest';
+import { getContrastRatio } from '@test/support/contrast';
+import { applyAlpha, THEMES } from './palette';
+
+const MIN_CONTRAST = 4.5;
+const STATUS_COLORS = ['accentText', 'textSupporting', 'positive', 'warning', 'negative', 'bot', 'info'];
+
+describe.each(Object.values(THEMES))('the $scheme theme', ({ colors, tintAlpha, avatarAlpha, identityColors }) => {
+  test.each(['text', 'textFaint', ...STATUS_COLORS])('%s is readable on the page, bars and cards', (name) => {
+    for (const layers of [[colors.page], [colors.bar], [colors.page, colors.card]]) {
+      expect(getContrastRatio(colors[name], layers)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    }
+  });
+
+  test.each(['text', 'textFaint', ...STATUS_COLORS])('%s is readable on a raised surface', (name) => {
+    expect(getContrastRatio(colors[name], [colors.raised])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+
+  test.each(STATUS_COLORS)('a %s tag is readable', (name) => {
+    expect(getContrastRatio(colors[name], [colors.page, applyAlpha(colors[name], tintAlpha)])).toBeGreaterThanOrEqual(
+      MIN_CONTRAST,
+    );
+  });
+
+  test.each(identityColors)('initials in %s are readable on their avatar', (color) => {
+    expect(getContrastRatio(color, [colors.page, applyAlpha(color, avatarAlpha)])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+
+  test.each([
+    ['onAccent', 'accent'],
+    ['onAccent', 'negative'],
+    ['onAccent', 'positive'],
+    ['onOwnBubble', 'ownBubble'],
+    ['text', 'otherBubble'],
+  ])('%s is readable on %s', (foreground, background) => {
+    expect(getContrastRatio(colors[foreground], [colors[background]])).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+});

@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '@/services/backend';
+
+export function startWidgets(): Unsubscribe {
+  return () => undefined;
+}
