@@ -1,0 +1,5 @@
+import type { FileServices } from '@/services/files';
+
+export function createBrowserFiles(): FileServices {
+  return {};
+}

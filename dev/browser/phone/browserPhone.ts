@@ -1,0 +1,5 @@
+import type { PhoneServices } from '@/services/phone';
+
+export function createBrowserPhone(): PhoneServices {
+  return {};
+}

@@ -1,0 +1,196 @@
+import { chromium } from '@playwright/test';
+import { getLinkCodeRef } from '@functions/linking/linkCodes';
+import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
+import { buildLaunchOptions } from '@test/support/chromium';
+import { writeQrVideo } from '@test/support/qrVideo';
+
+const CONFIRM_LABEL = 'Continue as Deniz Aksoy, extension 101';
+
+const getLinkHeading = (page) => page.getByRole('heading', { name: 'Link your phone' });
+
+async function submitCode(page, code: string) {
+  await page.getByLabel('Link code').fill(code);
+  await page.getByRole('button', { name: 'Link this phone' }).click();
+}
+
+/** Opens a freshly installed app whose camera sees `text` as a QR code. */
+const cameraTest = test.extend({
+  scanQrCode: async ({}, provide, testInfo) => {
+    let browser;
+    await provide(async (text: string) => {
+      const videoPath = testInfo.outputPath('qr.y4m');
+      await writeQrVideo(videoPath, text);
+      browser = await chromium.launch(buildLaunchOptions([`--use-file-for-fake-video-capture=${videoPath}`]));
+      const page = await browser.newPage({
+        viewport: VIEWPORTS.phone,
+        permissions: ['camera', 'microphone', 'notifications'],
+      });
+      await page.goto('/');
+      return page;
+    });
+    await browser?.close();
+  },
+});
+
+cameraTest('scanning a valid QR code opens Home with the extension registered', async ({ company, scanQrCode }) => {
+  const page = await scanQrCode((await company.createLinkCode('deniz')).url);
+
+  await page.getByRole('button', { name: CONFIRM_LABEL }).click();
+
+  await expect(page.getByRole('heading', { name: 'Calls' })).toBeVisible();
+});
+
+cameraTest(
+  'scanning a code older than 10 minutes shows "expired" and leaves the app unlinked',
+  async ({ company, scanQrCode }) => {
+    const { code, url } = await company.createLinkCode('deniz');
+    await getLinkCodeRef(code).update({ expiresAt: new Date(Date.now() - 1000) });
+
+    const page = await scanQrCode(url);
+
+    await expect(page.getByText('This code has expired')).toBeVisible();
+    await expect(getLinkHeading(page)).toBeVisible();
+    expect((await company.readDocument('extensions/deniz')).status).toBe('unlinked');
+  },
+);
+
+test('a code typed in lowercase groups links the phone', async ({ company, openDevice }) => {
+  const { code } = await company.createLinkCode('deniz');
+  const page = await openDevice();
+  await page.goto('/');
+
+  await submitCode(page, code.toLowerCase().replace(/.{8}/g, '$& '));
+  await page.getByRole('button', { name: CONFIRM_LABEL }).click();
+
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+for (const [code, message] of [
+  ['A'.repeat(32), 'We don’t know this code'],
+  ['12345', 'That isn’t a link code'],
+]) {
+  test(`the code ${code} shows "${message}"`, async ({ openDevice }) => {
+    const page = await openDevice();
+    await page.goto('/');
+    await submitCode(page, code);
+    await expect(page.getByText(message)).toBeVisible();
+  });
+}
+
+test('a used code says so', async ({ company, openDevice }) => {
+  const { code } = await company.createLinkCode('deniz');
+  await getLinkCodeRef(code).update({ usedAt: new Date() });
+  const page = await openDevice();
+
+  await page.goto(`/link?code=${code}`);
+
+  await expect(page.getByText('This code was already used')).toBeVisible();
+});
+
+test('a denied camera offers Open settings and manual entry', async ({ openDevice }) => {
+  const page = await openDevice({ permissions: [] });
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(page.getByLabel('Link code')).toBeEditable();
+});
+
+test('an unreachable server offers Retry, which continues', async ({ company, openDevice }) => {
+  const page = await openDevice();
+  await page.goto('/');
+  await expect(getLinkHeading(page)).toBeVisible();
+  await disconnectServer(page);
+  await submitCode(page, (await company.createLinkCode('deniz')).code);
+  await expect(page.getByText('The server isn’t answering')).toBeVisible();
+
+  await reconnectServer(page);
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('button', { name: CONFIRM_LABEL })).toBeVisible();
+});
+
+test('Retry links the phone after the reply to its redemption was lost', async ({ company, openDevice }) => {
+  const page = await openDevice();
+  await page.goto(`/link?code=${(await company.createLinkCode('deniz')).code}`);
+  await expect(page.getByRole('button', { name: CONFIRM_LABEL })).toBeVisible();
+  const dropReply = async (route) => {
+    await route.fetch({
+      url: route
+        .request()
+        .url()
+        .replace(/tab-\w+\.localhost/, '127.0.0.1'),
+    });
+    await route.abort();
+  };
+  await page.route('**/europe-west1/link', dropReply, { times: 1 });
+
+  await page.getByRole('button', { name: CONFIRM_LABEL }).click();
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('tablist')).toBeVisible();
+});
+
+test('an unlinked user sees Link on every route', async ({ openDevice }) => {
+  const page = await openDevice();
+  for (const path of ['/chats', '/more/settings', '/customer/ayse', '/no-such-screen']) {
+    await page.goto(path);
+    await expect(getLinkHeading(page)).toBeVisible();
+  }
+});
+
+test('the Link screen can be switched to French', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expect(page.getByRole('heading', { name: 'Associez votre téléphone' })).toBeVisible();
+});
+
+test('the session survives a restart while the server is unreachable', async ({ openApp }) => {
+  const page = await openApp('deniz');
+  await disconnectServer(page);
+
+  await page.reload();
+
+  await expect(page.getByRole('alert').filter({ hasText: 'Changes send when you reconnect' })).toBeVisible();
+  await expect(getVisibleText(page, 'Lodos Ofis')).toBeVisible();
+});
+
+test('the Offline banner comes and goes with the server', async ({ company, openApp }) => {
+  const page = await openApp('deniz');
+  const banner = page.getByRole('alert').filter({ hasText: 'Changes send when you reconnect' });
+  await expect.poll(async () => (await company.readDocument('users/deniz')).isOnline).toBe(true);
+
+  await disconnectServer(page);
+  await expect(banner).toBeVisible();
+
+  await reconnectServer(page);
+  await expect(banner).toBeHidden();
+});
+
+test('linking a new phone unlinks and wipes the old one', async ({ openApp }) => {
+  const oldPhone = await openApp('deniz');
+
+  await openApp('deniz');
+
+  await expect(oldPhone.getByText('This phone was unlinked')).toBeVisible();
+  await expect.poll(() => oldPhone.evaluate(() => Object.keys(sessionStorage))).toEqual([]);
+});
+
+test('removing the user returns their phone to Link', async ({ company, openApp }) => {
+  const page = await openApp('deniz');
+  await expect.poll(async () => (await company.readDocument('users/deniz')).isOnline).toBe(true);
+  await company.callApi('panel', 'DELETE', '/v1/users/deniz');
+  await expect(page.getByText('This phone was unlinked')).toBeVisible();
+});
+
+test('a linked phone can be relinked to another user, which ends the first session', async ({ company, openApp }) => {
+  const page = await openApp('emre');
+
+  await page.goto(`/link?code=${(await company.createLinkCode('deniz')).code}`);
+  await expect(page.getByText('This phone is linked to Emre Koç')).toBeVisible();
+  await page.getByRole('button', { name: CONFIRM_LABEL }).click();
+
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await expect.poll(async () => (await company.readDocument('users/deniz')).isOnline).toBe(true);
+  expect((await company.readDocument('extensions/emre')).status).toBe('unlinked');
+});

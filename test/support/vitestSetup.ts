@@ -1,0 +1,4 @@
+import '@dev/emulatorEnvironment';
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 1) });
