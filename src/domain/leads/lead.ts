@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { idSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
+
+export const leadSourceSchema = z.enum(['web_form', 'chatbot']);
+export type LeadSource = z.infer<typeof leadSourceSchema>;
+
+export const leadStatusSchema = z.enum(['new', 'contacted', 'qualified', 'won', 'lost']);
+export type LeadStatus = z.infer<typeof leadStatusSchema>;
+
+export const MAX_LEAD_CONTACT_LENGTH = 254;
+export const MAX_LEAD_MESSAGE_LENGTH = 10_000;
+
+/** A phone or email as the visitor typed it. Its format is not checked, because a typo must not cost a lead. */
+const contactInputSchema = makeNullable(z.string().trim().max(MAX_LEAD_CONTACT_LENGTH)).transform(
+  (text) => text || null,
+);
+
+export const leadInputSchema = z.object({
+  departmentId: idSchema,
+  source: leadSourceSchema,
+  name: nameSchema,
+  phone: contactInputSchema,
+  email: contactInputSchema,
+  message: z.string().trim().max(MAX_LEAD_MESSAGE_LENGTH).default(''),
+  chatId: makeNullable(idSchema),
+});
+export type LeadInput = z.infer<typeof leadInputSchema>;
+
+const leadCallSchema = z.object({
+  callId: z.string(),
+  userId: z.string(),
+  outcome: z.enum(['answered', 'missed', 'busy', 'unreachable', 'not_found', 'transferred', 'no_answer', 'cancelled']),
+  startedAt: timestampSchema,
+});
+export type LeadCall = z.infer<typeof leadCallSchema>;
+
+export const leadSchema = leadInputSchema.extend({
+  id: z.string(),
+  status: leadStatusSchema,
+  assigneeId: makeNullable(z.string()),
+  customerId: makeNullable(z.string()),
+  /** The department's first lead with the same phone or email. */
+  duplicateOfId: makeNullable(z.string()),
+  followUpAt: makeNullable(timestampSchema),
+  /** Equals `followUpAt` until the server has sent the reminder, and is null afterwards. */
+  reminderAt: makeNullable(timestampSchema),
+  lastCall: makeNullable(leadCallSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  operationIds: z.array(z.string()).default([]),
+});
+export type Lead = z.infer<typeof leadSchema>;
+
+export function getLeadPath(leadId: string): string {
+  return `leads/${leadId}`;
+}
