@@ -1,0 +1,136 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useIsOffline } from '@/sync/connectivity';
+import type { LiveList } from '@/sync/useLiveList';
+import { GUTTER, MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
+import { Button } from '../Button';
+import { Column } from '../Flex';
+import { LoadStateView, type StateMessageProps } from '../States';
+import { JumpButton } from './JumpButton';
+import { ThreadLine } from './ThreadLine';
+import {
+  buildThreadRows,
+  countMessagesAfter,
+  type GroupPosition,
+  type ThreadMessage,
+  type ThreadRow,
+} from './threadRows';
+
+/** The thread follows new messages while its end is within this fraction of its height. */
+const FOLLOW_THRESHOLD = 0.2;
+const SCROLL_ANCHOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // A message that arrives during an animated scroll would find the list away from its end, and stop the following.
+  animateAutoScrollToBottom: false,
+};
+
+interface ThreadProps<Message> {
+  /** The accessible name. */
+  label: string;
+  /** Oldest first, with the outbox's pending messages last. */
+  messages: readonly Message[];
+  /** The newest-first query behind `messages`. */
+  history: Omit<LiveList<unknown>, 'items'>;
+  empty: StateMessageProps;
+  /** Should return a memoized component: it runs for every mounted row when a message arrives. */
+  renderMessage(message: Message, position: GroupPosition): ReactNode;
+  /** Rows are recycled among messages of one type. */
+  getMessageType?(message: Message): string;
+}
+
+function DayMark({ sentAt }: { sentAt: number }) {
+  return <ThreadLine text={useFormatters().formatRelativeDay(sentAt)} />;
+}
+
+function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>) {
+  const { label, messages, history, renderMessage, getMessageType } = props;
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const listRef = useRef<FlashListRef<ThreadRow<Message>>>(null);
+  const rows = useMemo(() => buildThreadRows(messages, history.hasMore), [messages, history.hasMore]);
+  const sentMessages = useMemo(() => messages.filter(({ delivery }) => delivery === 'sent'), [messages]);
+  /** The newest message at the moment when the user scrolled away from the end. Null while following. */
+  const [lastSeenId, setLastSeenId] = useState<string | null>(null);
+
+  const lastMessage = messages.at(-1);
+  const sendingId = lastMessage?.delivery === 'sending' ? lastMessage.id : null;
+  useEffect(() => {
+    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
+  }, [sendingId]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const isFollowing = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
+    setLastSeenId((id) => (isFollowing ? null : (id ?? sentMessages.at(-1)?.id ?? null)));
+  }
+
+  const renderRow = useCallback<ListRenderItem<ThreadRow<Message>>>(
+    ({ item: { message, startsDay, ...position } }) => (
+      <View style={[styles.row, position.endsGroup && styles.groupEnd]}>
+        {startsDay && <DayMark sentAt={message.sentAt} />}
+        {renderMessage(message, position)}
+      </View>
+    ),
+    [renderMessage],
+  );
+
+  return (
+    <Column fill role="region" aria-label={label}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ message }) => message.id}
+        getItemType={({ message }) => getMessageType?.(message)}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onScroll={handleScroll}
+        onStartReached={history.loadMore}
+        onStartReachedThreshold={0.5}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {history.hasMore && (
+              <Button
+                variant="plain"
+                label={t('chats.thread.earlierMessages')}
+                disabled={isOffline}
+                onPress={history.loadMore}
+              />
+            )}
+          </View>
+        }
+      />
+      {lastSeenId !== null && (
+        <JumpButton
+          newMessageCount={countMessagesAfter(sentMessages, lastSeenId)}
+          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** A conversation that opens at its end, pages in history at the top, and follows new messages only from the end. */
+export function Thread<Message extends ThreadMessage>(props: ThreadProps<Message>) {
+  // The list finds its end only on its first layout, so it mounts once there are messages.
+  if (props.messages.length > 0) return <MessageList {...props} />;
+  return (
+    <Column fill justify="center" style={styles.placeholder}>
+      <LoadStateView state={props.history} empty={props.empty} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingBottom: SPACE.xs },
+  groupEnd: { paddingBottom: SPACE.sm },
+  // The header keeps its height when the last page has loaded, so the messages do not move.
+  header: { minHeight: MIN_TOUCH_SIZE },
+  placeholder: { overflow: 'hidden' },
+});
