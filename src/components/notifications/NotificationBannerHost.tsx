@@ -1,3 +1,32 @@
+import { router, useSegments } from 'expo-router';
+import { useEffect } from 'react';
+import { useCallOverlay } from '@/calls/useCallOverlay';
+import { closeDialog } from '@/lib/dialog';
+import { useAlertStore } from '@/notifications/alertStore';
+import { getSubjectRoute } from '@/notifications/subjectRoute';
+import { closeSheet } from '../overlays/sheet';
+import { NotificationBanner } from './NotificationBanner';
+
+function useTappedAlertNavigation(): void {
+  const subjectPath = useAlertStore(({ tappedSubjectPath }) => tappedSubjectPath);
+  // On a cold start the router first redirects to Home, which would replace a screen opened earlier.
+  const hasReachedHome = useSegments()[0] === '(linked)';
+
+  useEffect(() => {
+    if (!subjectPath || !hasReachedHome) return;
+    useAlertStore.setState({ tappedSubjectPath: null });
+    const route = getSubjectRoute(subjectPath);
+    if (!route) return;
+    closeDialog(false);
+    closeSheet();
+    router.navigate(route);
+  }, [subjectPath, hasReachedHome]);
+}
+
+/** Shows the latest alert while the app is in the foreground, and opens the subject of any tapped alert. */
 export function NotificationBannerHost() {
-  return null;
+  const banner = useAlertStore((state) => state.banner);
+  const callOverlay = useCallOverlay();
+  useTappedAlertNavigation();
+  return banner && !callOverlay ? <NotificationBanner alert={banner} /> : null;
 }

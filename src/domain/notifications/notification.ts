@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import type { NotificationType } from '../directory/user';
+import type { NotificationType, User } from '../directory/user';
 import { makeNullable, timestampSchema } from '../fields';
+
+/** Outlasts a weekend, and the 24 hours for which a trigger is redelivered. */
+export const NOTIFICATION_RETENTION_MS = 3 * 24 * 3_600_000;
 
 const notificationKindSchema = z.enum([
   'chat_new',
@@ -41,3 +44,10 @@ export const notificationSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export function acceptsAlertType(
+  user: Pick<User, 'availability' | 'notificationSettings'>,
+  type: NotificationType,
+): boolean {
+  return user.availability !== 'off_shift' && user.notificationSettings[type];
+}
