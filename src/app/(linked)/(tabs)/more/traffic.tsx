@@ -1,0 +1,1 @@
+export { TrafficScreen as default } from '@/components/traffic/TrafficScreen';
