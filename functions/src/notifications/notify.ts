@@ -1,9 +1,9 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { queryDepartmentMembers } from '@/domain/directory/queries';
 import { userSchema, type User } from '@/domain/directory/user';
-import { NOTIFICATION_TYPE_BY_KIND, type Notification } from '@/domain/notifications/notification';
+import { acceptsAlertType, NOTIFICATION_TYPE_BY_KIND, type Notification } from '@/domain/notifications/notification';
 import { querySubjectNotifications } from '@/domain/notifications/queries';
-import { firestore, getDocumentRef, readAllPages, readDocument } from '../core/firestore';
+import { getDocumentRef, readAllPages, readDocument } from '../core/firestore';
 import { deriveId } from '../core/hash';
 
 export interface Alert extends Pick<Notification, 'kind' | 'subjectPath' | 'departmentId' | 'name' | 'preview'> {
@@ -14,8 +14,7 @@ export interface Alert extends Pick<Notification, 'kind' | 'subjectPath' | 'depa
 function acceptsAlert(user: User, alert: Alert): boolean {
   return (
     !user.deleted &&
-    user.availability !== 'off_shift' &&
-    user.notificationSettings[NOTIFICATION_TYPE_BY_KIND[alert.kind]] &&
+    acceptsAlertType(user, NOTIFICATION_TYPE_BY_KIND[alert.kind]) &&
     (alert.departmentId === null || user.departmentIds.includes(alert.departmentId))
   );
 }
@@ -24,10 +23,12 @@ async function createNotification(companyId: string, user: User, alert: Alert): 
   if (!acceptsAlert(user, alert)) return;
   const { eventKey, ...content } = alert;
   const ref = getDocumentRef(companyId, `notifications/${deriveId(user.id, alert.kind, alert.subjectPath, eventKey)}`);
-  await firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(ref)).exists) return;
-    transaction.create(ref, { ...content, userId: user.id, isCleared: false, createdAt: FieldValue.serverTimestamp() });
-  });
+  try {
+    await ref.create({ ...content, userId: user.id, isCleared: false, createdAt: FieldValue.serverTimestamp() });
+  } catch (error) {
+    const isRepeatedEvent = error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+    if (!isRepeatedEvent) throw error;
+  }
 }
 
 export async function notifyDepartment(

@@ -1,3 +1,72 @@
+import { compact } from 'es-toolkit';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, useWindowDimensions, type View } from 'react-native';
+import { useCallOverlay } from '@/calls/useCallOverlay';
+import { useShiftStore } from '@/notifications/availability';
+import { useOwnUser } from '@/session/sessionStore';
+import { useIsOffline } from '@/sync/connectivity';
+import { useTheme } from '@/theme/theme';
+import { Icon } from '../Icon';
+import { StatusDot } from '../Indicators';
+import { PRESENCE_COLORS } from '../people/PresenceLabel';
+import { Pill } from '../Pill';
+import { Text } from '../Text';
+import { AvailabilityMenu, type MenuAnchor } from './AvailabilityMenu';
+import { useExtensionStatus } from './ExtensionStatusTag';
+
 export function AvailabilityButton() {
-  return null;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const { availability, extensionNumber } = useOwnUser();
+  const { isEndingShift } = useShiftStore();
+  const extensionStatus = useExtensionStatus();
+  const presence = useIsOffline() ? 'offline' : availability;
+  const pillRef = useRef<View>(null);
+  const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
+
+  // The menu is a native modal, which would cover an incoming call.
+  if (useCallOverlay() && anchor) setAnchor(null);
+
+  function openMenu(): void {
+    pillRef.current?.measureInWindow((x, y, width, height) =>
+      setAnchor({ top: y + height, right: windowWidth - x - width }),
+    );
+  }
+
+  const status = t(`common.presence.${presence}`);
+  const label = compact([
+    t('notifications.availability.label', { status }),
+    t('notifications.availability.extension', { number: extensionNumber ?? '' }),
+    extensionStatus && t(`common.extensionStatus.${extensionStatus}`),
+  ]).join(', ');
+
+  return (
+    <>
+      <Pill
+        ref={pillRef}
+        label={label}
+        aria-expanded={anchor !== null}
+        aria-busy={isEndingShift}
+        disabled={isEndingShift}
+        variant={anchor ? 'selected' : 'filled'}
+        onPress={openMenu}
+      >
+        <StatusDot color={PRESENCE_COLORS[presence]} />
+        <Text variant="label" color={anchor ? 'accentText' : 'text'} isChrome numberOfLines={1}>
+          {`${status} · `}
+          <Text variant="figure" color={anchor ? 'accentText' : undefined} isChrome>
+            {extensionNumber}
+          </Text>
+        </Text>
+        {isEndingShift ? (
+          <ActivityIndicator aria-hidden color={colors.text} />
+        ) : (
+          <Icon name={anchor ? 'chevron-up' : 'chevron-down'} size={12} />
+        )}
+      </Pill>
+      {anchor && <AvailabilityMenu anchor={anchor} onClose={() => setAnchor(null)} />}
+    </>
+  );
 }
