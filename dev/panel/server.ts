@@ -3,6 +3,7 @@ import express, { type ErrorRequestHandler } from 'express';
 import { APP_URL, FUNCTIONS_URL } from '../addresses';
 import { getRequestCompany } from '../companies';
 import { failureRouter } from '../failureSwitch';
+import { parseJsonBody } from '../jsonBody';
 import { listenHttp } from '../listen';
 import { PORTS } from '../ports';
 import { createSampleLinkCode } from '../sample/directory';
@@ -14,7 +15,7 @@ const sendError: ErrorRequestHandler = (error: Error, _request, response, _next)
 };
 
 export function startPanelServer(): Promise<() => Promise<void>> {
-  const app = express().use(express.json(), failureRouter);
+  const app = express().use(parseJsonBody, failureRouter);
 
   app.get('/api/setup', (request, response) => {
     response.json({ ...getRequestCompany(request), functionsUrl: FUNCTIONS_URL, appUrl: APP_URL });
