@@ -9,11 +9,16 @@ import { buildSortKey } from './sortKey';
 
 export const MAX_PHONE_COUNT = 10;
 
-export const customerSchema = recordSchema.extend({
+export const customerContactSchema = z.object({
   name: z.string(),
   companyName: makeNullable(z.string()),
   phones: z.array(z.string()),
   email: makeNullable(z.string()),
+});
+export type CustomerContact = z.infer<typeof customerContactSchema>;
+
+export const customerSchema = recordSchema.extend({
+  ...customerContactSchema.shape,
   ownerId: makeNullable(z.string()),
   createdAt: timestampSchema,
   sortKey: z.string(),
@@ -22,7 +27,10 @@ export const customerSchema = recordSchema.extend({
   openProposalTotals: z.array(z.object({ amount: z.string(), currency: z.string() })).default([]),
 });
 export type Customer = z.infer<typeof customerSchema>;
-export type CustomerContact = Pick<Customer, 'name' | 'companyName' | 'phones' | 'email'>;
+
+export function isReachable({ phones, email }: Pick<CustomerContact, 'phones' | 'email'>): boolean {
+  return phones.length > 0 || email !== null;
+}
 
 /** Exports from other systems write a missing value as an empty string. */
 function makeOptionalText(schema: z.ZodType<string, string>) {
@@ -41,7 +49,7 @@ export const customerInputSchema = z
     phones: z.array(phoneInputSchema.regex(/^.*$/, 'must be one line')).max(MAX_PHONE_COUNT).default([]),
     email: makeOptionalText(emailSchema),
   })
-  .refine(({ phones, email }) => phones.length > 0 || email !== null, {
+  .refine(isReachable, {
     path: ['phones'],
     message: 'at least one phone or an email is required',
   });

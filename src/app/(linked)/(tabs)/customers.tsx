@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
-import { TabActions } from '@/components/shell/TabActions';
-
-export default function CustomersRoute() {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen isTabRoot title={t('common.tabs.customers')} actions={<TabActions />}>
-      {null}
-    </ScrollScreen>
-  );
-}
+export { CustomersScreen as default } from '@/components/customers/CustomersScreen';

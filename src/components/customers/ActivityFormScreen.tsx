@@ -1,0 +1,61 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useActivityForm } from '@/customers/activityForm';
+import { deleteActivity, saveActivity } from '@/customers/customerEdits';
+import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
+import { activitySchema, activityTypeSchema, canEditActivity, type Activity } from '@/domain/customers/activity';
+import { GUTTER } from '@/theme/metrics';
+import { ChipGroup } from '../Chips';
+import { DateTimeField } from '../DateTimeField';
+import { FormTextField } from '../FormTextField';
+import { Field } from '../TextField';
+import { RecordFormScreen } from './RecordFormScreen';
+import { RecordLoader, type FormTarget } from './RecordLoader';
+
+function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { customerId: string }) {
+  const { t } = useTranslation();
+  const form = useActivityForm(original);
+  const { control } = form;
+  const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
+  const { value: time, onChange: setTime } = useController({ control, name: 'at' }).field;
+
+  return (
+    <RecordFormScreen
+      kind="activity"
+      original={original}
+      subtitle={useCustomer(customerId).item?.name}
+      form={form}
+      onSave={(values) => saveActivity({ id, customerId }, original, values)}
+      onDelete={deleteActivity}
+    >
+      <Field label={t('customers.fields.type')}>
+        <ChipGroup
+          label={t('customers.fields.type')}
+          options={activityTypeSchema.options.map((value) => ({ value, label: t(`customers.activityTypes.${value}`) }))}
+          value={type}
+          onChange={setType}
+          style={{ marginHorizontal: -GUTTER }}
+        />
+      </Field>
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('customers.fields.text')}
+        hint={t('customers.hints.text')}
+        multiline
+        textAlignVertical="top"
+        style={{ minHeight: 120, maxHeight: 220 }}
+      />
+      <DateTimeField label={t('customers.fields.at')} value={time} onChange={setTime} />
+    </RecordFormScreen>
+  );
+}
+
+export function ActivityFormScreen({ id, customerId }: { id?: string; customerId: string }) {
+  const activity = useEditedRecord('activities', id ?? null, activitySchema);
+  return (
+    <RecordLoader kind="activity" record={id ? activity : null} canEdit={canEditActivity}>
+      {(target) => <ActivityEditor {...target} customerId={customerId} />}
+    </RecordLoader>
+  );
+}

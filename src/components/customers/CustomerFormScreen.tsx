@@ -1,0 +1,35 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { saveCustomer } from '@/customers/customerEdits';
+import { useCustomerForm } from '@/customers/customerForm';
+import type { CustomerFormParams } from '@/customers/formParams';
+import { useCustomer } from '@/customers/useCustomerRecords';
+import type { Customer, CustomerContact } from '@/domain/customers/customer';
+import { canEditRecord } from '@/domain/customers/record';
+import { CustomerFields } from './CustomerFields';
+import { RecordFormScreen } from './RecordFormScreen';
+import { RecordLoader, type FormTarget } from './RecordLoader';
+
+function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { prefill: Partial<CustomerContact> }) {
+  const form = useCustomerForm(original ?? prefill);
+  return (
+    <RecordFormScreen
+      kind="customer"
+      original={original}
+      form={form}
+      onSave={(contact) => saveCustomer(id, original, contact)}
+      onSaved={original ? undefined : () => router.replace(`/customer/${id}`)}
+    >
+      <CustomerFields form={form} />
+    </RecordFormScreen>
+  );
+}
+
+export function CustomerFormScreen({ id, name, phone, email }: CustomerFormParams) {
+  const customer = useCustomer(id || null);
+  return (
+    <RecordLoader kind="customer" record={id ? customer : null} canEdit={canEditRecord}>
+      {(target) => <CustomerEditor {...target} prefill={{ name, email, phones: compact([phone]) }} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,76 @@
+import { compact, uniq } from 'es-toolkit';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { deleteProposal, saveProposal } from '@/customers/customerEdits';
+import { useProposalForm } from '@/customers/proposalForm';
+import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
+import { proposalSchema, proposalStatusSchema, type Proposal } from '@/domain/customers/proposal';
+import { canEditRecord } from '@/domain/customers/record';
+import { COMMON_CURRENCIES } from '@/domain/customers/typedAmount';
+import { Segments } from '../Chips';
+import { FormTextField } from '../FormTextField';
+import { Field } from '../TextField';
+import { RecordFormScreen } from './RecordFormScreen';
+import { RecordLoader, type FormTarget } from './RecordLoader';
+
+function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { customerId: string }) {
+  const { t } = useTranslation();
+  const form = useProposalForm(original);
+  const { control } = form;
+  const { value: currency, onChange: setCurrency } = useController({ control, name: 'currency' }).field;
+  const { value: status, onChange: setStatus } = useController({ control, name: 'status' }).field;
+  const currencies = uniq(compact([...COMMON_CURRENCIES, form.formState.defaultValues?.currency]));
+
+  return (
+    <RecordFormScreen
+      kind="proposal"
+      original={original}
+      subtitle={useCustomer(customerId).item?.name}
+      form={form}
+      onSave={(values) => saveProposal({ id, customerId }, original, values)}
+      onDelete={deleteProposal}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('customers.fields.title')}
+        hint={t('customers.hints.required')}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('amount')}
+      />
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t('customers.fields.amount')}
+        hint={t('customers.hints.amount')}
+        inputMode="decimal"
+        isMono
+      />
+      <Field label={t('customers.fields.currency')}>
+        <Segments
+          label={t('customers.fields.currency')}
+          options={currencies.map((value) => ({ value, label: value }))}
+          value={currency}
+          onChange={setCurrency}
+        />
+      </Field>
+      <Field label={t('customers.fields.status')} hint={t('customers.hints.status')}>
+        <Segments
+          label={t('customers.fields.status')}
+          options={proposalStatusSchema.options.map((value) => ({ value, label: t(`customers.statuses.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </Field>
+    </RecordFormScreen>
+  );
+}
+
+export function ProposalFormScreen({ id, customerId }: { id?: string; customerId: string }) {
+  const proposal = useEditedRecord('proposals', id ?? null, proposalSchema);
+  return (
+    <RecordLoader kind="proposal" record={id ? proposal : null} canEdit={canEditRecord}>
+      {(target) => <ProposalEditor {...target} customerId={customerId} />}
+    </RecordLoader>
+  );
+}

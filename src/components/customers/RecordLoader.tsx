@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/navigation/goBack';
+import { createId } from '@/services/ids';
+import { useAccess } from '@/session/sessionStore';
+import type { LiveDocument } from '@/sync/useLiveDocument';
+import { ScrollScreen } from '../screen/ScrollScreen';
+import { LoadStateView } from '../States';
+import type { RecordKind } from './confirmDeletion';
+
+/** What a form edits. A new record has its `id` from the start, so saving twice creates it once. */
+export interface FormTarget<Item> {
+  id: string;
+  original: Item | null;
+}
+
+interface RecordLoaderProps<Item> {
+  kind: RecordKind;
+  /** Null for a new record. */
+  record: LiveDocument<Item> | null;
+  canEdit(item: Item, userId: string): boolean;
+  children(target: FormTarget<Item>): ReactNode;
+}
+
+/** Gives a form its record as first loaded. Later changes leave typed text alone, and surface as a conflict on save. */
+export function RecordLoader<Item extends { id: string; deleted: boolean }>({
+  kind,
+  record,
+  canEdit,
+  children,
+}: RecordLoaderProps<Item>) {
+  const { t } = useTranslation();
+  const { userId } = useAccess();
+  const [newId] = useState(createId);
+  const [original, setOriginal] = useState<Item | null>(null);
+  if (!record || original) return children({ id: original?.id ?? newId, original });
+  if (record.item && !record.item.deleted && canEdit(record.item, userId)) setOriginal(record.item);
+
+  return (
+    <ScrollScreen title={t(`customers.${kind}.edit`)}>
+      <LoadStateView
+        state={record}
+        empty={{
+          icon: 'lock-closed-outline',
+          title: t('customers.form.lockedTitle'),
+          message: t('customers.form.lockedMessage'),
+          action: { label: t('common.actions.close'), onPress: goBack },
+        }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { compact } from 'es-toolkit';
+import { router, type Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useActivities } from '@/customers/useCustomerRecords';
+import { canEditActivity, type Activity } from '@/domain/customers/activity';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useUserIdentity } from '@/session/directory';
+import { useAccess } from '@/session/sessionStore';
+import { useSyncState } from '@/sync/useQueuedEdits';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { defineStyles } from '@/theme/theme';
+import { Column } from '../Flex';
+import { SyncMarker } from '../sync/SyncMarker';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { ActivityIcon } from './ActivityIcon';
+import { RecordSection } from './RecordSection';
+
+function getActivityHref(activity: Activity, userId: string): Href | null {
+  const { id, customerId, callId } = activity;
+  if (callId) return `/call/${encodeURIComponent(callId)}`;
+  return canEditActivity(activity, userId) ? { pathname: '/activity-form', params: { id, customerId } } : null;
+}
+
+function TimelineRow({ activity, isLast }: { activity: Activity; isLast: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { userId } = useAccess();
+  const isOwn = activity.userId === userId;
+  const author = useUserIdentity(isOwn ? null : activity.userId);
+  const syncState = useSyncState(`activities/${activity.id}`);
+  const time = useFormatters().formatRowTime(activity.at);
+  const text = activity.text || t('customers.activity.loggedCall');
+  const byline = compact([t(`customers.activityTypes.${activity.type}`), isOwn ? t('common.you') : author?.name]);
+  const href = getActivityHref(activity, userId);
+
+  const content = (
+    <>
+      <Column align="center">
+        <ActivityIcon type={activity.type} size={32} isRound />
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column fill gap={2} style={styles.text}>
+        <Text selectable={!href} color={activity.callId ? 'accentText' : 'text'}>
+          {text}
+        </Text>
+        <Text variant="label">{byline.join(' · ')}</Text>
+        <SyncMarker state={syncState} />
+      </Column>
+      <Text variant="figure" style={styles.time}>
+        {time}
+      </Text>
+    </>
+  );
+  if (!href) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={compact([text, ...byline, time, syncState && t(`common.sync.${syncState}`)]).join(', ')}
+      feedback="highlight"
+      style={styles.row}
+      onPress={() => router.navigate(href)}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function TimelineSection({ customerId }: { customerId: string }) {
+  const activities = useActivities(customerId);
+  return (
+    <RecordSection kind="activity" customerId={customerId} list={activities}>
+      {activities.items.map((activity, index) => (
+        <TimelineRow key={activity.id} activity={activity} isLast={index === activities.items.length - 1} />
+      ))}
+    </RecordSection>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: SPACE.md, borderRadius: RADIUS.md },
+  connector: { flex: 1, width: 1, backgroundColor: colors.hairline },
+  text: { paddingBottom: 14 },
+  time: { paddingTop: 2 },
+}));
