@@ -10,7 +10,12 @@ export const SAMPLE_CUSTOMERS = {
   alice: { name: 'Alice Moreau', companyName: 'Atelier Rive', phones: ['+33639981204'], ownerId: 'deniz' },
   ayse: { name: 'Ayşe Demir', companyName: 'Marmara Hukuk', phones: ['+905551112233'], ownerId: 'deniz' },
   benjamin: { name: 'Benjamin Hale', companyName: 'Northgate Studio', phones: ['+442079460318'], ownerId: 'selin' },
-  berk: { name: 'Berk Tuna', companyName: 'Tuna Sigorta', phones: ['+905553268841', '+902125550164'], ownerId: 'selin' },
+  berk: {
+    name: 'Berk Tuna',
+    companyName: 'Tuna Sigorta',
+    phones: ['+905553268841', '+902125550164'],
+    ownerId: 'selin',
+  },
   can: { name: 'Can Erdem', companyName: 'Erdem Yazılım', phones: ['+905554470925'], ownerId: null },
   cagla: { name: 'Çağla Işık', companyName: 'Işık Diş Kliniği', phones: ['+905556183057'], ownerId: 'burak' },
   mert: { name: 'Mert Yılmaz', companyName: 'Ege Lojistik', phones: ['+905559024416'], ownerId: 'deniz' },

@@ -4,7 +4,8 @@ import { foldText } from '@/domain/text';
 
 // The list lengths are coprime, so names and companies do not repeat together. No first name sorts before D,
 // which leaves the top of the directory to the customers that the other sample sets refer to.
-const FIRST_NAMES = `Defne Derya Ece Éloïse Engin Fatih Figen Gizem Hakan Hande Irmak İpek İsmail Julien Kerem Leyla Melis
+const FIRST_NAMES =
+  `Defne Derya Ece Éloïse Engin Fatih Figen Gizem Hakan Hande Irmak İpek İsmail Julien Kerem Leyla Melis
   Nazlı Oya Ömer Pelin Rıza Seda Şule Tolga Umut Ülkü Volkan William Yasemin Zafer`.split(/\s+/);
 const SURNAMES = `Acar Aydın Bulut Çelik Doğan Ekinci Güneş Işık Kaplan Karaca Kılıç Korkmaz Lecœur Özdemir Polat Sezer
   Şimşek Taş Tekin Uçar Ünal Yalçın Yıldız`.split(/\s+/);

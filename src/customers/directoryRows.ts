@@ -3,8 +3,7 @@ import type { Customer } from '@/domain/customers/customer';
 import { getSectionLetter } from '@/domain/customers/sortKey';
 
 export type DirectoryRow = { id: string } & (
-  | { kind: 'letter'; letter: string }
-  | { kind: 'customer'; customer: Customer }
+  { kind: 'letter'; letter: string } | { kind: 'customer'; customer: Customer }
 );
 
 /** Restores the query's filter and order, which queued edits and cached items do not follow. */

@@ -12,7 +12,9 @@ export function createTextField(schema: z.ZodType, message?: string) {
       const isTooLong = issue.code === 'too_big';
       context.addIssue({
         code: 'custom',
-        message: isTooLong ? translate('common.form.tooLong', { length: text.length, maxLength: issue.maximum }) : message,
+        message: isTooLong
+          ? translate('common.form.tooLong', { length: text.length, maxLength: Number(issue.maximum) })
+          : message,
       });
     });
 }

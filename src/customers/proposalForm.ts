@@ -21,7 +21,12 @@ const CURRENCY_BY_COUNTRY: Partial<Record<CountryCode, string>> = {
 function createProposalFormSchema(language: Language) {
   const { title, currency, status } = proposalInputSchema.shape;
   return z
-    .object({ title: createTextField(title, translate('customers.errors.title')), amount: z.string(), currency, status })
+    .object({
+      title: createTextField(title, translate('customers.errors.title')),
+      amount: z.string(),
+      currency,
+      status,
+    })
     .superRefine((values, context) => {
       const { error } = parseTypedAmount(values.amount, language, values.currency);
       if (!error) return;

@@ -66,7 +66,11 @@ export const customerRoutes = [
       await saveRecords(
         customerStore,
         companyId,
-        customers.map((row) => ({ id: row.id, updatedAt: row.updatedAt, fields: toCustomerFields(row, defaultCountry) })),
+        customers.map((row) => ({
+          id: row.id,
+          updatedAt: row.updatedAt,
+          fields: toCustomerFields(row, defaultCountry),
+        })),
       );
       return { count: customers.length };
     },

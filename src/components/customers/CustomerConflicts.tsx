@@ -16,7 +16,20 @@ import { useUnsentEdits } from '@/sync/useQueuedEdits';
 import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
 import { SyncMarker } from '../sync/SyncMarker';
 
-const COMPARED_FIELDS = ['name', 'companyName', 'phones', 'email', 'title', 'amount', 'currency', 'status', 'type', 'text', 'at', 'deleted'] as const;
+const COMPARED_FIELDS = [
+  'name',
+  'companyName',
+  'phones',
+  'email',
+  'title',
+  'amount',
+  'currency',
+  'status',
+  'type',
+  'text',
+  'at',
+  'deleted',
+] as const;
 
 function formatValue(field: (typeof COMPARED_FIELDS)[number], value: unknown, formatters: Formatters): string {
   if (value === null) return '';

@@ -39,7 +39,12 @@ export function CustomerContacts({ customer }: { customer: Customer }) {
           />
         ) : null}
         {!firstPhone && email ? (
-          <Button icon="mail" label={t('customers.card.write')} style={{ flex: 1 }} onPress={() => composeMail(email)} />
+          <Button
+            icon="mail"
+            label={t('customers.card.write')}
+            style={{ flex: 1 }}
+            onPress={() => composeMail(email)}
+          />
         ) : null}
         {canEdit && (
           <Button

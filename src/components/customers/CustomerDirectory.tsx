@@ -76,10 +76,17 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
     <TabListScreen
       title={t('common.tabs.customers')}
       subtitle={
-        totalCount === null ? '' : t('customers.directory.count', { count: totalCount, total: formatNumber(totalCount) })
+        totalCount === null
+          ? ''
+          : t('customers.directory.count', { count: totalCount, total: formatNumber(totalCount) })
       }
       titleAccessory={
-        <Button icon="add" label={t('common.actions.add')} aria-label={t('customers.customer.add')} onPress={openCustomerForm} />
+        <Button
+          icon="add"
+          label={t('common.actions.add')}
+          aria-label={t('customers.customer.add')}
+          onPress={openCustomerForm}
+        />
       }
       listRef={listRef}
       list={{ ...list, items: rows }}
@@ -99,7 +106,12 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
           <View style={styles.headerArea} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />
           <Column gap={SPACE.sm} style={styles.controls}>
             <ConflictNotice onReview={onSelect} />
-            <SearchField icon="filter" label={t('customers.directory.search')} value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              icon="filter"
+              label={t('customers.directory.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
             {search.isTruncated && <Text variant="caption">{t('customers.directory.truncated')}</Text>}
             {previousLetter && !isSearching ? (
               <Button
@@ -115,7 +127,12 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
       overlay={
         hasRail &&
         headerHeight > 0 && (
-          <LetterRail letter={startLetter} usedLetters={usedLetters} onSelect={jumpToLetter} top={headerHeight + SPACE.sm} />
+          <LetterRail
+            letter={startLetter}
+            usedLetters={usedLetters}
+            onSelect={jumpToLetter}
+            top={headerHeight + SPACE.sm}
+          />
         )
       }
     />

@@ -42,7 +42,12 @@ export function CustomerFields({ form: { control, trigger, setFocus } }: { form:
         onSubmitEditing={() => setFocus('phones.0.number')}
       />
       {phoneFields.map(({ id }, index) => (
-        <PhoneField key={id} control={control} index={index} onRemove={phoneFields.length > 1 ? () => remove(index) : undefined} />
+        <PhoneField
+          key={id}
+          control={control}
+          index={index}
+          onRemove={phoneFields.length > 1 ? () => remove(index) : undefined}
+        />
       ))}
       {phoneFields.length < MAX_PHONE_COUNT && (
         <Button

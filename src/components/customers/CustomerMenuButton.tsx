@@ -47,6 +47,10 @@ export function CustomerMenuButton({ customer, onDeleted }: { customer: Customer
     },
   ]);
   return (
-    <IconButton icon="ellipsis-horizontal" label={t('customers.card.menu')} onPress={() => showMenuSheet(customer.name, items)} />
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('customers.card.menu')}
+      onPress={() => showMenuSheet(customer.name, items)}
+    />
   );
 }

@@ -30,7 +30,9 @@ export const CustomerRow = memo(function CustomerRow({ customer, onPress, ...row
   return (
     <ListRow
       {...rowProps}
-      label={compact([customer.name, subtitle, openCount, ...totals, syncState && t(`common.sync.${syncState}`)]).join(', ')}
+      label={compact([customer.name, subtitle, openCount, ...totals, syncState && t(`common.sync.${syncState}`)]).join(
+        ', ',
+      )}
       onPress={() => onPress(customer.id)}
       leading={<Avatar name={customer.name} />}
       trailing={

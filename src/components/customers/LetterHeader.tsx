@@ -44,7 +44,12 @@ export function LetterHeader(props: LetterChoiceProps) {
     <Touchable
       label={`${props.letter}, ${title}`}
       onPress={() => showSheet({ title, content: <LetterGrid {...props} /> })}
-      style={{ alignSelf: 'flex-start', justifyContent: 'flex-end', paddingHorizontal: GUTTER, paddingBottom: SPACE.xs }}
+      style={{
+        alignSelf: 'flex-start',
+        justifyContent: 'flex-end',
+        paddingHorizontal: GUTTER,
+        paddingBottom: SPACE.xs,
+      }}
     >
       <Text variant="figureLarge" color="accentText">
         {props.letter}

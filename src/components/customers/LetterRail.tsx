@@ -8,7 +8,13 @@ import { defineStyles } from '@/theme/theme';
 import { FloatingCard } from '../Card';
 import { Text } from '../Text';
 import type { LetterChoiceProps } from './LetterHeader';
-import { findAdjacentLetter, findLetterAt, getLetterOffset, listRailLetters, RAIL_LINE_HEIGHT } from './letterRailLayout';
+import {
+  findAdjacentLetter,
+  findLetterAt,
+  getLetterOffset,
+  listRailLetters,
+  RAIL_LINE_HEIGHT,
+} from './letterRailLayout';
 
 const PREVIEW_SIZE = 56;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

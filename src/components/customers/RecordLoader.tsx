@@ -18,7 +18,7 @@ interface RecordLoaderProps<Item> {
   kind: RecordKind;
   /** Null for a new record. */
   record: LiveDocument<Item> | null;
-  canEdit(item: Item, userId: string): boolean;
+  canEdit(item: NoInfer<Item>, userId: string): boolean;
   children(target: FormTarget<Item>): ReactNode;
 }
 

@@ -47,7 +47,9 @@ export function RecordSection({ kind, customerId, list, children }: RecordSectio
       }}
     >
       {list.items.length > 0 ? children : <SectionState kind={kind} list={list} />}
-      {list.hasMore && !isOffline && <Button variant="plain" label={t(`customers.${kind}.showMore`)} onPress={list.loadMore} />}
+      {list.hasMore && !isOffline && (
+        <Button variant="plain" label={t(`customers.${kind}.showMore`)} onPress={list.loadMore} />
+      )}
     </Section>
   );
 }

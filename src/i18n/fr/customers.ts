@@ -15,7 +15,8 @@ export const customers: Translation<typeof english> = {
     endTitle: 'Aucun client à partir de cette lettre',
     emptyMessage: 'Ajoutez-en un ici, convertissez un prospect ou importez votre liste dans le portail web.',
     noMatch: 'Saisissez le début d’un nom, d’une société ou d’un e-mail, ou au moins trois chiffres d’un numéro.',
-    noCachedMatch: 'La recherche s’est limitée aux clients enregistrés sur ce téléphone. Reconnectez-vous pour l’étendre.',
+    noCachedMatch:
+      'La recherche s’est limitée aux clients enregistrés sur ce téléphone. Reconnectez-vous pour l’étendre.',
     truncated: 'Il peut y avoir d’autres résultats. Ajoutez quelques lettres pour les trouver.',
     conflict: 'Une modification est à vérifier',
     review: 'Vérifier',
@@ -97,7 +98,8 @@ export const customers: Translation<typeof english> = {
   hints: {
     required: 'Obligatoire.',
     contact: 'Un numéro de téléphone ou un e-mail est obligatoire.',
-    incompletePhone: 'Ce numéro semble incomplet. Il sera enregistré tel quel, mais ses appels risquent de ne pas être reconnus.',
+    incompletePhone:
+      'Ce numéro semble incomplet. Il sera enregistré tel quel, mais ses appels risquent de ne pas être reconnus.',
     amount: 'Obligatoire. Zéro ou plus, par exemple 1\u00a0250,50.',
     status: 'Les brouillons et les devis envoyés sont comptés comme en cours.',
     text: 'Obligatoire. Visible par toute l’entreprise.',
@@ -120,7 +122,8 @@ export const customers: Translation<typeof english> = {
   },
   form: {
     claimTitle: 'En enregistrant, vous en devenez responsable',
-    claimMessage: 'Personne ne suit encore cet élément. Après votre modification, personne d’autre ne pourra le modifier.',
+    claimMessage:
+      'Personne ne suit encore cet élément. Après votre modification, personne d’autre ne pourra le modifier.',
     lockedTitle: 'Modification impossible',
     lockedMessage: 'Cet élément appartient à un collègue ou a été supprimé.',
   },
