@@ -30,6 +30,19 @@ const DEFAULT_SCRIPT: CallerScript = {
   },
 };
 
+export const TEAMMATE_SCRIPT: CallerScript = {
+  id: 'teammate',
+  number: null,
+  language: 'en',
+  lines: ['Hi, I am at my desk.', 'If you have a customer waiting, put them through.'],
+  sentiment: 'neutral',
+  summary: {
+    en: 'A short call between teammates. The teammate is free and can take a waiting customer.',
+    tr: 'Ekip içi kısa bir görüşme. Ekip arkadaşı müsait, bekleyen müşteriyi alabilir.',
+    fr: 'Bref appel entre collègues. La personne appelée est disponible et peut prendre un client en attente.',
+  },
+};
+
 export const CALLER_SCRIPTS: CallerScript[] = [
   {
     id: 'ayse',

@@ -24,3 +24,10 @@ export const renewCallAction = defineAction({
   input: z.object({ callId: idSchema }),
   output: z.null(),
 });
+
+/** A phone sends this when it loses a call without the PBX's confirmation, so that it can be rung again at once. */
+export const leaveCallAction = defineAction({
+  name: 'leaveCall',
+  input: z.object({ callId: idSchema }),
+  output: z.null(),
+});

@@ -30,6 +30,7 @@ export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 const ringAttemptSchema = z.object({
   userId: z.string(),
+  /** The extension that the PBX was told to ring. Empty when the server skipped the user. */
   extension: z.string().default(''),
   /** The `step` of the PBX request that rang or skipped this user. */
   step: z.int().default(0),

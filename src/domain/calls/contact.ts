@@ -1,37 +1,23 @@
 import { z } from 'zod';
-import { makeNullable, timestampSchema } from '../fields';
+import { activitySchema } from '../customers/activity';
+import { customerSchema } from '../customers/customer';
+import { proposalSchema } from '../customers/proposal';
+import { makeNullable } from '../fields';
+import { leadSchema } from '../leads/lead';
 
 /** The CRM record that matched a call's remote number, as it was when the call started. */
 export const contactSchema = z.object({
   kind: z.enum(['customer', 'lead']),
   name: z.string(),
   companyName: makeNullable(z.string()),
-  lastActivity: makeNullable(
-    z.object({
-      type: z.enum(['call', 'chat', 'note', 'meeting', 'email']),
-      text: z.string(),
-      at: timestampSchema,
-      userId: makeNullable(z.string()),
-    }),
-  ),
+  lastActivity: makeNullable(activitySchema.pick({ type: true, text: true, at: true, userId: true })),
+  /** The latest ten. The count and the totals cover them all. */
   openProposals: z
-    .array(
-      z.object({
-        id: z.string(),
-        title: z.string(),
-        amount: z.string(),
-        currency: z.string(),
-        status: z.enum(['draft', 'sent', 'accepted', 'rejected']),
-      }),
-    )
+    .array(proposalSchema.pick({ id: true, title: true, amount: true, currency: true, status: true }))
     .default([]),
+  openProposalCount: customerSchema.shape.openProposalCount,
+  openProposalTotals: customerSchema.shape.openProposalTotals,
   /** Null for a customer, and for a lead of another department. */
-  lead: makeNullable(
-    z.object({
-      status: z.enum(['new', 'contacted', 'qualified', 'won', 'lost']),
-      source: z.enum(['web_form', 'chatbot']),
-      message: z.string(),
-    }),
-  ),
+  lead: makeNullable(leadSchema.pick({ status: true, source: true, message: true })),
 });
 export type Contact = z.infer<typeof contactSchema>;

@@ -2,6 +2,7 @@ import { defineQuery } from '../query';
 import { callSchema } from './call';
 import { callBackSchema } from './callBack';
 import type { CallFilter } from './callView';
+import { callReportSchema } from './report';
 
 /** `viewerKeys` comes from `listViewerKeys`. The result includes live calls, whose `endedAt` is null. */
 function defineHistoryQuery(filter: CallFilter) {
@@ -30,6 +31,15 @@ export const queryExpiredCalls = defineQuery({
   schema: callSchema,
   parameters: { before: ['expiresAt', '<'] },
   orderBy: [['expiresAt', 'asc']],
+  pageSize: 200,
+  isCollectionGroup: true,
+});
+
+export const queryEarlyReports = defineQuery({
+  path: 'earlyCallReports',
+  schema: callReportSchema,
+  parameters: { before: ['receivedAt', '<'] },
+  orderBy: [['receivedAt', 'asc']],
   pageSize: 200,
   isCollectionGroup: true,
 });

@@ -4,7 +4,7 @@ import type { User } from '../directory/user';
 import type { Call, RingAttempt, SkipReason } from './call';
 
 /** How long a ringing phone stays reserved after its deadline, while the PBX's next request is on its way. */
-export const RING_GRACE_MS = 10_000;
+const RING_GRACE_MS = 10_000;
 /** A ring that ends this close to its deadline has timed out, and was not declined. */
 const TIMER_TOLERANCE_MS = 500;
 
@@ -35,7 +35,7 @@ export function stopRinging(call: Call, ending: Pick<RingAttempt, 'result'> & Pa
 /** Ends a ring that the PBX has given up on. Without the phone's final `sipStatus`, the time tells why. */
 export function abandonRing(call: Call, sipStatus: number | undefined, now: number): Call {
   const hasTimedOut = now >= (call.ringDeadline ?? now) - TIMER_TOLERANCE_MS;
-  const status = sipStatus ?? (hasTimedOut ? 408 : 486);
+  const status = sipStatus || (hasTimedOut ? 408 : 486);
   if ([486, 600, 603].includes(status)) return stopRinging(call, { result: 'declined' }, now);
   if (hasTimedOut || [408, 487].includes(status)) return stopRinging(call, { result: 'no_answer' }, now);
   return stopRinging(call, { result: 'skipped', skipReason: 'offline' }, now);
@@ -52,7 +52,7 @@ export function ringFirstAvailable(
     const skipReason = getSkipReason(candidate, now);
     return {
       userId: candidate.user.id,
-      extension: candidate.user.extensionNumber ?? '',
+      extension: skipReason ? '' : (candidate.user.extensionNumber ?? ''),
       step,
       result: skipReason ? 'skipped' : 'ringing',
       skipReason,
@@ -77,4 +77,9 @@ export function ringFirstAvailable(
 
 export function findRingingAttempt(call: Pick<Call, 'attempts'>): RingAttempt | undefined {
   return call.attempts.find(({ result }) => result === 'ringing');
+}
+
+/** Returns the ring that answered the PBX's request `step`, or a later request if that one was overtaken. */
+export function findStepAttempt(call: Pick<Call, 'attempts'>, step: number): RingAttempt | undefined {
+  return call.attempts.find((attempt) => attempt.step >= step && attempt.extension !== '');
 }

@@ -1,13 +1,13 @@
-import { compact, union } from 'es-toolkit';
+import { compact, union, without } from 'es-toolkit';
 import { CALL_RENEWAL_INTERVAL_MS } from './actions';
 import { isInternalCall, type Call, type RingAttempt } from './call';
 import { getFailureOutcome, type EndCause } from './outcome';
-import { findRingingAttempt, stopRinging } from './ringOrder';
+import { stopRinging } from './ringOrder';
 
 // Each transition returns `call` itself when it changes nothing, and accepts reports in any order.
 
 /** Outlasts one lost renewal. */
-export const CALL_LEASE_MS = 2.5 * CALL_RENEWAL_INTERVAL_MS;
+const CALL_LEASE_MS = 2.5 * CALL_RENEWAL_INTERVAL_MS;
 
 function queueAnalysis(call: Call): Call {
   const isComplete = call.answeredAt !== null && call.endedAt !== null;
@@ -40,7 +40,7 @@ export function answerCall(call: Call, extensionUserId: string | null, now: numb
   return queueAnalysis(renewLease(answered, now));
 }
 
-/** Ends a call without a report from the PBX: nobody is left to ring, or its lease has expired. */
+/** Ends a call without a report from the PBX: its `endedAt` is an estimate. */
 export function closeCall(call: Call, now: number): Call {
   if (call.endedAt !== null) return call;
   const endedAt = Math.max(now, call.answeredAt ?? call.startedAt);
@@ -72,7 +72,15 @@ export function transferCall(call: Call, fromUserId: string, toUserId: string, n
   return renewLease(transferred, now);
 }
 
-/** Returns the users whose phones `call` occupies. */
-export function listReservedUserIds(call: Call): string[] {
-  return call.endedAt === null ? union(call.connectedUserIds, compact([findRingingAttempt(call)?.userId])) : [];
+/** Frees a user whose phone has lost a connected or outgoing call. The call ends when its last user has left. */
+export function leaveCall(call: Call, userId: string, now: number): Call {
+  if (call.endedAt !== null || !call.connectedUserIds.includes(userId)) return call;
+  const connectedUserIds = without(call.connectedUserIds, userId);
+  return connectedUserIds.length > 0 ? { ...call, connectedUserIds } : closeCall(call, now);
+}
+
+/** Ends a call whose lease has run out, at the last time that it was known to be live. */
+export function expireCall(call: Call, now: number): Call {
+  if (call.expiresAt === null || call.expiresAt >= now) return call;
+  return closeCall(call, Math.min(now, call.ringDeadline ?? call.updatedAt));
 }

@@ -1,0 +1,81 @@
+import { GrpcStatus, type DocumentData, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
+import type { z } from 'zod';
+import type { BoundQuery } from '@/domain/query';
+import { buildQuery, firestore, parseSnapshot } from '../core/firestore';
+
+/**
+ * Commits its writes together, and only if none of the written documents has changed since it was read.
+ * An Admin SDK transaction locks everything that it reads, so simultaneous callers, who all read the same ring order,
+ * would deadlock and then back off for seconds.
+ */
+export class OptimisticTransaction {
+  private readonly snapshotsByPath = new Map<string, DocumentSnapshot>();
+  private readonly batch = firestore.batch();
+  private hasWrites = false;
+
+  /** Fetches `refs` in one round trip, after which reading them costs nothing. */
+  async prefetch(refs: readonly DocumentReference[]): Promise<void> {
+    const unreadRefs = refs.filter((ref) => !this.snapshotsByPath.has(ref.path));
+    if (unreadRefs.length === 0) return;
+    for (const snapshot of await firestore.getAll(...unreadRefs)) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
+  }
+
+  async read<Item>(ref: DocumentReference, schema: z.ZodType<Item>): Promise<Item | null> {
+    await this.prefetch([ref]);
+    return parseSnapshot(this.snapshotsByPath.get(ref.path), schema);
+  }
+
+  async readFirst<Item>(companyId: string, query: BoundQuery<Item>): Promise<Item | null> {
+    const [snapshot] = (await buildQuery(companyId, query).limit(1).get()).docs;
+    if (snapshot) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
+    return parseSnapshot(snapshot, query.schema);
+  }
+
+  /** Updates `fields` of a document that existed when it was read, and otherwise creates it. */
+  write(ref: DocumentReference, fields: DocumentData): void {
+    const lastUpdateTime = this.snapshotsByPath.get(ref.path)?.updateTime;
+    if (lastUpdateTime) this.batch.update(ref, fields, { lastUpdateTime });
+    else this.batch.create(ref, fields);
+    this.hasWrites = true;
+  }
+
+  /** Deletes a document that existed when it was read, and otherwise requires that it still does not exist. */
+  ensureAbsent(ref: DocumentReference): void {
+    const lastUpdateTime = this.snapshotsByPath.get(ref.path)?.updateTime;
+    this.batch.delete(ref, lastUpdateTime ? { lastUpdateTime } : { exists: false });
+    this.hasWrites = true;
+  }
+
+  async commit(): Promise<void> {
+    if (this.hasWrites) await this.batch.commit();
+  }
+}
+
+const CONFLICT_CODES: unknown[] = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+];
+
+/** Runs `operate` and commits its writes, and starts again after each conflict. */
+export function runOptimisticTransaction<Result>(
+  operate: (transaction: OptimisticTransaction) => Promise<Result>,
+): Promise<Result> {
+  return pRetry(
+    async () => {
+      const transaction = new OptimisticTransaction();
+      const result = await operate(transaction);
+      await transaction.commit();
+      return result;
+    },
+    {
+      retries: 50,
+      minTimeout: 5,
+      maxTimeout: 100,
+      randomize: true,
+      shouldRetry: ({ error }) => 'code' in error && CONFLICT_CODES.includes(error.code),
+    },
+  );
+}
