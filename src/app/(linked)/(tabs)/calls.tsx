@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
-import { TabActions } from '@/components/shell/TabActions';
-
-export default function CallsRoute() {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen isTabRoot title={t('common.tabs.calls')} actions={<TabActions />}>
-      {null}
-    </ScrollScreen>
-  );
-}
+export { CallsScreen as default } from '@/components/calls/CallsScreen';
