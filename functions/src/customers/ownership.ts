@@ -5,9 +5,9 @@ import { canReassignFrom, isManagerOf } from '@/domain/customers/record';
 import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { handleAction } from '../core/callable';
-import { buildQuery, firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
+import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
 import type { MembershipLoss } from '../core/serverModule';
-import { isEditedByAgent, PANEL_WRITE_TIMES } from '../panel/recordStore';
+import { releaseRecords } from '../panel/recordStore';
 import { queryOwnedRecords } from './queries';
 
 export const reassignCustomer = handleAction(reassignCustomerAction, ({ customerId, ownerId }, caller) => {
@@ -28,23 +28,10 @@ export const reassignCustomer = handleAction(reassignCustomerAction, ({ customer
   });
 });
 
-async function releaseRecords(companyId: string, collection: string, ownerId: string): Promise<void> {
-  const query = queryOwnedRecords({ collection, ownerId });
-  const releasedCount = await firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(buildQuery(companyId, query).limit(query.pageSize));
-    for (const snapshot of docs) {
-      // The release is the panel's own change, so it neither causes a conflict nor hides an agent's earlier edit.
-      const times = isEditedByAgent(snapshot.data()) ? { updatedAt: FieldValue.serverTimestamp() } : PANEL_WRITE_TIMES;
-      transaction.update(snapshot.ref, { ownerId: null, ...times });
-    }
-    return docs.length;
-  });
-  if (releasedCount === query.pageSize) await releaseRecords(companyId, collection, ownerId);
-}
-
 /** Customers belong to no department, so only leaving the company frees them. */
 export async function releaseCustomerRecords({ companyId, userId, isRemoved }: MembershipLoss): Promise<void> {
   if (!isRemoved) return;
-  await releaseRecords(companyId, 'customers', userId);
-  await releaseRecords(companyId, 'proposals', userId);
+  for (const collection of ['customers', 'proposals']) {
+    await releaseRecords(companyId, queryOwnedRecords({ collection, ownerId: userId }), 'ownerId');
+  }
 }

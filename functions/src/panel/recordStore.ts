@@ -1,7 +1,8 @@
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
-import { FieldValue, type DocumentData, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
-import { firestore, getDocumentRef } from '../core/firestore';
+import type { BoundQuery } from '@/domain/query';
+import { buildQuery, firestore, getDocumentRef } from '../core/firestore';
 import { toJsonValue } from './jsonValue';
 
 export interface RecordChange {
@@ -30,7 +31,7 @@ export interface RecordInput {
 }
 
 /** The times of a panel write. `updatedAt` differs from `panelUpdatedAt` once an agent has written. */
-export const PANEL_WRITE_TIMES = {
+const PANEL_WRITE_TIMES = {
   updatedAt: FieldValue.serverTimestamp(),
   panelUpdatedAt: FieldValue.serverTimestamp(),
 };
@@ -39,7 +40,7 @@ function isSameValue(first: unknown, second: unknown): boolean {
   return isEqual(toJsonValue(first), toJsonValue(second));
 }
 
-export function isEditedByAgent(stored: DocumentData): boolean {
+function isEditedByAgent(stored: DocumentData): boolean {
   return !isEqual(stored.updatedAt, stored.panelUpdatedAt);
 }
 
@@ -65,7 +66,7 @@ async function writeRecords(
   if (plans.length === 0) return;
   const refs = plans.map(({ id }) => getDocumentRef(companyId, `${store.collection}/${id}`));
   const committedChanges = await firestore.runTransaction(async (transaction) => {
-    const snapshots: DocumentSnapshot[] = await transaction.getAll(...refs);
+    const snapshots = await transaction.getAll(...refs);
     const changes = snapshots.flatMap((snapshot, index) => {
       const before = snapshot.data();
       const record = plans[index]?.planWrite(before);
@@ -92,4 +93,18 @@ export function deleteRecord(store: RecordStore, companyId: string, id: string):
   return writeRecords(store, companyId, [
     { id, planWrite: (stored) => (stored && !stored.deleted ? { ...stored, deleted: true } : null) },
   ]);
+}
+
+/** Sets `ownerField` to null on every record of `query`, which must filter on that field. */
+export async function releaseRecords(companyId: string, query: BoundQuery<unknown>, ownerField: string): Promise<void> {
+  const releasedCount = await firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(buildQuery(companyId, query).limit(query.pageSize));
+    for (const snapshot of docs) {
+      // The release is the panel's own change, so it neither causes a conflict nor hides an agent's earlier edit.
+      const times = isEditedByAgent(snapshot.data()) ? { updatedAt: FieldValue.serverTimestamp() } : PANEL_WRITE_TIMES;
+      transaction.update(snapshot.ref, { [ownerField]: null, ...times });
+    }
+    return docs.length;
+  });
+  if (releasedCount === query.pageSize) await releaseRecords(companyId, query, ownerField);
 }

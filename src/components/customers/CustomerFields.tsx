@@ -3,12 +3,19 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CustomerForm } from '@/customers/customerForm';
 import { MAX_PHONE_COUNT } from '@/domain/customers/customer';
+import { SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
 import { PhoneField } from './PhoneField';
 
+interface CustomerFieldsProps {
+  form: CustomerForm;
+  /** The customer being saved. With it, a phone field names any other customer who has that number. */
+  customerId?: string;
+}
+
 /** The inputs of `useCustomerForm`, as children for a `FormScreen`. */
-export function CustomerFields({ form: { control, trigger, setFocus } }: { form: CustomerForm }) {
+export function CustomerFields({ form: { control, trigger, setFocus }, customerId }: CustomerFieldsProps) {
   const { t } = useTranslation();
   const { fields: phoneFields, append, remove } = useFieldArray({ control, name: 'phones' });
   const { isSubmitted } = useFormState({ control });
@@ -46,6 +53,7 @@ export function CustomerFields({ form: { control, trigger, setFocus } }: { form:
           key={id}
           control={control}
           index={index}
+          customerId={customerId}
           onRemove={phoneFields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
@@ -54,7 +62,7 @@ export function CustomerFields({ form: { control, trigger, setFocus } }: { form:
           variant="plain"
           icon="add"
           label={t('customers.customer.addPhone')}
-          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -8 }}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -SPACE.sm }}
           onPress={() => append({ number: '' })}
         />
       )}

@@ -20,7 +20,7 @@ function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { pref
       onSave={(contact) => saveCustomer(id, original, contact)}
       onSaved={original ? undefined : () => router.replace(`/customer/${id}`)}
     >
-      <CustomerFields form={form} />
+      <CustomerFields form={form} customerId={id} />
     </RecordFormScreen>
   );
 }

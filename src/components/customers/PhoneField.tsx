@@ -1,33 +1,43 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CustomerForm } from '@/customers/customerForm';
+import { queryCustomersByPhone } from '@/domain/customers/queries';
 import { parsePhoneNumber } from '@/domain/phoneNumber';
 import { useCompany } from '@/session/sessionStore';
+import { useLiveList } from '@/sync/useLiveList';
 import { FormTextField } from '../FormTextField';
 import { IconButton } from '../IconButton';
 
 interface PhoneFieldProps {
   control: CustomerForm['control'];
   index: number;
+  customerId?: string;
   onRemove?(): void;
 }
 
-export function PhoneField({ control, index, onRemove }: PhoneFieldProps) {
+export function PhoneField({ control, index, customerId, onRemove }: PhoneFieldProps) {
   const { t } = useTranslation();
   const { defaultCountry } = useCompany();
   const name = `phones.${index}.number` as const;
   const number = useWatch({ control, name });
   const isTouched = useFormState({ control, name }).touchedFields.phones?.[index]?.number;
-  const isIncomplete = isTouched && number && !parsePhoneNumber(number, defaultCountry);
+  const phone = parsePhoneNumber(number, defaultCountry);
+  const matches = useLiveList(customerId && phone ? queryCustomersByPhone({ phone }) : null, { isMirrored: false });
+  const duplicate = matches.items.find(({ id }) => id !== customerId);
   const position = index + 1;
-  const defaultHint = index === 0 ? t('customers.hints.contact') : undefined;
+
+  function getHint(): string | undefined {
+    if (duplicate) return t('customers.hints.duplicatePhone', { name: duplicate.name });
+    if (isTouched && number && !phone) return t('customers.hints.incompletePhone');
+    return index === 0 ? t('customers.hints.contact') : undefined;
+  }
 
   return (
     <FormTextField
       control={control}
       name={name}
       label={index === 0 ? t('customers.fields.phones') : t('customers.fields.otherPhone', { position })}
-      hint={isIncomplete ? t('customers.hints.incompletePhone') : defaultHint}
+      hint={getHint()}
       inputMode="tel"
       isMono
       trailing={

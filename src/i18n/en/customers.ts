@@ -94,6 +94,7 @@ export const customers = {
   hints: {
     required: 'Required.',
     contact: 'A phone number or an email is required.',
+    duplicatePhone: '{{name}} already has this number.',
     incompletePhone: 'This number looks incomplete. It is saved as typed, but calls may not match it.',
     amount: 'Required. Zero or more, such as 1,250.50.',
     status: 'Draft and sent proposals count as open.',

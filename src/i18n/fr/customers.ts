@@ -98,6 +98,7 @@ export const customers: Translation<typeof english> = {
   hints: {
     required: 'Obligatoire.',
     contact: 'Un numéro de téléphone ou un e-mail est obligatoire.',
+    duplicatePhone: '{{name}} a déjà ce numéro.',
     incompletePhone:
       'Ce numéro semble incomplet. Il sera enregistré tel quel, mais ses appels risquent de ne pas être reconnus.',
     amount: 'Obligatoire. Zéro ou plus, par exemple 1\u00a0250,50.',

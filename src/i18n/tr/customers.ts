@@ -97,6 +97,7 @@ export const customers: Translation<typeof english> = {
   hints: {
     required: 'Zorunlu.',
     contact: 'Telefon numarası veya e-posta zorunludur.',
+    duplicatePhone: 'Bu numara başka bir müşteride de kayıtlı: {{name}}.',
     incompletePhone: 'Bu numara eksik görünüyor. Yazdığınız gibi kaydedilir, ancak çağrılarla eşleşmeyebilir.',
     amount: 'Zorunlu. Sıfır veya üzeri, örneğin 1.250,50.',
     status: 'Taslak ve gönderilmiş teklifler açık sayılır.',
