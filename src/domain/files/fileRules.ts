@@ -28,8 +28,9 @@ const EXECUTABLE_SIGNATURES = [
   [0x64, 0x65, 0x78, 0x0a], // Dalvik
   [0x23, 0x21, 0x2f], // "#!/"
   [0x23, 0x21, 0x20, 0x2f], // "#! /"
-  [0x4d, 0x5a], // DOS and Windows
 ];
+/** "MZ". A text file can start with these letters too, but only an executable's header holds a zero byte. */
+const WINDOWS_SIGNATURE = [0x4d, 0x5a];
 
 /** Control characters, lone surrogates, and the format characters that can disguise an extension. */
 const HIDDEN_CHARACTERS = /[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
@@ -67,7 +68,8 @@ function hasExecutableName(fileName: string): boolean {
 }
 
 function hasExecutableSignature(leadingBytes: Uint8Array): boolean {
-  return EXECUTABLE_SIGNATURES.some((signature) => signature.every((byte, index) => leadingBytes[index] === byte));
+  const hasPrefix = (signature: number[]) => signature.every((byte, index) => leadingBytes[index] === byte);
+  return EXECUTABLE_SIGNATURES.some(hasPrefix) || (hasPrefix(WINDOWS_SIGNATURE) && leadingBytes.includes(0));
 }
 
 /** Returns why a file may not be sent, or null when it may. */
