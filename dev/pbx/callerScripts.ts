@@ -63,7 +63,7 @@ export const CALLER_SCRIPTS: CallerScript[] = [
   },
   {
     id: 'mert',
-    number: '+905324440718',
+    number: '+905559024416',
     language: 'tr',
     lines: [
       'Merhaba, ben Ege Lojistik’ten Mert Yılmaz.',
@@ -79,7 +79,7 @@ export const CALLER_SCRIPTS: CallerScript[] = [
   },
   {
     id: 'alice',
-    number: '+33639981234',
+    number: '+33639981204',
     language: 'fr',
     lines: [
       'Bonjour, ici Alice Moreau, de l’Atelier Rive.',
