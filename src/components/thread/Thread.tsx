@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useIsOffline } from '@/sync/connectivity';
 import type { LiveList } from '@/sync/useLiveList';
@@ -11,22 +11,8 @@ import { Column } from '../Flex';
 import { LoadStateView, type StateMessageProps } from '../States';
 import { JumpButton } from './JumpButton';
 import { ThreadLine } from './ThreadLine';
-import {
-  buildThreadRows,
-  countMessagesAfter,
-  type GroupPosition,
-  type ThreadMessage,
-  type ThreadRow,
-} from './threadRows';
-
-/** The thread follows new messages while its end is within this fraction of its height. */
-const FOLLOW_THRESHOLD = 0.2;
-const SCROLL_ANCHOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  // A message that arrives during an animated scroll would find the list away from its end, and stop the following.
-  animateAutoScrollToBottom: false,
-};
+import { buildThreadRows, type GroupPosition, type ThreadMessage, type ThreadRow } from './threadRows';
+import { useThreadScroll } from './useThreadScroll';
 
 interface ThreadProps<Message> {
   /** The accessible name. */
@@ -50,24 +36,8 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
   const { label, messages, history, renderMessage, getMessageType } = props;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const listRef = useRef<FlashListRef<ThreadRow<Message>>>(null);
   const rows = useMemo(() => buildThreadRows(messages, history.hasMore), [messages, history.hasMore]);
-  const sentMessages = useMemo(() => messages.filter(({ delivery }) => delivery === 'sent'), [messages]);
-  /** The newest message at the moment when the user scrolled away from the end. Null while following. */
-  const [lastSeenId, setLastSeenId] = useState<string | null>(null);
-
-  const lastMessage = messages.at(-1);
-  const sendingId = lastMessage?.delivery === 'sending' ? lastMessage.id : null;
-  useEffect(() => {
-    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
-  }, [sendingId]);
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isFollowing = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setLastSeenId((id) => (isFollowing ? null : (id ?? sentMessages.at(-1)?.id ?? null)));
-  }
+  const { listProps, newMessageCount, scrollToEnd } = useThreadScroll(messages);
 
   const renderRow = useCallback<ListRenderItem<ThreadRow<Message>>>(
     ({ item: { message, startsDay, ...position } }) => (
@@ -82,15 +52,13 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
   return (
     <Column fill role="region" aria-label={label}>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={rows}
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => getMessageType?.(message)}
         renderItem={renderRow}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        onScroll={handleScroll}
         onStartReached={history.loadMore}
         onStartReachedThreshold={0.5}
         ListHeaderComponent={
@@ -106,12 +74,7 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
           </View>
         }
       />
-      {lastSeenId !== null && (
-        <JumpButton
-          newMessageCount={countMessagesAfter(sentMessages, lastSeenId)}
-          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
-        />
-      )}
+      {newMessageCount !== null && <JumpButton newMessageCount={newMessageCount} onPress={scrollToEnd} />}
     </Column>
   );
 }
