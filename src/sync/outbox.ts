@@ -114,6 +114,10 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
     void deliverNextEntry(threadId);
   }
 
+  function discardFailedEntries(threadId: string): void {
+    for (const entry of listEntries(threadId)) if (entry.delivery === 'failed') discardEntry(entry.id);
+  }
+
   /** Returns the thread's entries that are not among `serverMessages`, oldest first, and discards those that are. */
   function usePendingEntries(threadId: string, serverMessages: readonly Entity[]): Entry[] {
     useEffect(() => {
@@ -126,7 +130,7 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
     );
   }
 
-  return { enqueueEntry, retryFailedEntries, discardEntry, listEntries, usePendingEntries };
+  return { enqueueEntry, retryFailedEntries, discardEntry, discardFailedEntries, listEntries, usePendingEntries };
 }
 
 function includesId(entities: readonly Entity[], id: string): boolean {
