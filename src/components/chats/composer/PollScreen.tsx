@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useFieldArray, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getChatPath } from '@/chats/chatPath';
+import { messageOutbox } from '@/chats/messageOutbox';
+import { createPollFormSchema } from '@/chats/pollForm';
+import { chatSchema, isChatOwner } from '@/domain/chats/chat';
+import { MAX_POLL_OPTION_COUNT, MIN_POLL_OPTION_COUNT, type PollInput } from '@/domain/chats/message';
+import { buildPollContent } from '@/domain/chats/writes';
+import { showToast } from '@/lib/toast';
+import { goBack } from '@/navigation/goBack';
+import { useAccess } from '@/session/sessionStore';
+import { isOffline } from '@/sync/connectivity';
+import { useLiveDocument } from '@/sync/useLiveDocument';
+import { Button } from '../../Button';
+import { FormTextField } from '../../FormTextField';
+import { IconButton } from '../../IconButton';
+import { FormScreen } from '../../screen/FormScreen';
+
+const EMPTY_OPTION = { text: '' };
+
+export function PollScreen({ chatId }: { chatId: string }) {
+  const { t } = useTranslation();
+  const { userId } = useAccess();
+  const chat = useLiveDocument(getChatPath(chatId), chatSchema).item;
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createPollFormSchema(t)),
+    defaultValues: { question: '', options: [EMPTY_OPTION, EMPTY_OPTION] },
+  });
+  const { fields, append, remove } = useFieldArray({ control, name: 'options' });
+
+  function sendPoll(poll: PollInput): void {
+    if (isOffline()) return showToast(t('chats.notices.offlineOwner'), 'negative');
+    if (!chat || !isChatOwner(chat, userId)) return showToast(t('chats.failures.notOwner'), 'negative');
+    messageOutbox.enqueueEntry(chatId, buildPollContent(poll));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('chats.poll.title')}
+      subtitle={chat && t('chats.poll.recipient', { name: chat.visitorName || t('chats.visitor') })}
+      isDirty={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
+      submitLabel={t('chats.poll.send')}
+      onSubmit={handleSubmit(sendPoll)}
+    >
+      <FormTextField control={control} name="question" label={t('chats.poll.question')} autoFocus />
+      {fields.map(({ id }, index) => (
+        <FormTextField
+          key={id}
+          control={control}
+          name={`options.${index}.text`}
+          label={t('chats.poll.option', { number: index + 1 })}
+          trailing={
+            fields.length > MIN_POLL_OPTION_COUNT && (
+              <IconButton
+                icon="close"
+                variant="plain"
+                color="textSupporting"
+                label={t('chats.poll.removeOption', { number: index + 1 })}
+                onPress={() => remove(index)}
+              />
+            )
+          }
+        />
+      ))}
+      {fields.length < MAX_POLL_OPTION_COUNT && (
+        <Button variant="outlined" icon="add" label={t('chats.poll.addOption')} onPress={() => append(EMPTY_OPTION)} />
+      )}
+    </FormScreen>
+  );
+}
