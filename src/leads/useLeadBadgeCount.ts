@@ -1,3 +1,5 @@
+import { useLeadCount } from './useLeadCounts';
+
 export function useLeadBadgeCount(): number {
-  return 0;
+  return useLeadCount('new') ?? 0;
 }

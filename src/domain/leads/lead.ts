@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
+import type { SearchFields } from '../search';
 
 export const leadSourceSchema = z.enum(['web_form', 'chatbot']);
 export type LeadSource = z.infer<typeof leadSourceSchema>;
@@ -7,28 +8,28 @@ export type LeadSource = z.infer<typeof leadSourceSchema>;
 export const leadStatusSchema = z.enum(['new', 'contacted', 'qualified', 'won', 'lost']);
 export type LeadStatus = z.infer<typeof leadStatusSchema>;
 
-export const MAX_LEAD_CONTACT_LENGTH = 254;
+const MAX_CONTACT_LENGTH = 254;
 export const MAX_LEAD_MESSAGE_LENGTH = 10_000;
 
-/** A phone or email as the visitor typed it. Its format is not checked, because a typo must not cost a lead. */
-const contactInputSchema = makeNullable(z.string().trim().max(MAX_LEAD_CONTACT_LENGTH)).transform(
-  (text) => text || null,
-);
+/** Web forms send a field that was left blank as an empty string. */
+const optionalTextSchema = makeNullable(z.string().trim().max(MAX_CONTACT_LENGTH)).transform((text) => text || null);
 
 export const leadInputSchema = z.object({
   departmentId: idSchema,
   source: leadSourceSchema,
   name: nameSchema,
-  phone: contactInputSchema,
-  email: contactInputSchema,
+  /** The format of `phone` and `email` is not checked, because a visitor's typo must not cost a lead. */
+  phone: optionalTextSchema,
+  email: optionalTextSchema,
   message: z.string().trim().max(MAX_LEAD_MESSAGE_LENGTH).default(''),
-  chatId: makeNullable(idSchema),
+  chatId: optionalTextSchema.pipe(idSchema.nullable()),
 });
 export type LeadInput = z.infer<typeof leadInputSchema>;
 
 const leadCallSchema = z.object({
   callId: z.string(),
   userId: z.string(),
+  /** Repeats `CallOutcome`, whose module imports this one. */
   outcome: z.enum(['answered', 'missed', 'busy', 'unreachable', 'not_found', 'transferred', 'no_answer', 'cancelled']),
   startedAt: timestampSchema,
 });
@@ -53,4 +54,8 @@ export type Lead = z.infer<typeof leadSchema>;
 
 export function getLeadPath(leadId: string): string {
   return `leads/${leadId}`;
+}
+
+export function getLeadSearchFields({ name, email, phone }: Pick<Lead, 'name' | 'email' | 'phone'>): SearchFields {
+  return { texts: [name, email], phones: [phone] };
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
+import type { LeadStatus } from './lead';
 
-/** `leadCounts/{status}/byDepartment/{departmentId}`: the number of leads from each source. */
-export const leadCountsSchema = z.object({ id: z.string(), web_form: z.number(), chatbot: z.number() });
-export type LeadCounts = z.infer<typeof leadCountsSchema>;
+/** A department's number of leads from each source, for one status. `id` is the department's. */
+export const leadCountsSchema = z.object({ id: z.string(), web_form: z.int(), chatbot: z.int() });
+
+/** Returns the collection of the counts of `status`. A department without a document has no such leads. */
+export function getLeadCountsPath(status: LeadStatus): string {
+  return `leadCounts/${status}/byDepartment`;
+}

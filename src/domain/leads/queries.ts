@@ -1,6 +1,7 @@
+import { callSchema } from '../calls/call';
 import { defineQuery } from '../query';
+import { toTimeValue } from '../timeValue';
 import { leadSchema } from './lead';
-import { leadCountsSchema } from './leadCounts';
 import { noteSchema } from './note';
 
 const LEADS = { path: 'leads', schema: leadSchema, pageSize: 25 } as const;
@@ -8,15 +9,18 @@ const NEWEST_LEADS = { ...LEADS, orderBy: [['createdAt', 'desc']] } as const;
 const FOLLOW_UPS = { ...LEADS, orderBy: [['followUpAt', 'asc']] } as const;
 /** The rules refuse a phone's query of leads without this filter. */
 const IN_DEPARTMENTS = { departmentIds: ['departmentId', 'in'] } as const;
+const FROM_SOURCES = { ...IN_DEPARTMENTS, sources: ['source', 'in'] } as const;
+const WITH_STATUS = { status: ['status', '=='] } as const;
+const WITH_TOKEN = { token: ['searchTokens', 'array-contains'] } as const;
 
 export const queryLeads = defineQuery({
   ...NEWEST_LEADS,
-  parameters: { ...IN_DEPARTMENTS, sources: ['source', 'in'] },
+  parameters: FROM_SOURCES,
 });
 
 export const queryLeadsByStatus = defineQuery({
   ...NEWEST_LEADS,
-  parameters: { ...IN_DEPARTMENTS, sources: ['source', 'in'], status: ['status', '=='] },
+  parameters: { ...FROM_SOURCES, ...WITH_STATUS },
 });
 
 export const queryLatestNewLeads = defineQuery({
@@ -28,7 +32,12 @@ export const queryLatestNewLeads = defineQuery({
 
 export const queryLeadsByToken = defineQuery({
   ...NEWEST_LEADS,
-  parameters: { ...IN_DEPARTMENTS, token: ['searchTokens', 'array-contains'] },
+  parameters: { ...FROM_SOURCES, ...WITH_TOKEN },
+});
+
+export const queryLeadsByStatusAndToken = defineQuery({
+  ...NEWEST_LEADS,
+  parameters: { ...FROM_SOURCES, ...WITH_STATUS, ...WITH_TOKEN },
 });
 
 export const queryChatLeads = defineQuery({ ...LEADS, parameters: { ...IN_DEPARTMENTS, chatId: ['chatId', '=='] } });
@@ -54,17 +63,19 @@ export const queryOwnFollowUps = defineQuery({
   pageSize: 50,
 });
 
+/** The user's follow-ups that the server has not yet sent a reminder for, earliest first. */
+export const queryPendingReminders = defineQuery({
+  ...LEADS,
+  filters: [['reminderAt', '>', toTimeValue(0)]],
+  parameters: { ...IN_DEPARTMENTS, userId: ['assigneeId', '=='] },
+  orderBy: [['reminderAt', 'asc']],
+  pageSize: 50,
+});
+
 export const queryLeadNotes = defineQuery({
   path: 'leads/{leadId}/notes',
   schema: noteSchema,
   orderBy: [['createdAt', 'desc']],
-  pageSize: 25,
-});
-
-export const queryLeadCounts = defineQuery({
-  path: 'leadCounts/{status}/byDepartment',
-  schema: leadCountsSchema,
-  parameters: { departmentIds: ['__name__', 'in'] },
   pageSize: 25,
 });
 
@@ -96,4 +107,13 @@ export const queryDueReminders = defineQuery({
   orderBy: [['reminderAt', 'asc']],
   pageSize: 500,
   isCollectionGroup: true,
+});
+
+/** The calls that a conversion copies to the customer's timeline. */
+export const queryEarlierCalls = defineQuery({
+  path: 'calls',
+  schema: callSchema,
+  parameters: { phone: ['remoteNumber', '=='] },
+  orderBy: [['startedAt', 'desc']],
+  pageSize: 100,
 });

@@ -1,8 +1,10 @@
 import { isDepartmentManager, type Access } from '../linking/access';
 import type { Lead, LeadStatus } from './lead';
 
+export type NextLeadStatus = Exclude<LeadStatus, 'new'>;
+
 /** The security rules hold the same table. */
-const NEXT_STATUSES: Record<LeadStatus, readonly LeadStatus[]> = {
+const NEXT_STATUSES: Record<LeadStatus, readonly NextLeadStatus[]> = {
   new: ['contacted'],
   contacted: ['qualified'],
   qualified: ['won', 'lost'],
@@ -10,7 +12,7 @@ const NEXT_STATUSES: Record<LeadStatus, readonly LeadStatus[]> = {
   lost: [],
 };
 
-export function listNextStatuses(status: LeadStatus): readonly LeadStatus[] {
+export function listNextStatuses(status: LeadStatus): readonly NextLeadStatus[] {
   return NEXT_STATUSES[status];
 }
 

@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
-import { TabActions } from '@/components/shell/TabActions';
-
-export default function LeadsRoute() {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen isTabRoot title={t('common.tabs.leads')} actions={<TabActions />}>
-      {null}
-    </ScrollScreen>
-  );
-}
+export { LeadsScreen as default } from '@/components/leads/LeadsScreen';

@@ -1,0 +1,95 @@
+import { minBy } from 'es-toolkit';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { chatSchema } from '@/domain/chats/chat';
+import { emailSchema } from '@/domain/fields';
+import { createLeadFromChatAction } from '@/domain/leads/actions';
+import { getLeadSearchFields, leadInputSchema, leadSchema, type Lead, type LeadInput } from '@/domain/leads/lead';
+import { queryFirstLeadByEmail, queryFirstLeadByPhone } from '@/domain/leads/queries';
+import { parsePhoneNumber } from '@/domain/phoneNumber';
+import { buildSearchTokens } from '@/domain/search';
+import { assertDepartmentMember } from '../core/access';
+import { handleAction } from '../core/callable';
+import {
+  assertReferenceExists,
+  firestore,
+  getDocumentRef,
+  readCompany,
+  readDocument,
+  readQuery,
+  requireDocument,
+} from '../core/firestore';
+import { defineRoute, idParamsSchema } from '../core/route';
+import { sendLeadAlert } from './leadAlerts';
+import { recountLeads } from './leadCounts';
+import { getLeadRef } from './leadRef';
+
+type NewLead = LeadInput & Pick<Lead, 'assigneeId'>;
+
+/** Returns the id of the department's oldest lead with the same phone or email. */
+async function findFirstLeadId(
+  transaction: Transaction,
+  companyId: string,
+  { departmentId, phone, email }: Pick<Lead, 'departmentId' | 'phone' | 'email'>,
+): Promise<string | null> {
+  const matches = await Promise.all([
+    phone ? readQuery(companyId, queryFirstLeadByPhone({ departmentId, phone }), transaction) : [],
+    email ? readQuery(companyId, queryFirstLeadByEmail({ departmentId, email }), transaction) : [],
+  ]);
+  return minBy(matches.flat(), (lead) => lead.createdAt)?.id ?? null;
+}
+
+/** Creates and counts a lead, and returns it. When `leadId` exists, the stored lead is returned unchanged. */
+async function createLead(companyId: string, leadId: string, input: NewLead): Promise<NewLead> {
+  const { departmentId } = input;
+  const { defaultCountry } = await readCompany(companyId);
+  // Only a valid phone or email identifies a person: many visitors type "-" or "none".
+  const phone = input.phone && parsePhoneNumber(input.phone, defaultCountry);
+  const email = emailSchema.safeParse(input.email).data ?? null;
+  const fields = { ...input, phone: phone ?? input.phone, email: email ?? input.email };
+  const ref = getLeadRef(companyId, leadId);
+
+  const lead = await firestore.runTransaction(async (transaction) => {
+    const storedLead = await readDocument(ref, leadSchema, transaction);
+    if (storedLead) return storedLead;
+    const [duplicateOfId] = await Promise.all([
+      findFirstLeadId(transaction, companyId, { departmentId, phone, email }),
+      assertReferenceExists('departmentId', getDocumentRef(companyId, `departments/${departmentId}`), transaction),
+    ]);
+    transaction.create(ref, {
+      ...fields,
+      status: 'new',
+      duplicateOfId,
+      customerId: null,
+      followUpAt: null,
+      reminderAt: null,
+      lastCall: null,
+      searchTokens: buildSearchTokens(getLeadSearchFields(fields)),
+      createdAt: FieldValue.serverTimestamp(),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+    return fields;
+  });
+  await recountLeads(companyId, lead.departmentId, 'new');
+  return lead;
+}
+
+export const putLeadRoute = defineRoute({
+  method: 'PUT',
+  path: '/v1/leads/:id',
+  params: idParamsSchema,
+  body: leadInputSchema,
+  async handle({ companyId, params: { id }, body }) {
+    const lead = await createLead(companyId, id, { ...body, assigneeId: null });
+    // Also on a repeated request, which then finishes what a failed one began.
+    if (lead.assigneeId === null) await sendLeadAlert(companyId, { ...lead, id }, 'lead_new', 'created');
+    return { id };
+  },
+});
+
+export const createLeadFromChat = handleAction(createLeadFromChatAction, async ({ leadId, ...input }, caller) => {
+  const { companyId, userId } = caller;
+  const { departmentId } = await requireDocument(getDocumentRef(companyId, `chats/${input.chatId}`), chatSchema);
+  assertDepartmentMember(caller, departmentId);
+  await createLead(companyId, leadId, { ...input, departmentId, source: 'chatbot', assigneeId: userId });
+  return null;
+});

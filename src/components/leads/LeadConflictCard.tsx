@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { leadStatusSchema, type Lead } from '@/domain/leads/lead';
+import { isTimeValue } from '@/domain/timeValue';
+import { canResendEdit } from '@/leads/leadEdits';
+import { useAccess } from '@/session/sessionStore';
+import type { QueuedEdit } from '@/sync/queuedEdit';
+import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
+import { useDayTimeFormatter, useTeammateName } from './leadText';
+
+/** Compares a refused edit with `serverLead`, which is null when the user can no longer read the lead. */
+export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serverLead: Lead | null }) {
+  const { t } = useTranslation();
+  const formatDayTime = useDayTimeFormatter();
+  const { userId } = useAccess();
+  const ownerName = useTeammateName(serverLead?.assigneeId ?? null);
+  const { changes } = edit;
+
+  if (edit.kind === 'create') {
+    const note = { label: t('leads.fields.note'), ownValue: String(changes.text) };
+    return <ConflictCard edit={edit} fields={[note]} canResend={serverLead !== null} />;
+  }
+
+  const fields: FieldComparison[] = [];
+  function addField(label: string, ownValue: string, describeCurrent: (lead: Lead) => string): void {
+    fields.push({ label, ownValue, currentValue: serverLead ? describeCurrent(serverLead) : undefined });
+  }
+
+  const ownStatus = leadStatusSchema.safeParse(changes.status).data;
+  if (ownStatus) {
+    addField(t('leads.fields.status'), t(`leads.statuses.${ownStatus}`), ({ status }) => t(`leads.statuses.${status}`));
+  }
+  if ('followUpAt' in changes) {
+    const ownTime = isTimeValue(changes.followUpAt) ? formatDayTime(Number(changes.followUpAt.$time)) : '';
+    addField(t('leads.fields.followUp'), ownTime, ({ followUpAt }) => (followUpAt ? formatDayTime(followUpAt) : ''));
+  }
+  if (serverLead?.assigneeId !== userId) {
+    addField(t('leads.fields.owner'), t('common.you'), () => ownerName ?? t('common.unassigned'));
+  }
+
+  const canResend = serverLead !== null && canResendEdit(edit, serverLead, userId);
+  return <ConflictCard edit={edit} fields={fields} canResend={canResend} />;
+}

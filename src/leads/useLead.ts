@@ -1,0 +1,49 @@
+import { orderBy, uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { getLeadPath, leadSchema } from '@/domain/leads/lead';
+import { noteSchema, type Note } from '@/domain/leads/note';
+import { queryLeadNotes } from '@/domain/leads/queries';
+import { canEditLead } from '@/domain/leads/workflow';
+import { useAccess } from '@/session/sessionStore';
+import { splitDocumentPath } from '@/sync/documentPath';
+import { useEditQueueStore } from '@/sync/editQueue';
+import { useLiveDocument } from '@/sync/useLiveDocument';
+import { useLiveList, type LiveList } from '@/sync/useLiveList';
+import { useEditedItems, useUnsentEdits } from '@/sync/useQueuedEdits';
+
+/** Returns the live lead with its queued edits. During a conflict it is the server's version, and is not editable. */
+export function useLead(leadId: string) {
+  const path = getLeadPath(leadId);
+  const { userId } = useAccess();
+  const { item: serverLead, ...loadState } = useLiveDocument(path, leadSchema);
+  const serverLeads = useMemo(() => (serverLead ? [serverLead] : []), [serverLead]);
+  const [editedLead = null] = useEditedItems('leads', serverLeads, leadSchema);
+  const unsentEdits = useUnsentEdits(path);
+  const refusedEdits = unsentEdits.filter((edit) => edit.conflict);
+  const hasConflict = refusedEdits.some((edit) => edit.path === path);
+  const lead = hasConflict ? serverLead : editedLead;
+  return {
+    lead,
+    loadState,
+    refusedEdits,
+    isPending: !hasConflict && unsentEdits.some((edit) => edit.path === path),
+    isEditable: lead !== null && !hasConflict && canEditLead(lead, userId),
+  };
+}
+
+/** Returns the lead's notes, newest first, with the queued ones. */
+export function useLeadNotes(leadId: string): LiveList<Note> {
+  const query = queryLeadNotes({ leadId });
+  const list = useLiveList(query);
+  return { ...list, items: orderBy(useEditedItems(query.path, list.items, noteSchema), ['createdAt'], ['desc']) };
+}
+
+export function useConflictedLeadIds(): string[] {
+  return useEditQueueStore(
+    useShallow(({ edits }) => {
+      const subjects = edits.filter((edit) => edit.conflict).map((edit) => splitDocumentPath(edit.subjectPath));
+      return uniq(subjects.filter(({ collectionPath }) => collectionPath === 'leads').map(({ id }) => id));
+    }),
+  );
+}
