@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { startPhone } from '@/calls/startPhone';
+import { startCustomerReconciliation } from '@/customers/startCustomerReconciliation';
 import { languageSchema } from '@/domain/fields';
 import { setLanguage } from '@/i18n/i18n';
 import { startInboxGuard } from '@/inbox/startInboxGuard';
@@ -22,6 +23,7 @@ const SESSION_TASKS: SessionTask[] = [
   startPhone,
   startNotifications,
   startFollowUpReminders,
+  startCustomerReconciliation,
   startInboxGuard,
   startWidgets,
 ];

@@ -6,7 +6,6 @@ import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
 import { getSession } from '@/session/sessionStore';
-import { startSettingsReplay } from '@/session/userSettings';
 import { watchReconnect } from '@/sync/connectivity';
 import { clearVisibleAlerts, handlePushMessage } from './alertDelivery';
 import { handleAlertTap } from './alertStore';
@@ -62,7 +61,6 @@ function startForegroundRefresh(): Unsubscribe {
 export function startNotifications(): Unsubscribe {
   const { push } = getServices();
   const cleanups = [
-    startSettingsReplay(),
     startChannelNaming(),
     startLocalReminders(),
     startForegroundRefresh(),

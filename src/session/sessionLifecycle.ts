@@ -15,6 +15,7 @@ import { startHeartbeat } from './heartbeat';
 import { readSavedProfile, startProfileSync } from './profile';
 import { reloadScopedStores } from './scopedStore';
 import { getSession, sessionSchema, updateSession, useSessionStore, type Session } from './sessionStore';
+import { startSettingsReplay } from './userSettings';
 import { openUserStorage, wipeUserStorage } from './userStorage';
 
 const SESSION_KEY = 'ahize-session-v1';
@@ -92,6 +93,7 @@ async function openSession(session: Session): Promise<void> {
     startProfileSync,
     startHeartbeat,
     startQueueReplay,
+    startSettingsReplay,
     ...subjectTasks,
   ];
   taskCleanups = tasks.map((startTask) => startTask());

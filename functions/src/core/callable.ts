@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { FUNCTIONS_REGION, type Action } from '@/domain/action';
 import { AppError, parseInput, type ErrorCode } from '@/domain/errors';
 import type { Access } from '@/domain/linking/access';
+import { parseRequestInput } from './requestInput';
 
 export interface ActionHandler<Caller = Access> {
   action: Action;
@@ -20,7 +21,7 @@ export function handleAction<Input extends z.ZodType, Output extends z.ZodType, 
   action: Action<Input, Output>,
   run: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
 ): ActionHandler<Caller> {
-  return { action, run: (input, caller) => run(parseInput(action.input, input), caller) };
+  return { action, run: (input, caller) => run(parseRequestInput(action.input, input), caller) };
 }
 
 const CALLABLE_CODE_BY_CODE: Record<ErrorCode, FunctionsErrorCode> = {

@@ -2,6 +2,7 @@ import { match } from 'path-to-regexp';
 import { z } from 'zod';
 import { AppError, parseInput } from '@/domain/errors';
 import { idSchema } from '@/domain/fields';
+import { parseRequestInput } from './requestInput';
 
 type Method = 'GET' | 'PUT' | 'PATCH' | 'POST' | 'DELETE';
 
@@ -58,7 +59,7 @@ export function defineRoute<Params = unknown, Body = unknown, Query = unknown>(d
       definition.handle({
         ...request,
         params: parseInput(params, request.params),
-        body: parseInput(body, request.body),
+        body: parseRequestInput(body, request.body),
         query: parseInput(query, request.query),
       }),
   };

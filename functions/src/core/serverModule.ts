@@ -12,7 +12,7 @@ export interface MembershipLoss {
   isRemoved: boolean;
 }
 
-export type SharedFunctionName = ApiScope | 'app' | 'sweep';
+export type SharedFunctionName = ApiScope | 'app' | 'mail' | 'sweep';
 
 /** What one subject adds to the shared Functions. */
 export interface ServerModule {

@@ -17,7 +17,10 @@ export interface ListScreenProps<Item>
   extends
     TopBarProps,
     LargeTitleProps,
-    Pick<FlashListProps<Item>, 'renderItem' | 'getItemType' | 'extraData' | 'contentContainerStyle'> {
+    Pick<
+      FlashListProps<Item>,
+      'renderItem' | 'getItemType' | 'extraData' | 'onViewableItemsChanged' | 'contentContainerStyle'
+    > {
   list: LiveList<Item>;
   empty: StateMessageProps;
   /** Filters and search fields under the title. They span the full width. */
@@ -42,6 +45,7 @@ export function ListScreen<Item extends Entity>({
   renderItem,
   getItemType,
   extraData,
+  onViewableItemsChanged,
   contentContainerStyle,
   ...headerProps
 }: ListScreenProps<Item>) {
@@ -62,6 +66,7 @@ export function ListScreen<Item extends Entity>({
             renderItem={renderItem}
             getItemType={getItemType}
             extraData={extraData}
+            onViewableItemsChanged={onViewableItemsChanged}
             contentContainerStyle={contentContainerStyle}
             maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
             keyboardShouldPersistTaps="handled"
