@@ -13,7 +13,11 @@ export const pbx = createHttpApi('pbx', listRoutes('pbx'), { secrets: listSecret
 
 export const link = createCallable(async () => null, linkActions);
 export const app = createCallable(authenticateCaller, listActions('app'), { secrets: listSecrets('app') });
-export const mail = createCallable(authenticateCaller, listActions('mail'), { memory: '512MiB' });
+export const mail = createCallable(authenticateCaller, listActions('mail'), {
+  secrets: listSecrets('mail'),
+  memory: '1GiB',
+  concurrency: 8,
+});
 
 export const sweep = onSchedule(
   { schedule: 'every 1 minutes', region: FUNCTIONS_REGION, secrets: listSecrets('sweep') },
@@ -23,6 +27,5 @@ export const sweep = onSchedule(
 export * from './analysis/triggers';
 export * from './chats/triggers';
 export * from './leads/triggers';
-export * from './customers/triggers';
 export * from './team/triggers';
 export * from './widgets/triggers';

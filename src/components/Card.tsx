@@ -45,6 +45,7 @@ export interface CardRowProps extends Partial<Omit<TouchableProps, 'children'>> 
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
+  subtitleLineCount?: number;
   /** Colors the icon and the title. */
   color?: ColorName;
   icon?: IconName;
@@ -58,6 +59,7 @@ export function CardRow({
   title,
   titleVariant = 'rowTitle',
   subtitle,
+  subtitleLineCount,
   color,
   icon,
   leading,
@@ -75,7 +77,11 @@ export function CardRow({
         <Text variant={titleVariant} color={color}>
           {title}
         </Text>
-        {subtitle ? <Text variant="label">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="label" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} />}

@@ -1,3 +1,5 @@
+import { useMailboxSummary } from './useMail';
+
 export function useInboxBadgeCount(): number {
-  return 0;
+  return useMailboxSummary()?.unreadCount ?? 0;
 }

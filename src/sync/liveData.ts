@@ -33,6 +33,8 @@ export interface LiveSource<Item> {
   key: string;
   /** How many leading items to mirror. */
   mirrorLimit: number;
+  /** How long the listener outlives its last observer. Zero for a source whose reads have side effects. */
+  lingerMs?: number;
   readCached(): Item[] | null;
   subscribe(onResult: (result: ListResult<Item>) => void, onError: (error: unknown) => void): ListSubscription;
 }
@@ -89,14 +91,16 @@ function stopFeed(feed: Feed): void {
   clearTimeout(feed.lingerTimer);
   feed.subscription.unsubscribe();
   feeds.delete(feed.source.key);
-  queryClient.removeQueries({ queryKey: getQueryKey(feed.source.key) });
+  queryClient.removeQueries({
+    queryKey: getQueryKey(feed.source.key),
+    predicate: (query) => query.getObserversCount() === 0,
+  });
 }
 
 function restartFeed(feed: Feed | undefined): void {
   if (!feed) return;
-  feed.subscription.unsubscribe();
   queryClient.setQueryData(getQueryKey(feed.source.key), null);
-  feed.subscription = connectSource(feed.source);
+  refreshLiveData(feed.source.key);
 }
 
 /** Shares one listener among all the observers of a source. Returns the function that releases it. */
@@ -108,7 +112,7 @@ function retainFeed(source: LiveSource<unknown>): () => void {
   return () => {
     feed.observerCount -= 1;
     if (feed.observerCount === 0 && feeds.get(source.key) === feed)
-      feed.lingerTimer = setTimeout(() => stopFeed(feed), LINGER_MS);
+      feed.lingerTimer = setTimeout(() => stopFeed(feed), source.lingerMs ?? LINGER_MS);
   };
 }
 
@@ -127,6 +131,21 @@ export function resetLiveData(): void {
   }
 }
 
+/** Subscribes to a source again, and keeps showing its current data meanwhile. */
+export function refreshLiveData(key: string): void {
+  const feed = feeds.get(key);
+  if (!feed) return;
+  feed.subscription.unsubscribe();
+  feed.subscription = connectSource(feed.source);
+}
+
+/** Stops the sources whose key starts with `keyPrefix`, and removes their data from memory and from the mirror. */
+export function discardLiveData(keyPrefix: string): void {
+  for (const [key, feed] of feeds) if (key.startsWith(keyPrefix)) stopFeed(feed);
+  queryClient.setQueriesData({ predicate: ({ queryKey }) => String(queryKey[1]).startsWith(keyPrefix) }, null);
+  clearMirror(keyPrefix).catch(reportUnexpectedError);
+}
+
 export function stopLiveData(): void {
   feeds.forEach(stopFeed);
   queryClient.clear();
@@ -137,8 +156,11 @@ function getLoadStatus(state: LiveState<unknown> | null | undefined, isOffline: 
   return isOffline ? 'offline' : 'loading';
 }
 
-/** Renders the mirrored data first and live data afterwards. A null `source` is ready and empty. */
-export function useLiveData<Item>(source: LiveSource<Item> | null) {
+/**
+ * Renders the mirrored data first and live data afterwards. A null `source` is ready and empty.
+ * While `isPaused`, the last data stays and no listener is held.
+ */
+export function useLiveData<Item>(source: LiveSource<Item> | null, isPaused = false) {
   const key = source?.key ?? null;
   const isOffline = useIsOffline();
   const { data: state } = useQuery<LiveState<Item> | null>({
@@ -152,7 +174,7 @@ export function useLiveData<Item>(source: LiveSource<Item> | null) {
   });
 
   const retainCurrentFeed = useEffectEvent(() => (source ? retainFeed(source) : undefined));
-  useEffect(() => retainCurrentFeed(), [key]);
+  useEffect(() => (isPaused ? undefined : retainCurrentFeed()), [key, isPaused]);
 
   return {
     items: state?.items ?? NO_ITEMS,

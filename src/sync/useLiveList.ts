@@ -24,7 +24,7 @@ function createListSource<Item extends Entity>(query: BoundQuery<Item>, isMirror
  */
 export function useLiveList<Item extends Entity>(
   query: BoundQuery<Item> | null,
-  { isMirrored = true } = {},
+  { isMirrored = true, isPaused = false } = {},
 ): LiveList<Item> {
-  return useLiveData(query && !hasEmptyListFilter(query) ? createListSource(query, isMirrored) : null);
+  return useLiveData(query && !hasEmptyListFilter(query) ? createListSource(query, isMirrored) : null, isPaused);
 }

@@ -1,1 +1,37 @@
-export const inbox = {} as const;
+export const inbox = {
+  title: 'Inbox',
+  message: 'Message',
+  unread: 'Unread',
+  unreadCount_zero: 'Nothing unread',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  messageCount_one: '{{count}} message',
+  messageCount_other: '{{count}} messages',
+  noSubject: 'No subject',
+  unknownSender: 'Unknown sender',
+  sentTo: 'To {{recipients}}',
+  showQuotedText: 'Show quoted text',
+  hideQuotedText: 'Hide quoted text',
+  addOnOff: {
+    title: 'The mail add-on is off',
+    message: 'Your company admin can turn it on in the web panel. The shared inbox then appears here.',
+  },
+  empty: { title: 'No mail yet', message: 'Messages to your company’s mailbox appear here within a minute.' },
+  noSelection: { title: 'Choose a message', message: 'Read it and reply here.' },
+  missing: { title: 'This message is gone', message: 'It was moved or deleted in the mailbox.' },
+  attachmentRefusals: {
+    too_large: 'This attachment is larger than 25 MB. Open it on a computer.',
+    empty: 'This attachment is empty.',
+    executable_name: 'This attachment is a program, so it can’t be opened here.',
+    executable_content: 'This attachment hides a program, so it can’t be opened here.',
+  },
+  reply: {
+    to: 'Reply to {{recipients}}',
+    label: 'Write a reply',
+    send: 'Send reply',
+    sent: 'Reply sent',
+    offline: 'You’re offline. Your draft is kept until you can send it.',
+    recipientRefused: 'The mail server refused this address.',
+    draftKept: 'Your draft is kept.',
+  },
+} as const;

@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMailMessages } from '@/inbox/useMail';
+import { useCompany } from '@/session/sessionStore';
+import { ScrollScreen } from '../screen/ScrollScreen';
+import { LoadStateView } from '../States';
+import { MailAddOnNotice } from './MailAddOnNotice';
+import { MailMessageCard } from './MailMessageCard';
+import { ReplyComposer } from './ReplyComposer';
+
+export function MailThreadScreen({ threadId }: { threadId: string }) {
+  const { t } = useTranslation();
+  const { mailEnabled } = useCompany();
+  const messages = useMailMessages(threadId, useIsFocused());
+  if (!mailEnabled) return <MailAddOnNotice />;
+
+  const [firstMessage] = messages.items;
+  if (!firstMessage) {
+    return (
+      <ScrollScreen title={t('inbox.message')}>
+        <LoadStateView
+          state={messages}
+          empty={{ icon: 'mail-outline', title: t('inbox.missing.title'), message: t('inbox.missing.message') }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const lastReceivedIndex = messages.items.findLastIndex(({ mailbox }) => mailbox === 'inbox');
+  const lastReceived = messages.items[lastReceivedIndex];
+  return (
+    <ScrollScreen
+      title={firstMessage.subject || t('inbox.noSubject')}
+      subtitle={t('inbox.messageCount', { count: messages.items.length })}
+      footer={
+        lastReceived && lastReceived.replyTo.length > 0 && <ReplyComposer threadId={threadId} parent={lastReceived} />
+      }
+    >
+      {messages.items.map((message, index) => (
+        <MailMessageCard key={message.id} message={message} isInitiallyExpanded={index >= lastReceivedIndex} />
+      ))}
+    </ScrollScreen>
+  );
+}
