@@ -93,6 +93,38 @@ export const CALLER_SCRIPTS: CallerScript[] = [
       fr: 'Alice a reçu les échantillons et apprécie le chêne clair. Elle demande d’ajouter la livraison à Lyon au devis.',
     },
   },
+  {
+    id: 'benjamin',
+    number: '+442079460318',
+    language: 'en',
+    lines: [
+      'Good morning, Benjamin Hale from Northgate Studio.',
+      'The acoustic booths were over our budget. Could you quote for two instead of four?',
+      'Selin knows the project. Please put me through to her.',
+    ],
+    sentiment: 'neutral',
+    summary: {
+      en: 'The acoustic booths were over Benjamin’s budget, so he asked for a proposal for two instead of four. He wanted to speak to Selin, who knows the project.',
+      tr: 'Akustik kabinler Benjamin Bey’in bütçesini aşmış; dört yerine iki kabin için teklif istedi. Projeyi bilen Selin Hanım’a aktarılmayı rica etti.',
+      fr: 'Les cabines acoustiques dépassaient le budget de Benjamin, qui demande un devis pour deux au lieu de quatre. Il a souhaité parler à Selin, qui suit le projet.',
+    },
+  },
+  {
+    id: 'gokhan',
+    number: '+905552746018',
+    language: 'tr',
+    lines: [
+      'Merhaba, ben Gökhan Arslan. Hızlı dönüşünüz için teşekkürler.',
+      'Maslak’taki ofisimiz için kırk masa ve kırk koltuk gerekiyor.',
+      'Kat planını bugün gönderirim. Yarın sabah yeniden konuşalım.',
+    ],
+    sentiment: 'positive',
+    summary: {
+      en: 'Gökhan needs 40 desks and 40 chairs for the Maslak office. He will send the floor plan today and wants to talk again tomorrow morning.',
+      tr: 'Gökhan Bey, Maslak’taki ofis için 40 masa ve 40 koltuk istiyor. Kat planını bugün gönderecek, yarın sabah yeniden görüşülecek.',
+      fr: 'Gökhan a besoin de 40 bureaux et de 40 fauteuils pour les locaux de Maslak. Il envoie le plan aujourd’hui et souhaite en reparler demain matin.',
+    },
+  },
   DEFAULT_SCRIPT,
 ];
 

@@ -29,7 +29,12 @@ function AttemptRow({ attempt, position }: { attempt: RingAttempt; position: num
   const ringMs = result === 'skipped' || endedAt === null ? null : Math.round((endedAt - startedAt) / 1000) * 1000;
 
   return (
-    <Row accessible gap={10} style={{ minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, paddingVertical: SPACE.sm }}>
+    <Row
+      accessible
+      role="listitem"
+      gap={10}
+      style={{ minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, paddingVertical: SPACE.sm }}
+    >
       <Text variant="figure">{position}</Text>
       <Avatar name={user?.name ?? null} imageUrl={user?.avatarUrl} size={28} />
       <Row fill justify="space-between" style={{ flexWrap: 'wrap', columnGap: SPACE.sm }}>
@@ -65,7 +70,7 @@ export function RingAttempts({ call }: { call: Call }) {
         )
       }
     >
-      <CardList>
+      <CardList role="list">
         {call.attempts.map((attempt, index) => (
           <AttemptRow key={index} attempt={attempt} position={index + 1} />
         ))}
