@@ -1,0 +1,44 @@
+import { mapValues } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { formatTimeRange } from '@/calendar/formatTimeRange';
+import { useMemberName } from '@/calendar/useMemberName';
+import { useCustomer } from '@/customers/useCustomerRecords';
+import { eventSchema } from '@/domain/calendar/event';
+import { isTimeValue } from '@/domain/timeValue';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { DocumentFields } from '@/services/backend';
+import type { QueuedEdit } from '@/sync/queuedEdit';
+import { ConflictCard } from '../sync/ConflictCard';
+
+const COMPARED_FIELDS = ['title', 'time', 'assignee', 'customer'] as const;
+
+const valuesSchema = eventSchema.pick({ title: true, start: true, end: true, assigneeId: true, customerId: true });
+
+/** Returns the display text of an event's `fields`, or null when they are not a whole event, as in a deletion. */
+function useFieldTexts(fields: DocumentFields = {}) {
+  const formatters = useFormatters();
+  const values = valuesSchema.safeParse(mapValues(fields, (value) => (isTimeValue(value) ? value.$time : value))).data;
+  const assignee = useMemberName(values?.assigneeId ?? null).name;
+  const customer = useCustomer(values?.customerId ?? null).item?.name ?? '';
+  return values ? { title: values.title, time: formatTimeRange(values, formatters), assignee, customer } : null;
+}
+
+export function EventConflict({ edit }: { edit: QueuedEdit }) {
+  const { t } = useTranslation();
+  const ownTexts = useFieldTexts(edit.changes);
+  const currentTexts = useFieldTexts(edit.conflict?.serverValues);
+  const fields = ownTexts
+    ? COMPARED_FIELDS.map((field) => ({
+        label: t(`calendar.fields.${field}`),
+        ownValue: ownTexts[field],
+        currentValue: currentTexts?.[field],
+      }))
+    : [];
+  return (
+    <ConflictCard
+      edit={edit}
+      fields={fields.filter(({ ownValue, currentValue }) => ownValue !== currentValue)}
+      canResend={edit.conflict?.reason === 'changed'}
+    />
+  );
+}
