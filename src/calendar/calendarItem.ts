@@ -2,8 +2,10 @@ import type { CalendarEvent } from '@/domain/calendar/event';
 import type { Lead } from '@/domain/leads/lead';
 
 /** What the grid draws: an event, or the follow-up of a lead, which has the lead's id. */
-export interface CalendarItem
-  extends Pick<CalendarEvent, 'id' | 'title' | 'start' | 'end' | 'assigneeId' | 'customerId' | 'declinedBy'> {
+export interface CalendarItem extends Pick<
+  CalendarEvent,
+  'id' | 'title' | 'start' | 'end' | 'assigneeId' | 'customerId' | 'declinedBy'
+> {
   kind: 'event' | 'follow_up';
 }
 

@@ -37,7 +37,10 @@ export function buildNewEventValues(params: EventFormParams): EventValues {
 export function useEventForm(initialValues: EventValues) {
   const time = z
     .number()
-    .refine((epochMs) => isoTimeSchema.safeParse(new Date(epochMs).toJSON()).success, translate('calendar.form.invalidYear'));
+    .refine(
+      (epochMs) => isoTimeSchema.safeParse(new Date(epochMs).toJSON()).success,
+      translate('calendar.form.invalidYear'),
+    );
   const schema = z
     .object({
       title: createTextField(nameSchema, translate('calendar.form.missingTitle')),

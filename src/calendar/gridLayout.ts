@@ -71,6 +71,10 @@ const PREFERRED_TOP_MINUTE = 8.5 * 60;
 /** Returns the scroll offset that shows the working day, moved only as far as needed to show `focusMinute` too. */
 export function getScrollTop(focusMinute: number, viewportHeight: number): number {
   const focusTop = focusMinute * POINTS_PER_MINUTE;
-  const top = clamp(PREFERRED_TOP_MINUTE * POINTS_PER_MINUTE, focusTop - viewportHeight * 0.7, focusTop - viewportHeight * 0.1);
+  const top = clamp(
+    PREFERRED_TOP_MINUTE * POINTS_PER_MINUTE,
+    focusTop - viewportHeight * 0.7,
+    focusTop - viewportHeight * 0.1,
+  );
   return Math.max(0, top);
 }

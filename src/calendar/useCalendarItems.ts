@@ -38,7 +38,10 @@ function useEditedEvents(listedEvents: CalendarEvent[]): CalendarEvent[] {
 
   const events = useEditedItems('events', baseEvents, eventSchema);
   return useMemo(
-    () => events.filter(({ id, deleted }) => !deleted || edits.some((edit) => edit.conflict && edit.path === getEventPath(id))),
+    () =>
+      events.filter(
+        ({ id, deleted }) => !deleted || edits.some((edit) => edit.conflict && edit.path === getEventPath(id)),
+      ),
     [events, edits],
   );
 }

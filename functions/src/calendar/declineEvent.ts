@@ -13,7 +13,11 @@ export const declineEventHandler = handleAction(declineEventAction, ({ eventId }
     if (!canDeclineEvent(event, userId)) {
       throw new AppError('forbidden', 'Only an assignee who does not own the event can decline it');
     }
-    transaction.update(ref, { assigneeId: event.createdBy, declinedBy: userId, updatedAt: FieldValue.serverTimestamp() });
+    transaction.update(ref, {
+      assigneeId: event.createdBy,
+      declinedBy: userId,
+      updatedAt: FieldValue.serverTimestamp(),
+    });
     return null;
   }),
 );

@@ -31,7 +31,13 @@ function OwnerActions({ event }: { event: CalendarEvent }) {
 
   return (
     <Row gap={SPACE.sm}>
-      <Button variant="outlined" icon="trash-outline" label={t('common.actions.delete')} style={{ flex: 1 }} onPress={confirmDeletion} />
+      <Button
+        variant="outlined"
+        icon="trash-outline"
+        label={t('common.actions.delete')}
+        style={{ flex: 1 }}
+        onPress={confirmDeletion}
+      />
       <Button
         icon="create-outline"
         label={t('common.actions.edit')}
@@ -61,7 +67,13 @@ function DeclineButton({ eventId, ownerName }: { eventId: string; ownerName: str
 
   return (
     <>
-      <Button variant="outlined" label={t('calendar.decline.action')} disabled={isOffline} isBusy={request.isPending} onPress={confirmDecline} />
+      <Button
+        variant="outlined"
+        label={t('calendar.decline.action')}
+        disabled={isOffline}
+        isBusy={request.isPending}
+        onPress={confirmDecline}
+      />
       {isOffline && (
         <Text variant="label" color="warning" align="center">
           {t('calendar.decline.offline')}

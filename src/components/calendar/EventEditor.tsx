@@ -50,9 +50,25 @@ export function EventEditor({ eventId, original, initialValues }: EventEditorPro
       isSubmitting={formState.isSubmitting}
       onSubmit={handleSubmit(submitValues)}
     >
-      <FormTextField control={control} name="title" label={t('calendar.fields.title')} autoFocus={!original} enterKeyHint="done" />
-      <DateTimeField label={t('calendar.fields.start')} value={start} onChange={moveEvent} error={formState.errors.start?.message} />
-      <DateTimeField label={t('calendar.fields.end')} value={end} onChange={setEnd} error={formState.errors.end?.message} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('calendar.fields.title')}
+        autoFocus={!original}
+        enterKeyHint="done"
+      />
+      <DateTimeField
+        label={t('calendar.fields.start')}
+        value={start}
+        onChange={moveEvent}
+        error={formState.errors.start?.message}
+      />
+      <DateTimeField
+        label={t('calendar.fields.end')}
+        value={end}
+        onChange={setEnd}
+        error={formState.errors.end?.message}
+      />
       <AssigneeField assigneeId={assigneeId} onChange={setAssigneeId} />
       <CustomerField customerId={customerId} onChange={setCustomerId} />
     </FormScreen>

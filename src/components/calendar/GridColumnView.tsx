@@ -61,7 +61,12 @@ export const GridColumnView = memo(function GridColumnView({
         return entries.length === 1 ? (
           <ItemBlock key={key} item={item} frame={frame} showsAssignee={showsAssignee} />
         ) : (
-          <OverflowBlock key={key} count={entries.length} start={getTimeAtMinute(column.day.start, startMinute)} frame={frame} />
+          <OverflowBlock
+            key={key}
+            count={entries.length}
+            start={getTimeAtMinute(column.day.start, startMinute)}
+            frame={frame}
+          />
         );
       })}
       <NowLine day={column.day} />

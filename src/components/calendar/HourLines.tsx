@@ -52,11 +52,31 @@ export function NowLine({ day }: { day: TimeRange }) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  row: { position: 'absolute', left: 0, right: 0, height: LABEL_HEIGHT + 1, marginTop: -LABEL_HEIGHT / 2, pointerEvents: 'none' },
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: LABEL_HEIGHT + 1,
+    marginTop: -LABEL_HEIGHT / 2,
+    pointerEvents: 'none',
+  },
   time: { fontSize: 10, lineHeight: 13 },
   hour: { width: HOUR_GUTTER_WIDTH, paddingLeft: 4 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.hairline },
-  nowBadge: { width: HOUR_GUTTER_WIDTH - 10, marginLeft: 7, paddingVertical: 2, borderRadius: RADIUS.sm, backgroundColor: colors.negative },
+  nowBadge: {
+    width: HOUR_GUTTER_WIDTH - 10,
+    marginLeft: 7,
+    paddingVertical: 2,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.negative,
+  },
   nowConnector: { width: 4, height: 1, backgroundColor: colors.negative },
-  nowLine: { position: 'absolute', left: -1, right: 0, height: 1, backgroundColor: colors.negative, pointerEvents: 'none' },
+  nowLine: {
+    position: 'absolute',
+    left: -1,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.negative,
+    pointerEvents: 'none',
+  },
 }));

@@ -59,7 +59,9 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
 
   return (
     <BlockSurface
-      label={compact([item.title, times, assignee.name, ...notes, syncState && t(`common.sync.${syncState}`)]).join(', ')}
+      label={compact([item.title, times, assignee.name, ...notes, syncState && t(`common.sync.${syncState}`)]).join(
+        ', ',
+      )}
       frame={frame}
       contentStyle={[
         styles.content,

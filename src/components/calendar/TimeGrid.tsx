@@ -3,7 +3,13 @@ import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { CalendarItem } from '@/calendar/calendarItem';
 import { getMinuteOfDay, MINUTES_PER_DAY } from '@/calendar/calendarTime';
-import { getScrollTop, layOutGrid, MIN_BLOCK_MINUTES, POINTS_PER_MINUTE, type CalendarView } from '@/calendar/gridLayout';
+import {
+  getScrollTop,
+  layOutGrid,
+  MIN_BLOCK_MINUTES,
+  POINTS_PER_MINUTE,
+  type CalendarView,
+} from '@/calendar/gridLayout';
 import { getNow } from '@/lib/clock';
 import { useAccess } from '@/session/sessionStore';
 import { defineStyles } from '@/theme/theme';

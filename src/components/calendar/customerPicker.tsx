@@ -37,7 +37,9 @@ function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {
           ))}
         </CardList>
       )}
-      {customers.hasMore && <Button variant="plain" label={t('common.actions.showMore')} onPress={customers.loadMore} />}
+      {customers.hasMore && (
+        <Button variant="plain" label={t('common.actions.showMore')} onPress={customers.loadMore} />
+      )}
     </>
   );
 }

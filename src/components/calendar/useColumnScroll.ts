@@ -17,7 +17,10 @@ interface ColumnScrollOptions {
 }
 
 /** Scrolls the columns sideways together with their headers, and mounts only those near the viewport. */
-export function useColumnScroll(columns: readonly GridColumn[], { viewportWidth, dayTime, focusTime }: ColumnScrollOptions) {
+export function useColumnScroll(
+  columns: readonly GridColumn[],
+  { viewportWidth, dayTime, focusTime }: ColumnScrollOptions,
+) {
   const scrollRef = useRef<Animated.ScrollView>(null);
   const offset = useSharedValue(0);
   const [stepIndex, setStepIndex] = useState(0);

@@ -14,7 +14,11 @@ export const calendar = {
   teammate: 'Teammate',
   followUp: 'Follow-up',
   declined: 'Declined',
-  empty: { me: 'Nothing planned for you', team: 'Nothing planned for the team', message: 'Tap a time to add an event.' },
+  empty: {
+    me: 'Nothing planned for you',
+    team: 'Nothing planned for the team',
+    message: 'Tap a time to add an event.',
+  },
   incomplete: 'Some events may be missing',
   fields: { title: 'Title', start: 'Start', end: 'End', time: 'Time', assignee: 'Assignee', customer: 'Customer' },
   ownedBy: 'Created by {{name}}, who can edit or delete it.',
