@@ -6,14 +6,15 @@ import type { HistoryRow } from '@/calls/history/historyRows';
 import { useCallBadgeCount } from '@/calls/history/useCallBadgeCount';
 import { useCallHistory } from '@/calls/history/useCallHistory';
 import type { CallFilter } from '@/domain/calls/callView';
+import { useFormatters } from '@/i18n/useFormatters';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
+import { ExtensionStatusTag } from '../availability/ExtensionStatusTag';
 import { Button } from '../Button';
 import { Segments } from '../Chips';
 import { PhoneStatusBanner } from '../phone/PhoneStatusBanner';
 import { SectionHeader } from '../SectionHeader';
 import { TabListScreen } from '../shell/TabListScreen';
-import { useFormatters } from '@/i18n/useFormatters';
 import { CallBackRow } from './CallBackRow';
 import { CallRow } from './CallRow';
 
@@ -30,7 +31,7 @@ export function CallList({ selectedId, onSelect }: { selectedId: string | null; 
   const callBackCount = useCallBadgeCount();
 
   const subtitleParts = compact([
-    todayCalls && t(todayCalls.isLowerBound ? 'calls.todayAtLeast' : 'calls.today', { total: todayCalls.count }),
+    todayCalls && t(todayCalls.isLowerBound ? 'calls.todayAtLeast' : 'calls.today', { count: todayCalls.count }),
     callBackCount > 0 && t('calls.toCallBack', { total: callBackCount }),
   ]);
 
@@ -57,6 +58,7 @@ export function CallList({ selectedId, onSelect }: { selectedId: string | null; 
     <TabListScreen
       title={t('common.tabs.calls')}
       subtitle={subtitleParts.join(' · ')}
+      titleAccessory={<ExtensionStatusTag />}
       list={list}
       renderItem={renderRow}
       getItemType={(row) => row.kind}

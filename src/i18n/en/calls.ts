@@ -1,6 +1,8 @@
 export const calls = {
-  today: '{{total, number}} today',
-  todayAtLeast: '{{total, number}}+ today',
+  today_zero: 'None today',
+  today_one: '{{count, number}} today',
+  today_other: '{{count, number}} today',
+  todayAtLeast: '{{count, number}}+ today',
   toCallBack: '{{total, number}} to call back',
   keypad: 'Keypad',
   filters: { label: 'Show calls', all: 'All', incoming: 'Incoming', outgoing: 'Outgoing', missed: 'Missed' },
@@ -28,6 +30,7 @@ export const calls = {
     openProposals_one: '{{count}} open proposal',
     openProposals_other: '{{count}} open proposals',
     deleted: 'This customer has been deleted',
+    leadHint: 'Status and notes',
     otherDepartment: 'Another department has this lead',
     addCustomer: 'Add customer',
     addCustomerHint: 'See their name the next time they call',

@@ -2,8 +2,10 @@ import type { calls as english } from '../en/calls';
 import type { Translation } from '../translation';
 
 export const calls: Translation<typeof english> = {
-  today: '{{total, number}} aujourd’hui',
-  todayAtLeast: '{{total, number}}+ aujourd’hui',
+  today_zero: 'Aucun aujourd’hui',
+  today_one: '{{count, number}} aujourd’hui',
+  today_other: '{{count, number}} aujourd’hui',
+  todayAtLeast: '{{count, number}}+ aujourd’hui',
   toCallBack: '{{total, number}} à rappeler',
   keypad: 'Clavier',
   filters: { label: 'Appels à afficher', all: 'Tous', incoming: 'Reçus', outgoing: 'Émis', missed: 'Manqués' },
@@ -31,6 +33,7 @@ export const calls: Translation<typeof english> = {
     openProposals_one: '{{count}} devis en cours',
     openProposals_other: '{{count}} devis en cours',
     deleted: 'Ce client a été supprimé',
+    leadHint: 'Statut et notes',
     otherDepartment: 'Ce prospect est suivi par un autre service',
     addCustomer: 'Ajouter un client',
     addCustomerHint: 'Son nom s’affichera au prochain appel',

@@ -2,8 +2,10 @@ import type { calls as english } from '../en/calls';
 import type { Translation } from '../translation';
 
 export const calls: Translation<typeof english> = {
-  today: 'Bugün {{total, number}} çağrı',
-  todayAtLeast: 'Bugün {{total, number}}+ çağrı',
+  today_zero: 'Bugün çağrı yok',
+  today_one: 'Bugün {{count, number}} çağrı',
+  today_other: 'Bugün {{count, number}} çağrı',
+  todayAtLeast: 'Bugün {{count, number}}+ çağrı',
   toCallBack: '{{total, number}} geri aranacak',
   keypad: 'Tuş takımı',
   filters: { label: 'Gösterilecek çağrılar', all: 'Tümü', incoming: 'Gelen', outgoing: 'Giden', missed: 'Cevapsız' },
@@ -31,6 +33,7 @@ export const calls: Translation<typeof english> = {
     openProposals_one: '{{count}} açık teklif',
     openProposals_other: '{{count}} açık teklif',
     deleted: 'Bu müşteri silinmiş',
+    leadHint: 'Durum ve notlar',
     otherDepartment: 'Bu aday başka bir departmanda',
     addCustomer: 'Müşteri ekle',
     addCustomerHint: 'Bir dahaki arayışında adını görün',

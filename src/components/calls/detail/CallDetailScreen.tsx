@@ -23,12 +23,15 @@ import { SummaryCard } from './SummaryCard';
 function CallDetail({ call }: { call: Call }) {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime, formatDuration } = useFormatters();
-  const view = getCallView(call, useAccess().userId);
+  const { userId } = useAccess();
+  const view = getCallView(call, userId);
   const party = useRemoteParty(call, view);
   const agentLabel = useAgentLabel(call);
   const title = getPartyTitle(t, party);
   const status = getCallStatus(call, view);
   const durationMs = getTalkDurationMs(call);
+  // A participant arrives here on hanging up, which can be before the PBX reports the end.
+  const hasAnalysis = call.answeredAt !== null && (call.endedAt !== null || call.participantIds.includes(userId));
 
   const subtitle = (
     <>
@@ -57,7 +60,7 @@ function CallDetail({ call }: { call: Call }) {
         ) : null
       }
     >
-      {call.answeredAt !== null && (
+      {hasAnalysis && (
         <>
           <SummaryCard call={call} />
           <RecordingSection call={call} />

@@ -9,6 +9,7 @@ import { Avatar } from '../../Avatar';
 import { CardList, CardRow, type CardRowProps } from '../../Card';
 import { IconTile } from '../../Indicators';
 import { Section } from '../../SectionHeader';
+import { Text } from '../../Text';
 import { getPartyTitle } from '../callAppearance';
 
 const AVATAR_SIZE = 40;
@@ -62,7 +63,7 @@ function PartyLink({ party, leadId }: { party: RemoteParty; leadId: string | nul
   return (
     <LinkRow
       {...rowProps}
-      subtitle={formatPhoneNumber(party.number)}
+      subtitle={t('calls.party.leadHint')}
       onPress={() => router.navigate(`/lead/${encodeURIComponent(leadId)}`)}
     />
   );
@@ -71,9 +72,19 @@ function PartyLink({ party, leadId }: { party: RemoteParty; leadId: string | nul
 /** Links to the record of the call's other end, or offers to create one. */
 export function PartySection(props: { party: RemoteParty; leadId: string | null }) {
   const { t } = useTranslation();
-  const { kind } = props.party;
+  const { kind, number } = props.party;
+  const isContact = kind === 'customer' || kind === 'lead';
   return (
-    <Section title={t(`calls.party.${kind === 'unknown' ? 'customer' : kind}`)}>
+    <Section
+      title={t(`calls.party.${kind === 'unknown' ? 'customer' : kind}`)}
+      trailing={
+        isContact && (
+          <Text variant="figure" selectable>
+            {formatPhoneNumber(number)}
+          </Text>
+        )
+      }
+    >
       <CardList>
         <PartyLink {...props} />
       </CardList>

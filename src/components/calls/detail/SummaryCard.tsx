@@ -27,7 +27,6 @@ function SummaryText({ call }: { call: Call }) {
     );
   }
 
-  // The state is null until the PBX reports the end of the call, which can be after this screen opens.
   const hasFailed = call.analysisState === 'failed';
   const failureMessage = call.recordingKey ? t('calls.summary.failedMessage') : t('calls.summary.noRecordingMessage');
   return (
