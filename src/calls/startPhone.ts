@@ -1,5 +1,21 @@
 import type { Unsubscribe } from '@/services/backend';
+import { startCallLogSync } from './callLogSync';
+import { startDeviceSync } from './deviceSync';
+import { startMicrophoneSync } from './microphoneAccess';
+import { combineCleanups } from './observePhone';
+import { usePhoneStore } from './phoneStore';
+import { startReachability } from './reachability';
+import { startExtensionStatusSync, startRegistration } from './registration';
 
 export function startPhone(): Unsubscribe {
-  return () => undefined;
+  return combineCleanups(
+    startMicrophoneSync(),
+    startExtensionStatusSync(),
+    startReachability(),
+    startRegistration(),
+    // Cleanups run in order: the SIP client has hung up by now, and the device must still see the call end.
+    () => usePhoneStore.setState({ call: null }),
+    startCallLogSync(),
+    startDeviceSync(),
+  );
 }

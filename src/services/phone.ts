@@ -25,7 +25,7 @@ export interface AudioRoutes {
 export type AudioMode = 'idle' | 'ringtone' | 'ringback' | 'call';
 
 export interface CallAudio {
-  /** Called only when the mode changes. `idle` forgets the selected route. */
+  /** Called with `idle` when a session starts, then whenever the mode changes. `idle` forgets the selected route. */
   setMode(mode: AudioMode): void;
   selectRoute(route: AudioRoute): Promise<void>;
   /** Reports the routes when a call starts, after `selectRoute`, and when a headset is plugged in or unplugged. */
@@ -56,7 +56,7 @@ export type SystemCallCommand =
 
 /** CallKit on iOS. On Android, the full-screen ring and the call's foreground service. */
 export interface SystemCallUi {
-  /** Called whenever a field changes, and with null when the call ends, always before a call with another id. */
+  /** Called whenever a field changes, and with null when a session starts and between any two calls. */
   showCall(call: SystemCall | null): void;
   /** The app ignores a command whose `callId` is not the current `SystemCall.id`. */
   watchCommands(onCommand: (callId: string, command: SystemCallCommand) => void): Unsubscribe;

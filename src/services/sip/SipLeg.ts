@@ -1,11 +1,13 @@
 import { C, type UA } from 'jssip';
 import type { AnswerOptions, EndEvent, IncomingEvent, OutgoingEvent, RTCSession } from 'jssip/lib/RTCSession';
+import type { IncomingRequest } from 'jssip/lib/SIPMessage';
+import { RECORDING_HEADER } from '@/domain/calls/sipHeaders';
 import type { SipAccount } from '@/domain/linking/actions';
 import type { Unsubscribe } from '../backend';
 import { limitIceGathering } from './iceGathering';
 import { Renegotiator } from './Renegotiator';
 import type { LegMedia, SipEvent } from './sipClient';
-import { buildCallIdHeader, readEndCause, readParty, retireReplacedSession, terminateSession } from './sipMessages';
+import { buildCallIdHeader, getResponse, readEndCause, readParty, retireReplacedSession, terminateSession } from './sipMessages';
 
 /** Covers opening the microphone, gathering candidates and sending the offer or answer. */
 const SETUP_TIMEOUT_MS = 10_000;
@@ -84,7 +86,8 @@ export class SipLeg {
     this.context.onEvent({ type: 'ended', legId: this.id, ...cause });
   }
 
-  attachSession(session: RTCSession): void {
+  /** `invite` is the request that opened an incoming `session`. */
+  attachSession(session: RTCSession, invite?: IncomingRequest): void {
     const { userAgent, iceServers, onEvent } = this.context;
     const handleEnd = (event: EndEvent) => session === this.session && this.finish(readEndCause(event));
     this.session = session;
@@ -93,18 +96,18 @@ export class SipLeg {
     session.on('peerconnection', () => this.watchConnection(session));
     session.on('sending', () => clearTimeout(this.setupTimer));
     session.on('progress', (event: IncomingEvent | OutgoingEvent) => {
-      if ('response' in event && event.response)
-        onEvent({ type: 'progressed', legId: this.id, hasEarlyMedia: Boolean(event.response.body) });
+      if (!invite) onEvent({ type: 'progressed', legId: this.id, hasEarlyMedia: Boolean(getResponse(event)?.body) });
     });
-    session.on('accepted', () => {
+    session.on('accepted', (event: IncomingEvent | OutgoingEvent) => {
       clearTimeout(this.setupTimer);
-      onEvent({ type: 'connected', legId: this.id });
+      const isRecorded = (invite ?? getResponse(event))?.hasHeader(RECORDING_HEADER) ?? false;
+      onEvent({ type: 'connected', legId: this.id, isRecorded });
     });
     session.on('replaces', ({ request, accept }) => {
       // JsSIP calls back before it announces the new session, so the client knows not to ring.
       accept((replacement: RTCSession) => {
         retireReplacedSession(session, replacement);
-        this.attachSession(replacement);
+        this.attachSession(replacement, request);
       });
       if (this.session === session) return;
       this.session?.answer(this.getMediaOptions());

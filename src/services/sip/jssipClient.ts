@@ -42,7 +42,7 @@ export function connectJssip(
     const isReplacement = [...legs.values()].some((leg) => leg.session === session);
     if (session.direction === 'outgoing' || isReplacement) return;
     const legId = createId();
-    createLeg(legId).attachSession(session);
+    createLeg(legId).attachSession(session, request);
     listener.onEvent({ type: 'invited', legId, party: readParty(request) });
   });
   userAgent.on('registered', () => legs.forEach((leg) => leg.recover()));

@@ -6,6 +6,7 @@ export type SipRegistration = 'registered' | 'unreachable' | 'refused';
 export interface SipParty {
   /** The id of the call's log, or null when the PBX did not send one. */
   callId: string | null;
+  departmentId: string | null;
   /** The user part of the party's address. */
   number: string;
   name: string | null;
@@ -18,7 +19,7 @@ export type TransferResult = 'succeeded' | 'failed' | 'unconfirmed';
 export type SipEvent =
   | { type: 'invited'; legId: string; party: SipParty }
   | { type: 'progressed'; legId: string; hasEarlyMedia: boolean }
-  | { type: 'connected'; legId: string }
+  | { type: 'connected'; legId: string; isRecorded: boolean }
   | { type: 'replaced'; legId: string; party: SipParty }
   | { type: 'mediaChanged'; legId: string; isInterrupted: boolean }
   | { type: 'transferFinished'; legId: string; result: TransferResult }

@@ -1,12 +1,12 @@
 import { C } from 'jssip';
-import type { EndEvent, RTCSession } from 'jssip/lib/RTCSession';
-import type { IncomingRequest } from 'jssip/lib/SIPMessage';
+import type { EndEvent, IncomingEvent, OutgoingEvent, RTCSession } from 'jssip/lib/RTCSession';
+import type { IncomingRequest, IncomingResponse } from 'jssip/lib/SIPMessage';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
+import { CALL_ID_HEADER, DEPARTMENT_ID_HEADER } from '@/domain/calls/sipHeaders';
 import { idSchema } from '@/domain/fields';
 import type { SipParty, TransferResult } from './sipClient';
 
-const CALL_ID_HEADER = 'X-Call-Id';
 const BUSY_HERE_STATUS = 486;
 /** Some PBXs never send the final NOTIFY. */
 const TRANSFER_TIMEOUT_MS = 6_000;
@@ -25,9 +25,14 @@ export function buildCallIdHeader(callId: string): string {
 export function readParty(invite: IncomingRequest): SipParty {
   return {
     callId: idSchema.safeParse(invite.getHeader(CALL_ID_HEADER)).data ?? null,
+    departmentId: idSchema.safeParse(invite.getHeader(DEPARTMENT_ID_HEADER)).data ?? null,
     number: invite.from.uri.user ?? '',
     name: invite.from.display_name?.trim() || null,
   };
+}
+
+export function getResponse(event: IncomingEvent | OutgoingEvent): IncomingResponse | null {
+  return 'response' in event ? event.response : null;
 }
 
 export function readEndCause({ message, cause }: EndEvent): { sipStatus: number | null; isFault: boolean } {

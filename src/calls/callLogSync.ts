@@ -1,0 +1,48 @@
+import { CALL_RENEWAL_INTERVAL_MS, renewCallAction } from '@/domain/calls/actions';
+import { callSchema, type Call } from '@/domain/calls/call';
+import { getCallView } from '@/domain/calls/callView';
+import type { Unsubscribe } from '@/services/backend';
+import { reportUnexpectedError } from '@/services/errorReporting';
+import type { SipParty } from '@/services/sip/sipClient';
+import { getSession } from '@/session/sessionStore';
+import { callAction } from '@/sync/callAction';
+import { watchDocument } from '@/sync/watchDocument';
+import { dispatchCallEvent } from './dispatchCallEvent';
+import { listOpenLegs } from './machine/liveCall';
+import { combineCleanups, observePhone } from './observePhone';
+import { usePhoneStore } from './phoneStore';
+
+function identifyParty(callLog: Call): Partial<SipParty> {
+  const { heldCall, contact, departmentId } = callLog;
+  // Asterisk joins a transferred caller to this leg without any SIP message.
+  if (heldCall?.isTransferred)
+    return { callId: heldCall.id, number: heldCall.remoteNumber, name: heldCall.contact?.name ?? null };
+  const { remoteNumber } = getCallView(callLog, getSession().user.id);
+  return { departmentId, number: remoteNumber, ...(contact && { name: contact.name }) };
+}
+
+function watchCallLog(legId: string, callId: string): Unsubscribe {
+  const stopWatching = watchDocument(`calls/${callId}`, callSchema, (callLog) => {
+    usePhoneStore.setState({ callLog });
+    if (callLog) dispatchCallEvent({ type: 'identified', legId, party: identifyParty(callLog) });
+  });
+  return combineCleanups(stopWatching, () => usePhoneStore.setState({ callLog: null }));
+}
+
+function renewConnectedCalls(): void {
+  for (const { callId, phase } of listOpenLegs(usePhoneStore.getState().call)) {
+    if (callId && phase === 'connected') callAction(renewCallAction, { callId }).catch(reportUnexpectedError);
+  }
+}
+
+/** Follows the server's log of the call in progress, and keeps the server from taking the call for ended. */
+export function startCallLogSync(): Unsubscribe {
+  return observePhone(
+    ({ call }) => ({ legId: call?.leg.id, callId: call?.leg.callId }),
+    ({ legId, callId }) => {
+      if (!legId || !callId) return;
+      const renewalTimer = setInterval(renewConnectedCalls, CALL_RENEWAL_INTERVAL_MS);
+      return combineCleanups(watchCallLog(legId, callId), () => clearInterval(renewalTimer));
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import { getCallView } from '@/domain/calls/callView';
+import type { Contact } from '@/domain/calls/contact';
+import { useUserIdentity } from '@/session/directory';
+import { useAccess } from '@/session/sessionStore';
+import type { Leg } from './machine/liveCall';
+import { usePhoneStore } from './phoneStore';
+
+export interface CallParty {
+  name: string | null;
+  /** Empty when withheld. */
+  number: string;
+  avatarUrl: string | null;
+  teammateId: string | null;
+  contact: Contact | null;
+  customerId: string | null;
+  leadId: string | null;
+  /** The caller whom the teammate on this call wants to transfer. */
+  waitingCaller: { number: string; contact: Contact | null } | null;
+  canAddCustomer: boolean;
+}
+
+/** Joins the call's main `leg` with the server's log. Over the lock screen it holds the name and number only. */
+export function useCallParty({ name, number }: Leg): CallParty {
+  const { userId } = useAccess();
+  const callLog = usePhoneStore((state) => (state.isOverLockScreen ? null : state.callLog));
+  const teammateId = callLog && getCallView(callLog, userId).teammateId;
+  const teammate = useUserIdentity(teammateId);
+  const { contact = null, customerId = null, leadId = null, heldCall = null } = callLog ?? {};
+  return {
+    name: name ?? teammate?.name ?? null,
+    number,
+    avatarUrl: teammate?.avatarUrl ?? null,
+    teammateId,
+    contact,
+    customerId,
+    leadId,
+    waitingCaller: heldCall && { number: heldCall.remoteNumber, contact: heldCall.contact },
+    canAddCustomer: callLog !== null && !contact && number.startsWith('+'),
+  };
+}
