@@ -28,6 +28,10 @@ export function openDuringCall(href: Href): void {
   router.push(href);
 }
 
+export function openCustomerForm(phone: string): void {
+  openDuringCall({ pathname: '/customer-form', params: { phone } });
+}
+
 export function selectAudioRoute(route: AudioRoute): void {
   getServices().phone.audio.selectRoute(route).catch(showErrorToast);
 }

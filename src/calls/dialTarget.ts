@@ -24,20 +24,21 @@ export interface DialTarget {
   number: string;
 }
 
-/** Reduces typed or pasted `text` to keypad characters. Returns '' for words that hold no phone number. */
+/** Reduces typed or pasted `text` to keypad characters. Returns '' when it holds no number that can be dialed. */
 export function toDialString(text: string, defaultCountry: CountryCode): string {
   // Digits among words, as in `ext. 12`, are not all part of the number.
   if (/\p{L}/u.test(text)) return parsePhoneNumber(text, defaultCountry) ?? '';
-  return text
+  const keys = text
     .normalize('NFKC')
     .replace(/[^\d+*#]/g, '')
     .replace(/(?!^)\+/g, '');
+  return keys.length > MAX_DIAL_LENGTH ? '' : keys;
 }
 
 /** Returns what dialing `text` reaches, or null when it cannot be dialed. */
 export function parseDialTarget(text: string, defaultCountry: CountryCode): DialTarget | null {
   const number = toDialString(text, defaultCountry);
-  if (!/\d/.test(number) || number.length > MAX_DIAL_LENGTH) return null;
+  if (!/\d/.test(number)) return null;
   const emergencyNumbers = [...UNIVERSAL_EMERGENCY_NUMBERS, ...(NATIONAL_EMERGENCY_NUMBERS[defaultCountry] ?? [])];
   if (emergencyNumbers.includes(number)) return { kind: 'emergency', number };
   if (extensionNumberSchema.safeParse(number).success) return { kind: 'extension', number };

@@ -46,9 +46,8 @@ export function startMicrophoneSync(): Unsubscribe {
       ({ microphone }, { user }) => ({ microphone, storedValue: user.hasMicrophone }),
       ({ microphone, storedValue }) => {
         const hasMicrophone = microphone === 'granted';
-        // `updateOwnUser` changes the selected value synchronously.
         if (microphone && hasMicrophone !== storedValue)
-          queueMicrotask(() => void updateOwnUser({ hasMicrophone }).catch(reportUnexpectedError));
+          updateOwnUser({ hasMicrophone }).catch(reportUnexpectedError);
       },
     ),
   );

@@ -9,7 +9,8 @@ export function combineCleanups(...cleanups: (Unsubscribe | undefined)[]): Unsub
 
 /**
  * An effect outside React, which keeps running while Android shows no screen. `runEffect` is called now and whenever
- * the selected value changes, after the cleanup that it returned last. It must not change the selected value.
+ * the selected value changes, after the cleanup that it returned last. If it returns a cleanup, it must not change
+ * the selected value itself.
  */
 export function observePhone<Value>(
   selectValue: (phone: PhoneState, session: Session) => Value,

@@ -9,6 +9,7 @@ import { isOffline } from '@/sync/connectivity';
 import { parseDialTarget } from './dialTarget';
 import { dispatchCallEvent } from './dispatchCallEvent';
 import { isLineBusy } from './machine/liveCall';
+import { ensureMicrophoneAccess } from './microphoneAccess';
 import { usePhoneStore } from './phoneStore';
 
 /** A call from a widget or a notification can arrive while the app is still registering. */

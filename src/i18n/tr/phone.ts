@@ -1,4 +1,136 @@
 import type { phone as english } from '../en/phone';
 import type { Translation } from '../translation';
 
-export const phone: Translation<typeof english> = {};
+export const phone: Translation<typeof english> = {
+  unknownCaller: 'Bilinmeyen arayan',
+  withheldNumber: 'Gizli numara',
+  extension: 'Dahili {{number}}',
+  lead: 'Aday',
+  callFailed: 'Bağlanamadı',
+  connectingToPbx: 'Santrale bağlanılıyor…',
+  incoming: {
+    title: 'Gelen çağrı',
+    answer: 'Yanıtla',
+    decline: 'Reddet',
+    movesTo: 'Sırada {{name}} var, kalan süre',
+    ringsFor: 'Yanıtlamak için kalan süre',
+  },
+  record: {
+    lastActivity: 'Son etkinlik',
+    openProposals: 'Açık teklifler',
+    addCustomer: 'Müşteri ekle',
+    noMatch: 'Bu numara müşterilerde ya da adaylarda kayıtlı değil.',
+    wantsToTransfer: 'Aktarmak istediği çağrı',
+    unlock: 'Kaydı görmek için kilidi açın',
+  },
+  note: {
+    add: 'Not ekle',
+    title: '{{name}} için not',
+    label: 'Not yazın',
+    save: 'Notu kaydet',
+    saved: 'Not eklendi',
+    missing: 'Bu kayıt silinmiş.',
+  },
+  inCall: {
+    title: 'Görüşme',
+    minimize: 'Görüşmeyi küçült',
+    expand: '{{name}} ile görüşmeye dön',
+    recording: 'Kaydediliyor',
+  },
+  status: {
+    calling: 'Aranıyor',
+    ringing: 'Çalıyor',
+    connecting: 'Bağlanıyor',
+    connected: 'Bağlandı',
+    held: 'Beklemede',
+    reconnecting: 'Yeniden bağlanıyor',
+    transferring: 'Aktarılıyor',
+    ended: 'Kapattı',
+  },
+  controls: {
+    hold: 'Beklet',
+    resume: 'Sürdür',
+    keypad: 'Tuş takımı',
+    hideKeypad: 'Tuşları gizle',
+    speaker: 'Hoparlör',
+    speakerOn: 'Hoparlör açık',
+    audioRoute: 'Ses çıkışı',
+    mute: 'Sesi kapat',
+    muted: 'Ses kapalı',
+    transfer: 'Aktar',
+    hangUp: 'Sonlandır',
+    callAgain: 'Yeniden ara',
+  },
+  routes: { earpiece: 'Ahize', speaker: 'Hoparlör', wired: 'Kablolu kulaklık', bluetooth: 'Bluetooth' },
+  transfer: {
+    pickTitle: 'Kime aktarılsın?',
+    complete: 'Tamamla',
+    hint: 'Arayan sizi duymuyor. Tamamla’ya dokununca ekip arkadaşınıza bağlanır.',
+    callerGone: 'Arayan kapattı; aktarılacak çağrı kalmadı.',
+  },
+  failures: {
+    busy: { title: 'Hat meşgul', spoken: 'Aradığınız numara meşgul. Lütfen daha sonra tekrar deneyin.' },
+    unreachable: {
+      title: 'Ulaşılamıyor',
+      spoken: 'Aradığınız numaraya şu anda ulaşılamıyor. Lütfen daha sonra tekrar deneyin.',
+    },
+    not_found: {
+      title: 'Numara bulunamadı',
+      spoken: 'Aradığınız numara bulunamadı. Lütfen kontrol edip tekrar deneyin.',
+    },
+    no_answer: { title: 'Yanıt yok', spoken: 'Aradığınız numara yanıt vermiyor. Lütfen daha sonra tekrar deneyin.' },
+  },
+  notices: {
+    dropped: '{{name}} ile görüşme kesildi.',
+    transferred: 'Çağrıyı {{name}} devraldı.',
+    transferFailed: 'Aktarma başarısız oldu; {{name}} çağrıyı devralamadı.',
+    teammateLeft: '{{name}} kapattı. Arayana geri döndünüz.',
+    teammateBusy: '{{name}} meşgul. Arayana geri döndünüz.',
+    teammateAway: '{{name}} yanıt vermedi. Arayana geri döndünüz.',
+  },
+  refusals: {
+    invalidNumber: 'Bu, aranabilecek bir numara değil. Kontrol edip yeniden deneyin.',
+    ownExtension: 'Bu sizin dahili numaranız.',
+    lineBusy: 'Önce süren görüşmeyi bitirin.',
+    offline: 'Çevrimdışıyken arama yapamazsınız. Bağlantınızı kontrol edin.',
+    notConfigured: 'Şirketiniz aramaları henüz kurmamış.',
+    unregistered: 'Santrale ulaşılamıyor. Birazdan yeniden deneyin.',
+    noDialer: 'Bu cihaz acil arama yapamıyor. Cep telefonu ya da sabit hat kullanın.',
+  },
+  microphone: {
+    undetermined: {
+      title: 'Aramalar için mikrofon gerekli',
+      message: 'Ahize onu yalnızca görüşmelerde kullanır. İzin verene kadar arayamazsınız, çağrılar da sizi atlar.',
+      action: 'Devam',
+    },
+    denied: {
+      title: 'Mikrofon engellendi',
+      message: 'Arama yapamazsınız, çağrılar da sizi atlar. Ayarlar’da Ahize’ye mikrofon izni verin.',
+      action: 'Ayarları aç',
+    },
+  },
+  registration: {
+    not_configured: {
+      title: 'Aramalar kurulmamış',
+      message: 'Sistem yöneticiniz santrali web panelinden bağlayabilir.',
+    },
+    unreachable: {
+      title: 'Santrale ulaşılamıyor',
+      message: 'Çağrılar şimdilik burada çalmaz. Ahize denemeyi sürdürüyor.',
+    },
+    refused: {
+      title: 'Santral bu telefonu reddetti',
+      message: 'Çağrılar burada çalmaz. Sistem yöneticinizden dahilinizi kontrol etmesini isteyin.',
+    },
+  },
+  dialer: {
+    number: 'Numara ya da dahili',
+    paste: 'Yapıştır',
+    deleteDigit: 'Son rakamı sil',
+    plusHint: 'Artı için basılı tutun',
+    notANumber: 'Bu metinde telefon numarası yok.',
+    hint: 'Siz yazdıkça eşleşen müşteriler ve ekip arkadaşları görünür.',
+    emergency: 'Acil numara: telefonun kendi arama ekranı açılır',
+    callParty: 'Ara: {{name}}',
+  },
+};

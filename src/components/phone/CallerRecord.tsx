@@ -1,0 +1,116 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { requestUnlock } from '@/calls/callControls';
+import { usePhoneStore } from '@/calls/phoneStore';
+import type { CallParty } from '@/calls/useCallParty';
+import type { Contact } from '@/domain/calls/contact';
+import { sumByCurrency } from '@/domain/customers/proposal';
+import { formatPhoneNumber } from '@/domain/phoneNumber';
+import { toPreview } from '@/domain/text';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useUserIdentity } from '@/session/directory';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { CardList, CardRow } from '../Card';
+import { ActivityIcon } from '../customers/ActivityIcon';
+import { ProposalRow } from '../customers/ProposalRow';
+import { LeadStatusTag } from '../leads/LeadStatusTag';
+import { Section } from '../SectionHeader';
+import { Text } from '../Text';
+
+const TALL_ROW = { minHeight: 64 };
+
+function LastActivity({ activity }: { activity: NonNullable<Contact['lastActivity']> }) {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useFormatters();
+  const author = useUserIdentity(activity.userId);
+  const typeName = t(`customers.activityTypes.${activity.type}`);
+  return (
+    <Section title={t('phone.record.lastActivity')}>
+      <CardList>
+        <CardRow
+          leading={<ActivityIcon type={activity.type} />}
+          title={toPreview(activity.text) || typeName}
+          titleVariant="message"
+          subtitle={compact([activity.text && typeName, formatRelativeDay(activity.at), author?.name]).join(' · ')}
+          style={TALL_ROW}
+        />
+      </CardList>
+    </Section>
+  );
+}
+
+function OpenProposals({ proposals }: { proposals: Contact['openProposals'] }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const totals = sumByCurrency(proposals).map(({ amount, currency }) => formatMoney(amount, currency));
+  return (
+    <Section
+      title={`${t('phone.record.openProposals')} · ${proposals.length}`}
+      trailing={<Text variant="figure">{totals.join(' + ')}</Text>}
+    >
+      <CardList>
+        {proposals.map((proposal) => (
+          <ProposalRow key={proposal.id} proposal={proposal} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+export function LeadSummaryRow({ lead }: { lead: NonNullable<Contact['lead']> }) {
+  const { t } = useTranslation();
+  return (
+    <CardRow
+      title={toPreview(lead.message) || t('phone.lead')}
+      titleVariant="message"
+      subtitle={t(`leads.sources.${lead.source}`)}
+      trailing={<LeadStatusTag status={lead.status} />}
+      style={TALL_ROW}
+    />
+  );
+}
+
+/** The sections of a caller's CRM record. */
+export function CallerRecord({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {contact.lead && (
+        <Section title={t('phone.lead')}>
+          <CardList>
+            <LeadSummaryRow lead={contact.lead} />
+          </CardList>
+        </Section>
+      )}
+      {contact.lastActivity && <LastActivity activity={contact.lastActivity} />}
+      {contact.openProposals.length > 0 && <OpenProposals proposals={contact.openProposals} />}
+    </>
+  );
+}
+
+/** What a teammate sees before a transfer: who waits on hold, with their record. */
+export function WaitingCaller({ caller: { number, contact } }: { caller: NonNullable<CallParty['waitingCaller']> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Section title={t('phone.record.wantsToTransfer')}>
+        <CardList>
+          <CardRow
+            leading={<Avatar name={contact?.name ?? null} size={36} />}
+            title={contact?.name ?? t('phone.unknownCaller')}
+            subtitle={contact?.companyName ?? formatPhoneNumber(number)}
+            style={TALL_ROW}
+          />
+        </CardList>
+      </Section>
+      {contact && <CallerRecord contact={contact} />}
+    </>
+  );
+}
+
+export function UnlockButton() {
+  const { t } = useTranslation();
+  if (!usePhoneStore(({ isOverLockScreen }) => isOverLockScreen)) return null;
+  return <Button variant="plain" icon="lock-closed-outline" label={t('phone.record.unlock')} onPress={requestUnlock} />;
+}
