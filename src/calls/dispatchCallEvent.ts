@@ -1,24 +1,14 @@
-import { retry } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import { reportTransferAction } from '@/domain/calls/actions';
-import { getErrorCode } from '@/domain/errors';
 import { getLanguage, translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
 import { showToast } from '@/lib/toast';
-import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
-import { callAction } from '@/sync/callAction';
+import { reportLostLeg, reportTransfer } from './callReports';
 import { describeParty } from './describeParty';
 import { getLegMedia, listOpenLegs, type CallEffect, type CallEvent } from './machine/liveCall';
 import { reduceCall } from './machine/reduceCall';
 import { usePhoneStore, type PhoneState } from './phoneStore';
-
-/** Only this phone knows that the transfer happened, so the report outlasts a minute without the server. */
-const REPORT_RETRY_OPTIONS = {
-  retries: 20,
-  delay: 3_000,
-  shouldRetry: (error: unknown) => getErrorCode(error) === 'unavailable',
-};
 
 function runEffect(effect: CallEffect, { sipClient, isMinimized }: PhoneState): void {
   switch (effect.type) {
@@ -32,11 +22,8 @@ function runEffect(effect: CallEffect, { sipClient, isMinimized }: PhoneState): 
       return sipClient?.sendTones(effect.legId, effect.tones);
     case 'transfer':
       return sipClient?.transfer(effect.legId, effect.consultationLegId);
-    case 'reportTransfer': {
-      const { callId, consultationCallId } = effect;
-      const sendReport = () => callAction(reportTransferAction, { callId, consultationCallId });
-      return void retry(sendReport, REPORT_RETRY_OPTIONS).catch(reportUnexpectedError);
-    }
+    case 'reportTransfer':
+      return reportTransfer(effect.callId, effect.consultationCallId);
     case 'announce':
       return getServices().phone.speech.speak(translate(`phone.failures.${effect.failure}.spoken`), getLanguage());
     case 'notify':
@@ -59,4 +46,8 @@ export function dispatchCallEvent(event: CallEvent): void {
   usePhoneStore.setState({ call, isMinimized: isSameCall && state.isMinimized });
   for (const effect of effects) runEffect(effect, state);
   if (call) for (const leg of listOpenLegs(call)) state.sipClient?.setMedia(leg.id, getLegMedia(call, leg));
+
+  const isKnownToPbx = state.registration === 'registered' && (event.type !== 'ended' || event.isFromPbx);
+  if (isKnownToPbx || state.call?.isCompletingTransfer) return;
+  differenceBy(listOpenLegs(state.call), listOpenLegs(call), ({ id }) => id).forEach(reportLostLeg);
 }

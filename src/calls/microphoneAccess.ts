@@ -46,8 +46,7 @@ export function startMicrophoneSync(): Unsubscribe {
       ({ microphone }, { user }) => ({ microphone, storedValue: user.hasMicrophone }),
       ({ microphone, storedValue }) => {
         const hasMicrophone = microphone === 'granted';
-        if (microphone && hasMicrophone !== storedValue)
-          updateOwnUser({ hasMicrophone }).catch(reportUnexpectedError);
+        if (microphone && hasMicrophone !== storedValue) updateOwnUser({ hasMicrophone }).catch(reportUnexpectedError);
       },
     ),
   );

@@ -24,7 +24,8 @@ export interface CallRequest {
   isExtension?: boolean;
 }
 
-type Refusal = 'invalidNumber' | 'ownExtension' | 'lineBusy' | 'offline' | 'notConfigured' | 'unregistered' | 'noDialer';
+type Refusal =
+  'invalidNumber' | 'ownExtension' | 'lineBusy' | 'offline' | 'notConfigured' | 'unregistered' | 'noDialer';
 
 function refuseCall(refusal: Refusal): false {
   showToast(translate(`phone.refusals.${refusal}`), 'negative');

@@ -32,7 +32,9 @@ function tapQuickly(page, labels: string[]) {
   }, labels);
 }
 
-test('hold silences both sides and mute only the agent, however fast they are tapped', async ({ answered: { page, call } }) => {
+test('hold silences both sides and mute only the agent, however fast they are tapped', async ({
+  answered: { page, call },
+}) => {
   await tapQuickly(page, ['Hold', 'Resume', 'Hold']);
   await expect(getCallScreen(page)).toContainText('On hold');
   await expect.poll(call.readState).toMatchObject({ isOnHold: true, heard: { toneHz: null } });

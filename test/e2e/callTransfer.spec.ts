@@ -14,7 +14,10 @@ import {
 const connectTeammate = (company, behavior: string) =>
   company.callDevPanel('PUT', '/api/pbx/teammates/zeynep', { behavior, ringMs: 0, toneHz: TONES_HZ.teammate });
 
-test('an attended transfer hands the caller and their record to a teammate of another department', async ({ company, openPhone }) => {
+test('an attended transfer hands the caller and their record to a teammate of another department', async ({
+  company,
+  openPhone,
+}) => {
   const [page, teammatePage] = await Promise.all([
     openPhone('deniz'),
     openPhone('zeynep', { toneHz: TONES_HZ.teammate }),
@@ -40,14 +43,19 @@ test('an attended transfer hands the caller and their record to a teammate of an
   await expectMediaReleased(page);
 
   await getCallButton(teammatePage, 'Hang up').click();
-  await expect.poll(call.readLog).toMatchObject({ outcome: 'transferred', transferredToId: 'zeynep', isEndReported: true });
+  await expect
+    .poll(call.readLog)
+    .toMatchObject({ outcome: 'transferred', transferredToId: 'zeynep', isEndReported: true });
   for (const participantPage of [page, teammatePage]) {
     await expect(participantPage).toHaveURL(`/call/${call.callId}`);
     await expect(participantPage.getByText(/Incoming · Transferred/).filter({ visible: true })).toBeVisible();
   }
 });
 
-test('cancelling while the teammate rings stops their phone and brings the caller back', async ({ company, openPhone }) => {
+test('cancelling while the teammate rings stops their phone and brings the caller back', async ({
+  company,
+  openPhone,
+}) => {
   const [page, teammatePage] = await Promise.all([openPhone('deniz'), openPhone('zeynep')]);
   const call = await ringIn(company);
   await answerCall(page);
@@ -74,7 +82,10 @@ test('a busy teammate brings the caller back', async ({ company, openPhone }) =>
   await call.expectHeardTone(TONES_HZ.agent);
 });
 
-test('Complete is disabled once the caller has left, and the teammate stays on the line', async ({ company, openPhone }) => {
+test('Complete is disabled once the caller has left, and the teammate stays on the line', async ({
+  company,
+  openPhone,
+}) => {
   const [page] = await Promise.all([openPhone('deniz'), connectTeammate(company, 'answer')]);
   const call = await ringIn(company);
   await answerCall(page);

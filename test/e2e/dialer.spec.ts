@@ -15,7 +15,10 @@ import {
 const getNumberField = (page) => page.getByRole('textbox', { name: 'Number or extension' });
 const listPbxCalls = async (company) => (await company.callDevPanel('GET', '/api/calls')).calls;
 
-test('a national number is dialed in E.164 form, shows its customer and carries a tone each way', async ({ company, openPhone }) => {
+test('a national number is dialed in E.164 form, shows its customer and carries a tone each way', async ({
+  company,
+  openPhone,
+}) => {
   const [page] = await Promise.all([openPhone('deniz'), createCaller(company)]);
   await company.callDevPanel('PUT', `/api/pbx/numbers/${CUSTOMER_NUMBER}`, { toneHz: TONES_HZ.caller });
   await openDialer(page);
@@ -24,7 +27,9 @@ test('a national number is dialed in E.164 form, shows its customer and carries 
 
   await expect(getCallScreen(page)).toContainText(/Connected.*Ayşe Demir/);
   await expectHeardTones(page, [TONES_HZ.caller]);
-  await expect.poll(() => listPbxCalls(company)).toMatchObject([{ to: CUSTOMER_NUMBER, heard: { toneHz: TONES_HZ.agent } }]);
+  await expect
+    .poll(() => listPbxCalls(company))
+    .toMatchObject([{ to: CUSTOMER_NUMBER, heard: { toneHz: TONES_HZ.agent } }]);
 });
 
 test('typed digits match customers and teammates, and tapping a match calls it', async ({ company, openPhone }) => {
@@ -41,7 +46,9 @@ test('typed digits match customers and teammates, and tapping a match calls it',
 });
 
 test('a number from a link or the clipboard only fills the dialer', async ({ company, openPhone }) => {
-  const page = await openPhone('deniz', { permissions: ['microphone', 'notifications', 'clipboard-read', 'clipboard-write'] });
+  const page = await openPhone('deniz', {
+    permissions: ['microphone', 'notifications', 'clipboard-read', 'clipboard-write'],
+  });
 
   await page.goto(`/dialer?number=${CUSTOMER_NUMBER}`);
   await expect(getNumberField(page)).toHaveValue(CUSTOMER_NUMBER);
@@ -70,7 +77,9 @@ test('busy, unreachable and not found are shown and spoken in the user’s langu
 
   await company.putUser('deniz', { language: 'tr' });
   await page.getByRole('button', { name: 'Ara', exact: true }).click();
-  await expect.poll(listUtterances).toContainEqual({ text: expect.stringContaining('numara bulunamadı'), lang: 'tr-TR' });
+  await expect
+    .poll(listUtterances)
+    .toContainEqual({ text: expect.stringContaining('numara bulunamadı'), lang: 'tr-TR' });
   await expectMediaReleased(page);
 });
 
@@ -88,7 +97,10 @@ test('a call cancelled while it rings is logged as cancelled and announces nothi
   await expectMediaReleased(page);
 });
 
-test('offline, a call is refused but an emergency number still opens the phone’s own dialer', async ({ company, openPhone }) => {
+test('offline, a call is refused but an emergency number still opens the phone’s own dialer', async ({
+  company,
+  openPhone,
+}) => {
   const page = await openPhone('deniz');
   await openDialer(page);
   await disconnectServer(page);

@@ -20,7 +20,10 @@ async function addNote(page, text: string) {
   await page.getByRole('textbox', { name: 'Write a note' }).fill(text);
 }
 
-test('a customer’s call shows their record, carries a tone each way and ends on its detail', async ({ company, openPhone }) => {
+test('a customer’s call shows their record, carries a tone each way and ends on its detail', async ({
+  company,
+  openPhone,
+}) => {
   const [page] = await Promise.all([openPhone('deniz'), createCaller(company)]);
 
   const call = await ringIn(company);
@@ -49,7 +52,10 @@ test('a customer’s call shows their record, carries a tone each way and ends o
   await expectMediaReleased(page);
 });
 
-test('every form of a number shows the same customer, and a withheld number shows nobody', async ({ company, openPhone }) => {
+test('every form of a number shows the same customer, and a withheld number shows nobody', async ({
+  company,
+  openPhone,
+}) => {
   const [page] = await Promise.all([openPhone('deniz'), createCaller(company)]);
 
   for (const [from, expectedText] of [
@@ -105,10 +111,15 @@ test('a lead’s call shows their enquiry and takes a note', async ({ company, o
   await addNote(page, 'Send the price list');
   await page.getByRole('button', { name: 'Save note' }).click();
 
-  await expect.poll(() => company.readCollection('leads/gokhan/notes')).toMatchObject([{ text: 'Send the price list' }]);
+  await expect
+    .poll(() => company.readCollection('leads/gokhan/notes'))
+    .toMatchObject([{ text: 'Send the price list' }]);
 });
 
-test('over the lock screen a call shows no record and no way into the app until unlocked', async ({ company, openPhone }) => {
+test('over the lock screen a call shows no record and no way into the app until unlocked', async ({
+  company,
+  openPhone,
+}) => {
   const [page] = await Promise.all([openPhone('deniz'), createCaller(company)]);
   await callSimulatedPhone(page, 'setLocked', true);
 
@@ -138,7 +149,10 @@ test('an ignored call moves to the next agent after the real 20 seconds', async 
   expect(attempts[1].startedAt.toMillis() - attempts[0].startedAt.toMillis()).toBeGreaterThanOrEqual(20_000);
 });
 
-test('a declined call moves on without waiting, and one whose caller leaves does not move', async ({ company, openPhone }) => {
+test('a declined call moves on without waiting, and one whose caller leaves does not move', async ({
+  company,
+  openPhone,
+}) => {
   const [firstPage, secondPage] = await Promise.all([openPhone('deniz'), openPhone('emre')]);
 
   const abandonedCall = await ringIn(company);

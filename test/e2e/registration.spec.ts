@@ -19,7 +19,10 @@ import {
 const dropSipSocket = (company) => company.callDevPanel('DELETE', '/api/pbx/sockets/101');
 const listRegistrations = async (company) => (await company.callDevPanel('GET', '/api/pbx')).registeredExtensions;
 
-test('a replaced phone loses its call and its registration, and only the new phone rings', async ({ company, openPhone }) => {
+test('a replaced phone loses its call and its registration, and only the new phone rings', async ({
+  company,
+  openPhone,
+}) => {
   const oldPage = await openPhone('deniz');
   const firstCall = await ringIn(company);
   await answerCall(oldPage);
@@ -36,7 +39,10 @@ test('a replaced phone loses its call and its registration, and only the new pho
   await expect(oldPage.getByRole('dialog')).toBeHidden();
 });
 
-test('the registration follows the extension’s status, its number and the company’s PBX', async ({ company, openPhone }) => {
+test('the registration follows the extension’s status, its number and the company’s PBX', async ({
+  company,
+  openPhone,
+}) => {
   const page = await openPhone('deniz');
 
   await company.getRef('extensions/deniz').update({ status: 'offline' });
@@ -50,7 +56,10 @@ test('the registration follows the extension’s status, its number and the comp
   await expect.poll(() => company.readDocument('extensions/deniz')).toMatchObject({ status: 'offline' });
 });
 
-test('an iPhone in the background stays reachable for its call, then leaves routing until it returns', async ({ company, openPhone }) => {
+test('an iPhone in the background stays reachable for its call, then leaves routing until it returns', async ({
+  company,
+  openPhone,
+}) => {
   const page = await openPhone('deniz');
   const call = await ringIn(company);
   await answerCall(page);
@@ -65,7 +74,10 @@ test('an iPhone in the background stays reachable for its call, then leaves rout
   await waitUntilRoutable(company, 'deniz');
 });
 
-test('a call outlives a dropped socket, and ends cleanly when the caller leaves during another', async ({ company, openPhone }) => {
+test('a call outlives a dropped socket, and ends cleanly when the caller leaves during another', async ({
+  company,
+  openPhone,
+}) => {
   const page = await openPhone('deniz');
   const call = await ringIn(company);
   await answerCall(page);
@@ -79,7 +91,10 @@ test('a call outlives a dropped socket, and ends cleanly when the caller leaves 
   await call.expectHeardTone(TONES_HZ.agent);
   await expectHeardTones(page, [TONES_HZ.caller]);
 
-  await Promise.all([getCallScreen(page).getByText('Reconnecting').waitFor(), dropSipSocket(company).then(call.hangUp)]);
+  await Promise.all([
+    getCallScreen(page).getByText('Reconnecting').waitFor(),
+    dropSipSocket(company).then(call.hangUp),
+  ]);
   await expect(page).toHaveURL(`/call/${call.callId}`);
   await expect(page.getByText('was cut off')).toBeHidden();
   await expectMediaReleased(page);

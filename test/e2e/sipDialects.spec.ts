@@ -74,7 +74,10 @@ test('a second INVITE during a call gets 486 Busy Here', async ({ tapped: { page
   await expectHeardTones(page, [TONES_HZ.caller]);
 });
 
-test('an INVITE with Replaces takes over the call without ringing', async ({ openDevice, tapped: { page, call, tap } }) => {
+test('an INVITE with Replaces takes over the call without ringing', async ({
+  openDevice,
+  tapped: { page, call, tap },
+}) => {
   const peerPage = await openDevice();
   await peerPage.goto('/link');
   await installMediaProbe(peerPage, TONES_HZ.teammate);
@@ -90,7 +93,10 @@ test('an INVITE with Replaces takes over the call without ringing', async ({ ope
   injectRequest(tap, 'INVITE', { headers: [`Replaces: ${dialogId}`], sdp });
   const answer = await waitForMessage(tap.sentMessages, /^SIP\/2.0 200.*injected/s);
   injectRequest(tap, 'ACK', { to: getHeader(answer, 'To') });
-  await peerPage.evaluate((body) => window.peer.setRemoteDescription({ type: 'answer', sdp: body }), answer.split('\r\n\r\n')[1]);
+  await peerPage.evaluate(
+    (body) => window.peer.setRemoteDescription({ type: 'answer', sdp: body }),
+    answer.split('\r\n\r\n')[1],
+  );
 
   await expect.poll(call.readLog).toMatchObject({ isEndReported: true });
   await expectHeardTones(page, [TONES_HZ.teammate]);
@@ -100,7 +106,10 @@ test('an INVITE with Replaces takes over the call without ringing', async ({ ope
   await expectMediaReleased(page);
 });
 
-test('a transfer is logged even when its final NOTIFY never arrives', async ({ company, tapped: { page, call, tap } }) => {
+test('a transfer is logged even when its final NOTIFY never arrives', async ({
+  company,
+  tapped: { page, call, tap },
+}) => {
   await company.callDevPanel('PUT', '/api/pbx/teammates/emre', { ringMs: 0 });
   tap.droppedMethod = 'NOTIFY';
 

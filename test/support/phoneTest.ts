@@ -14,7 +14,9 @@ export async function waitUntilRoutable(company, userId: string) {
     ...(await company.readDocument(`users/${userId}`)),
     ...(await company.readDocument(`extensions/${userId}`)),
   });
-  await expect.poll(readState, { intervals: [100] }).toMatchObject({ isOnline: true, hasMicrophone: true, status: 'registered' });
+  await expect
+    .poll(readState, { intervals: [100] })
+    .toMatchObject({ isOnline: true, hasMicrophone: true, status: 'registered' });
 }
 
 export const test = browserTest.extend({
@@ -34,7 +36,11 @@ export async function createCaller(company) {
   const putRecord = (path: string, body) => company.callApi('panel', 'PUT', `/v1/${path}`, body);
   const putProposal = (id: string, title: string, amount: string, status: string) =>
     putRecord(`proposals/${id}`, { customerId: 'ayse', title, amount, currency: 'TRY', status });
-  await putRecord('customers/ayse', { name: 'Ayşe Demir', companyName: 'Marmara Hukuk', phones: ['0 (555) 111 22 33'] });
+  await putRecord('customers/ayse', {
+    name: 'Ayşe Demir',
+    companyName: 'Marmara Hukuk',
+    phones: ['0 (555) 111 22 33'],
+  });
   await putProposal('lamps', 'Desk lamps', '9000', 'accepted');
   await putProposal('table', 'Boardroom table', '86500', 'draft');
   await putProposal('chairs', '24 Poyraz task chairs', '213600', 'sent');
@@ -65,7 +71,8 @@ export async function ringIn(company, { from = CUSTOMER_NUMBER, to = SALES_NUMBE
 
 export const getIncomingCall = (page: Page) => page.getByRole('dialog', { name: 'Incoming call' });
 export const getCallScreen = (page: Page) => page.getByRole('dialog', { name: 'Call', exact: true });
-export const getCallButton = (page: Page, name: string) => getCallScreen(page).getByRole('button', { name, exact: true });
+export const getCallButton = (page: Page, name: string) =>
+  getCallScreen(page).getByRole('button', { name, exact: true });
 
 export async function answerCall(page: Page) {
   await getIncomingCall(page).getByRole('button', { name: 'Answer' }).click();

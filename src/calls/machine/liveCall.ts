@@ -34,7 +34,8 @@ export type CallEvent =
   | { type: 'cancelTransfer' | 'completeTransfer' }
   | { type: 'identified'; legId: string; party: Partial<SipParty> };
 
-export type CallNotice = 'dropped' | 'transferred' | 'transferFailed' | 'teammateLeft' | 'teammateBusy' | 'teammateAway';
+export type CallNotice =
+  'dropped' | 'transferred' | 'transferFailed' | 'teammateLeft' | 'teammateBusy' | 'teammateAway';
 
 export type CallEffect =
   | { type: 'dial'; legId: string; number: string }

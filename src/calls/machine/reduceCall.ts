@@ -44,7 +44,8 @@ function handleLegEnd(call: LiveCall, leg: Leg, { sipStatus, isFault }: EventOf<
   const failure = isDialing(leg) ? getDialFailure(sipStatus) : null;
 
   // A PBX may release either leg before it reports the transfer's result.
-  if (call.isCompletingTransfer) return isLineBusy(nextCall) ? moveTo(nextCall) : settleTransfer(nextCall, 'unconfirmed');
+  if (call.isCompletingTransfer)
+    return isLineBusy(nextCall) ? moveTo(nextCall) : settleTransfer(nextCall, 'unconfirmed');
   if (leg === call.consultation) {
     if (!failure) return abandonTransfer(nextCall, 'teammateLeft');
     return abandonTransfer(nextCall, failure === 'busy' ? 'teammateBusy' : 'teammateAway');
@@ -71,7 +72,9 @@ function handleLegEvent(call: LiveCall, event: LegEvent, now: number): Transitio
     case 'identified':
       return changeLeg(event.party);
     case 'mediaChanged':
-      return event.isInterrupted === leg.isInterrupted ? moveTo(call) : changeLeg({ isInterrupted: event.isInterrupted });
+      return event.isInterrupted === leg.isInterrupted
+        ? moveTo(call)
+        : changeLeg({ isInterrupted: event.isInterrupted });
     case 'ended':
       return handleLegEnd(call, leg, event);
   }

@@ -26,7 +26,11 @@ export function CallDisc({ icon, fill, size }: CallDiscProps & { size: number })
       style={[surface, { width: size, height: size, borderRadius: RADIUS.pill, borderWidth: 1 }]}
     >
       <View style={icon === 'hang-up' && { transform: [{ rotate: '135deg' }] }}>
-        <Icon name={icon === 'hang-up' ? 'call' : icon} size={Math.round(size * 0.42)} color={fill ? 'onAccent' : 'text'} />
+        <Icon
+          name={icon === 'hang-up' ? 'call' : icon}
+          size={Math.round(size * 0.42)}
+          color={fill ? 'onAccent' : 'text'}
+        />
       </View>
     </Column>
   );

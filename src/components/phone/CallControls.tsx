@@ -61,7 +61,12 @@ export function CallControls({ call, onKeypad, onTransfer }: { call: LiveCall; o
           disabled={!canControlAudio(call)}
           onPress={() => setCallHeld(!isHeld)}
         />
-        <CallButton icon="keypad" label={t('phone.controls.keypad')} disabled={!canControlAudio(call)} onPress={onKeypad} />
+        <CallButton
+          icon="keypad"
+          label={t('phone.controls.keypad')}
+          disabled={!canControlAudio(call)}
+          onPress={onKeypad}
+        />
         <SpeakerButton />
       </Row>
       <Row align="flex-start">

@@ -4,7 +4,6 @@ import { requestUnlock } from '@/calls/callControls';
 import { usePhoneStore } from '@/calls/phoneStore';
 import type { CallParty } from '@/calls/useCallParty';
 import type { Contact } from '@/domain/calls/contact';
-import { sumByCurrency } from '@/domain/customers/proposal';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { toPreview } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -40,17 +39,17 @@ function LastActivity({ activity }: { activity: NonNullable<Contact['lastActivit
   );
 }
 
-function OpenProposals({ proposals }: { proposals: Contact['openProposals'] }) {
+function OpenProposals({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const totals = sumByCurrency(proposals).map(({ amount, currency }) => formatMoney(amount, currency));
+  const totals = contact.openProposalTotals.map(({ amount, currency }) => formatMoney(amount, currency));
   return (
     <Section
-      title={`${t('phone.record.openProposals')} · ${proposals.length}`}
+      title={`${t('phone.record.openProposals')} · ${contact.openProposalCount}`}
       trailing={<Text variant="figure">{totals.join(' + ')}</Text>}
     >
       <CardList>
-        {proposals.map((proposal) => (
+        {contact.openProposals.map((proposal) => (
           <ProposalRow key={proposal.id} proposal={proposal} />
         ))}
       </CardList>
@@ -84,7 +83,7 @@ export function CallerRecord({ contact }: { contact: Contact }) {
         </Section>
       )}
       {contact.lastActivity && <LastActivity activity={contact.lastActivity} />}
-      {contact.openProposals.length > 0 && <OpenProposals proposals={contact.openProposals} />}
+      {contact.openProposals.length > 0 && <OpenProposals contact={contact} />}
     </>
   );
 }

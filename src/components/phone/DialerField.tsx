@@ -53,7 +53,14 @@ export function DialerField({ dialString, onChangeText, onSubmit }: DialerFieldP
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  input: { height: 56, padding: 0, textAlign: 'center', color: colors.text, fontFamily: MONO_FONTS.medium, fontSize: 30 },
+  input: {
+    height: 56,
+    padding: 0,
+    textAlign: 'center',
+    color: colors.text,
+    fontFamily: MONO_FONTS.medium,
+    fontSize: 30,
+  },
   long: { fontSize: 19 },
   empty: { fontFamily: SANS_FONTS.medium, fontSize: 20 },
 }));

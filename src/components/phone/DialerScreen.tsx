@@ -75,7 +75,11 @@ export function DialerScreen({ initialNumber }: { initialNumber: string }) {
           onSubmit={dial}
         />
         {isOffline && (
-          <Banner icon="cloud-offline-outline" title={t('common.offline.title')} message={t('phone.refusals.offline')} />
+          <Banner
+            icon="cloud-offline-outline"
+            title={t('common.offline.title')}
+            message={t('phone.refusals.offline')}
+          />
         )}
         <PhoneStatusBanner />
         <DialerMatches dialString={dialString} />

@@ -38,7 +38,12 @@ function CallHeader({ departmentId }: { departmentId: string | null }) {
   return (
     <>
       {!isOverLockScreen && (
-        <IconButton icon="chevron-down" label={t('phone.inCall.minimize')} style={styles.minimize} onPress={minimizeCall} />
+        <IconButton
+          icon="chevron-down"
+          label={t('phone.inCall.minimize')}
+          style={styles.minimize}
+          onPress={minimizeCall}
+        />
       )}
       <Text variant="label" isChrome numberOfLines={1} style={styles.lineName}>
         {compact([department?.name, extensionNumber]).join(' · ')}

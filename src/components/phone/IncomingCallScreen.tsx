@@ -62,7 +62,13 @@ function IncomingCall({ leg }: { leg: Leg }) {
         <>
           <RingCountdown />
           <Row gap={SPACE.xxl * 2} align="flex-start">
-            <CallButton isPrimary icon="hang-up" fill="negative" label={t('phone.incoming.decline')} onPress={endCall} />
+            <CallButton
+              isPrimary
+              icon="hang-up"
+              fill="negative"
+              label={t('phone.incoming.decline')}
+              onPress={endCall}
+            />
             <CallButton isPrimary icon="call" fill="positive" label={t('phone.incoming.answer')} onPress={answerCall} />
           </Row>
         </>

@@ -49,7 +49,11 @@ function CallSummary({ call }: { call: LiveCall }) {
   const leg = getForegroundLeg(call);
   const { status, label, color } = useLegStatus(call, leg);
   return (
-    <Touchable label={t('phone.inCall.expand', { name: describeParty(leg) })} style={styles.summary} onPress={expandCall}>
+    <Touchable
+      label={t('phone.inCall.expand', { name: describeParty(leg) })}
+      style={styles.summary}
+      onPress={expandCall}
+    >
       <Avatar name={leg.name} size={40} />
       <Column fill gap={2}>
         <Text variant="rowTitle" weight="semibold" isChrome numberOfLines={1}>

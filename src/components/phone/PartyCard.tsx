@@ -43,7 +43,12 @@ function PartyHeader({ party }: { party: CallParty }) {
   );
   if (!href) return <View style={styles.header}>{content}</View>;
   return (
-    <Touchable feedback="highlight" label={describeParty(party)} style={styles.header} onPress={() => openDuringCall(href)}>
+    <Touchable
+      feedback="highlight"
+      label={describeParty(party)}
+      style={styles.header}
+      onPress={() => openDuringCall(href)}
+    >
       {content}
       <Icon name="chevron-forward" size={16} />
     </Touchable>
@@ -61,7 +66,12 @@ export function PartyCard({ party }: { party: CallParty }) {
         <ProposalRow key={proposal.id} proposal={proposal} />
       ))}
       {getRecordHref(party) !== null && (
-        <Button variant="plain" icon="create-outline" label={t('phone.note.add')} onPress={() => showNoteSheet(party)} />
+        <Button
+          variant="plain"
+          icon="create-outline"
+          label={t('phone.note.add')}
+          onPress={() => showNoteSheet(party)}
+        />
       )}
       {party.canAddCustomer && (
         <Button
@@ -76,5 +86,11 @@ export function PartyCard({ party }: { party: CallParty }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.lg,
+  },
 });

@@ -43,7 +43,11 @@ function LeadNoteComposer({ leadId }: { leadId: string }) {
     return <LoadStateView state={loadState} empty={empty} />;
   }
   return (
-    <NoteComposer draftKey={getLeadPath(leadId)} maxLength={MAX_NOTE_LENGTH} saveNote={(text) => addLeadNote(lead, text)} />
+    <NoteComposer
+      draftKey={getLeadPath(leadId)}
+      maxLength={MAX_NOTE_LENGTH}
+      saveNote={(text) => addLeadNote(lead, text)}
+    />
   );
 }
 

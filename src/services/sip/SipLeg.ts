@@ -6,8 +6,15 @@ import type { SipAccount } from '@/domain/linking/actions';
 import type { Unsubscribe } from '../backend';
 import { limitIceGathering } from './iceGathering';
 import { Renegotiator } from './Renegotiator';
-import type { LegMedia, SipEvent } from './sipClient';
-import { buildCallIdHeader, getResponse, readEndCause, readParty, retireReplacedSession, terminateSession } from './sipMessages';
+import type { LegEndCause, LegMedia, SipEvent } from './sipClient';
+import {
+  buildCallIdHeader,
+  getResponse,
+  readEndCause,
+  readParty,
+  retireReplacedSession,
+  terminateSession,
+} from './sipMessages';
 
 /** Covers opening the microphone, gathering candidates and sending the offer or answer. */
 const SETUP_TIMEOUT_MS = 10_000;
@@ -80,7 +87,7 @@ export class SipLeg {
   }
 
   /** Ends the leg and reports it. */
-  finish(cause: { sipStatus: number | null; isFault: boolean } = { sipStatus: null, isFault: true }): void {
+  finish(cause: LegEndCause = { sipStatus: null, isFault: true, isFromPbx: false }): void {
     if (this.isEnded) return;
     this.end();
     this.context.onEvent({ type: 'ended', legId: this.id, ...cause });

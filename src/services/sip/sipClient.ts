@@ -15,6 +15,15 @@ export interface SipParty {
 /** `unconfirmed` means that no final NOTIFY arrived in time. */
 export type TransferResult = 'succeeded' | 'failed' | 'unconfirmed';
 
+export interface LegEndCause {
+  /** The status of a rejected INVITE. */
+  sipStatus: number | null;
+  /** True when neither party chose to end the leg. */
+  isFault: boolean;
+  /** True when a message from the PBX ended the leg. */
+  isFromPbx: boolean;
+}
+
 /** A leg is one conversation with one party. Its id is a UUID, which survives an INVITE with Replaces. */
 export type SipEvent =
   | { type: 'invited'; legId: string; party: SipParty }
@@ -23,8 +32,7 @@ export type SipEvent =
   | { type: 'replaced'; legId: string; party: SipParty }
   | { type: 'mediaChanged'; legId: string; isInterrupted: boolean }
   | { type: 'transferFinished'; legId: string; result: TransferResult }
-  /** `sipStatus` is that of a rejected INVITE. `isFault` is true when neither party chose to end the leg. */
-  | { type: 'ended'; legId: string; sipStatus: number | null; isFault: boolean };
+  | ({ type: 'ended'; legId: string } & LegEndCause);
 
 export interface SipListener {
   onRegistration(registration: SipRegistration): void;

@@ -5,7 +5,7 @@ import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { CALL_ID_HEADER, DEPARTMENT_ID_HEADER } from '@/domain/calls/sipHeaders';
 import { idSchema } from '@/domain/fields';
-import type { SipParty, TransferResult } from './sipClient';
+import type { LegEndCause, SipParty, TransferResult } from './sipClient';
 
 const BUSY_HERE_STATUS = 486;
 /** Some PBXs never send the final NOTIFY. */
@@ -35,9 +35,13 @@ export function getResponse(event: IncomingEvent | OutgoingEvent): IncomingRespo
   return 'response' in event ? event.response : null;
 }
 
-export function readEndCause({ message, cause }: EndEvent): { sipStatus: number | null; isFault: boolean } {
+export function readEndCause({ message, cause, originator }: EndEvent): LegEndCause {
   const sipStatus = responseSchema.safeParse(message).data?.status_code ?? null;
-  return { sipStatus, isFault: sipStatus === null && !ORDINARY_END_CAUSES.includes(cause) };
+  return {
+    sipStatus,
+    isFault: sipStatus === null && !ORDINARY_END_CAUSES.includes(cause),
+    isFromPbx: originator === 'remote' && Boolean(message),
+  };
 }
 
 export function isUnansweredInvite(session: RTCSession): boolean {
