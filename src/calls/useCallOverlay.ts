@@ -1,4 +1,3 @@
-import { isLineBusy } from './machine/liveCall';
 import { usePhoneStore } from './phoneStore';
 
 /** Returns which full-screen call view covers the app, if any. It is also called while the phone is unlinked. */
@@ -9,7 +8,7 @@ export function useCallOverlay(): 'incoming' | 'in_call' | null {
   });
 }
 
-/** True while a call rings, dials or is connected. */
-export function useIsLineBusy(): boolean {
-  return usePhoneStore(({ call }) => isLineBusy(call));
+/** True while Android draws the app over its lock screen, where nothing but the call may show. */
+export function useIsOverLockScreen(): boolean {
+  return usePhoneStore(({ isOverLockScreen }) => isOverLockScreen);
 }

@@ -4,7 +4,6 @@ import {
   createCaller,
   expect,
   getCallButton,
-  getCallScreen,
   getIncomingCall,
   ringIn,
   startTransfer,
