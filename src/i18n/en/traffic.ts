@@ -2,8 +2,11 @@ export const traffic = {
   title: 'Traffic',
   subtitle: '{{company}} · {{timeZone}} time',
   visitors_one: '{{count, number}} visitor',
+  // French has a form of its own for whole millions.
+  visitors_many: '{{count, number}} visitors',
   visitors_other: '{{count, number}} visitors',
   pageViews_one: '{{count, number}} page view',
+  pageViews_many: '{{count, number}} page views',
   pageViews_other: '{{count, number}} page views',
   scope: { label: 'Traffic of', wholeSite: 'Whole site' },
   live: {

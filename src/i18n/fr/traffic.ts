@@ -5,8 +5,10 @@ export const traffic: Translation<typeof english> = {
   title: 'Trafic',
   subtitle: '{{company}} · fuseau {{timeZone}}',
   visitors_one: '{{count, number}} visiteur',
+  visitors_many: '{{count, number}} de visiteurs',
   visitors_other: '{{count, number}} visiteurs',
   pageViews_one: '{{count, number}} page vue',
+  pageViews_many: '{{count, number}} de pages vues',
   pageViews_other: '{{count, number}} pages vues',
   scope: { label: 'Périmètre du trafic', wholeSite: 'Tout le site' },
   live: {

@@ -5,8 +5,10 @@ export const traffic: Translation<typeof english> = {
   title: 'Trafik',
   subtitle: '{{company}} · {{timeZone}} saatiyle',
   visitors_one: '{{count, number}} ziyaretçi',
+  visitors_many: '{{count, number}} ziyaretçi',
   visitors_other: '{{count, number}} ziyaretçi',
   pageViews_one: '{{count, number}} görüntüleme',
+  pageViews_many: '{{count, number}} görüntüleme',
   pageViews_other: '{{count, number}} görüntüleme',
   scope: { label: 'Trafik kapsamı', wholeSite: 'Tüm site' },
   live: {
