@@ -18,3 +18,7 @@ test('edited customers are put back in the range and order of the query', () => 
   ];
   expect(orderCustomers(customers, getSectionStartKey('O')).map(({ id }) => id)).toEqual(['Oya', 'Ömer']);
 });
+
+test('a list that starts mid-alphabet leads back to the previous letter', () => {
+  expect(buildDirectoryRows([createCustomer('Oya')], 'M')[0]).toMatchObject({ kind: 'previousLetter', letter: 'M' });
+});

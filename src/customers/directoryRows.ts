@@ -3,7 +3,7 @@ import type { Customer } from '@/domain/customers/customer';
 import { getSectionLetter } from '@/domain/customers/sortKey';
 
 export type DirectoryRow = { id: string } & (
-  { kind: 'letter'; letter: string } | { kind: 'customer'; customer: Customer }
+  { kind: 'letter' | 'previousLetter'; letter: string } | { kind: 'customer'; customer: Customer }
 );
 
 /** Restores the query's filter and order, which queued edits and cached items do not follow. */
@@ -18,12 +18,15 @@ export function toCustomerRow(customer: Customer): DirectoryRow {
   return { id: customer.id, kind: 'customer', customer };
 }
 
-/** Puts a header before each letter's first customer. `customers` must be in order. */
-export function buildDirectoryRows(customers: readonly Customer[]): DirectoryRow[] {
+/** Puts a header before each letter of the ordered `customers`. After a jump, a first row leads to `previousLetter`. */
+export function buildDirectoryRows(customers: readonly Customer[], previousLetter?: string): DirectoryRow[] {
   const letters = customers.map(({ sortKey }) => getSectionLetter(sortKey));
-  return customers.flatMap((customer, index): DirectoryRow[] => {
+  const rows = customers.flatMap((customer, index): DirectoryRow[] => {
     const letter = getSectionLetter(customer.sortKey);
     const row = toCustomerRow(customer);
     return letter === letters[index - 1] ? [row] : [{ id: `letter/${letter}`, kind: 'letter', letter }, row];
   });
+  return previousLetter && rows.length > 0
+    ? [{ id: 'letter/previous', kind: 'previousLetter', letter: previousLetter }, ...rows]
+    : rows;
 }

@@ -55,6 +55,15 @@ test('the rail jumps past customers that are not loaded, and the list leads back
   await expect.poll(() => readRowNames(page)).toEqual(['Oya', 'Ömer', 'Zeynep']);
 });
 
+test('a letter header opens the alphabet, which scrolls to a loaded letter', async ({ company, openApp }) => {
+  await importNames(company, [...listNumberedNames('Ali', 20), ...listNumberedNames('Şule', 15)]);
+  const page = await openDirectory(openApp);
+  await getButton(page, 'A, Jump to a letter').click();
+  await getButton(page, 'Ş').click();
+  await expect(getButton(page, /^Şule 100/)).toBeInViewport();
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', 'Ş');
+});
+
 test('search finds customers beyond the loaded page as people type them', async ({ company, openApp }) => {
   await importNames(company, [...listNumberedNames('Ali', 60), 'Ali Zorlu', 'İpek Işık', 'Éloïse Lecœur']);
   await putCustomer(company, { email: 'ademir@law.example' });

@@ -22,6 +22,8 @@ import { LetterRail } from './LetterRail';
 import { findAdjacentLetter } from './letterRailLayout';
 
 const FIRST_LETTER = 'A';
+/** A shorter directory fits on a screen or two. */
+const MIN_RAIL_CUSTOMER_COUNT = 12;
 
 const openCustomerForm = () => router.navigate('/customer-form');
 
@@ -37,6 +39,7 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
   const listRef = useRef<FlashListRef<DirectoryRow>>(null);
   const [searchText, setSearchText] = useState('');
   const [startLetter, setStartLetter] = useState(FIRST_LETTER);
+  const [visibleLetter, setVisibleLetter] = useState(FIRST_LETTER);
   const [headerHeight, setHeaderHeight] = useState(0);
 
   const { totalCount, usedLetters } = useCustomerCounts();
@@ -44,16 +47,41 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
   const search = useCustomerSearch(searchText);
   const isSearching = searchText.trim() !== '';
   const list = isSearching ? search : directory;
-  const rows = useMemo(
-    () => (isSearching ? list.items.map(toCustomerRow) : buildDirectoryRows(list.items)),
-    [isSearching, list.items],
-  );
   const previousLetter = findAdjacentLetter(startLetter, -1, usedLetters);
-  const hasRail = !isSearching && totalCount !== null && usedLetters.length > 1;
+  const rows = useMemo(
+    () => (isSearching ? list.items.map(toCustomerRow) : buildDirectoryRows(list.items, previousLetter)),
+    [isSearching, list.items, previousLetter],
+  );
+  const hasRail = !isSearching && (totalCount ?? 0) >= MIN_RAIL_CUSTOMER_COUNT;
 
   function jumpToLetter(letter: string): void {
-    setStartLetter(letter);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    const index = rows.findIndex((row) => row.kind === 'letter' && row.letter === letter);
+    setVisibleLetter(letter);
+    if (index < 0) setStartLetter(letter);
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+    else listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderRow({ item: row }: { item: DirectoryRow }) {
+    switch (row.kind) {
+      case 'previousLetter':
+        return (
+          <Button
+            variant="plain"
+            icon="chevron-up"
+            label={t('customers.directory.showFrom', { letter: row.letter })}
+            onPress={() => jumpToLetter(row.letter)}
+          />
+        );
+      case 'letter':
+        return <LetterHeader letter={row.letter} usedLetters={usedLetters} onSelect={jumpToLetter} />;
+      case 'customer':
+        return (
+          <View style={hasRail && styles.besideRail}>
+            <CustomerRow customer={row.customer} isSelected={row.id === selectedId} onPress={onSelect} />
+          </View>
+        );
+    }
   }
 
   function describeEmptyList(): StateMessageProps {
@@ -68,7 +96,12 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
       icon: 'people-outline',
       title: t(previousLetter ? 'customers.directory.endTitle' : 'customers.directory.emptyTitle'),
       message: t('customers.directory.emptyMessage'),
-      action: { label: t('customers.customer.new'), onPress: openCustomerForm },
+      action: previousLetter
+        ? {
+            label: t('customers.directory.showFrom', { letter: FIRST_LETTER }),
+            onPress: () => jumpToLetter(FIRST_LETTER),
+          }
+        : { label: t('customers.customer.new'), onPress: openCustomerForm },
     };
   }
 
@@ -92,15 +125,7 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
       list={{ ...list, items: rows }}
       empty={describeEmptyList()}
       getItemType={(row) => row.kind}
-      renderItem={({ item: row }) =>
-        row.kind === 'letter' ? (
-          <LetterHeader letter={row.letter} usedLetters={usedLetters} onSelect={jumpToLetter} />
-        ) : (
-          <View style={hasRail && styles.besideRail}>
-            <CustomerRow customer={row.customer} isSelected={row.id === selectedId} onPress={onSelect} />
-          </View>
-        )
-      }
+      renderItem={renderRow}
       controls={
         <>
           <View style={styles.headerArea} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />
@@ -113,14 +138,6 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
               onChangeText={setSearchText}
             />
             {search.isTruncated && <Text variant="caption">{t('customers.directory.truncated')}</Text>}
-            {previousLetter && !isSearching ? (
-              <Button
-                variant="plain"
-                icon="chevron-up"
-                label={t('customers.directory.showFrom', { letter: previousLetter })}
-                onPress={() => jumpToLetter(previousLetter)}
-              />
-            ) : null}
           </Column>
         </>
       }
@@ -128,7 +145,7 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
         hasRail &&
         headerHeight > 0 && (
           <LetterRail
-            letter={startLetter}
+            letter={visibleLetter}
             usedLetters={usedLetters}
             onSelect={jumpToLetter}
             top={headerHeight + SPACE.sm}
