@@ -18,6 +18,10 @@ export function toCustomerRow(customer: Customer): DirectoryRow {
   return { id: customer.id, kind: 'customer', customer };
 }
 
+export function getRowLetter(row: DirectoryRow): string {
+  return row.kind === 'customer' ? getSectionLetter(row.customer.sortKey) : row.letter;
+}
+
 /** Puts a header before each letter of the ordered `customers`. After a jump, a first row leads to `previousLetter`. */
 export function buildDirectoryRows(customers: readonly Customer[], previousLetter?: string): DirectoryRow[] {
   const letters = customers.map(({ sortKey }) => getSectionLetter(sortKey));
@@ -26,7 +30,5 @@ export function buildDirectoryRows(customers: readonly Customer[], previousLette
     const row = toCustomerRow(customer);
     return letter === letters[index - 1] ? [row] : [{ id: `letter/${letter}`, kind: 'letter', letter }, row];
   });
-  return previousLetter && rows.length > 0
-    ? [{ id: 'letter/previous', kind: 'previousLetter', letter: previousLetter }, ...rows]
-    : rows;
+  return previousLetter ? [{ id: 'letter/previous', kind: 'previousLetter', letter: previousLetter }, ...rows] : rows;
 }

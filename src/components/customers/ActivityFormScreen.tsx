@@ -4,11 +4,9 @@ import { useActivityForm } from '@/customers/activityForm';
 import { deleteActivity, saveActivity } from '@/customers/customerEdits';
 import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
 import { activitySchema, activityTypeSchema, canEditActivity, type Activity } from '@/domain/customers/activity';
-import { GUTTER } from '@/theme/metrics';
-import { ChipGroup } from '../Chips';
 import { DateTimeField } from '../DateTimeField';
 import { FormTextField } from '../FormTextField';
-import { Field } from '../TextField';
+import { ChoiceField } from './ChoiceField';
 import { RecordFormScreen } from './RecordFormScreen';
 import { RecordLoader, type FormTarget } from './RecordLoader';
 
@@ -16,7 +14,6 @@ function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { c
   const { t } = useTranslation();
   const form = useActivityForm(original);
   const { control } = form;
-  const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
   const { value: time, onChange: setTime } = useController({ control, name: 'at' }).field;
 
   return (
@@ -28,15 +25,12 @@ function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { c
       onSave={(values) => saveActivity({ id, customerId }, original, values)}
       onDelete={deleteActivity}
     >
-      <Field label={t('customers.fields.type')}>
-        <ChipGroup
-          label={t('customers.fields.type')}
-          options={activityTypeSchema.options.map((value) => ({ value, label: t(`customers.activityTypes.${value}`) }))}
-          value={type}
-          onChange={setType}
-          style={{ marginHorizontal: -GUTTER }}
-        />
-      </Field>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('customers.fields.type')}
+        options={activityTypeSchema.options.map((value) => ({ value, label: t(`customers.activityTypes.${value}`) }))}
+      />
       <FormTextField
         control={control}
         name="text"

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { buildDirectoryRows, toCustomerRow, type DirectoryRow } from '@/customers/directoryRows';
+import { buildDirectoryRows, getRowLetter, toCustomerRow, type DirectoryRow } from '@/customers/directoryRows';
 import { useCustomerCounts, useCustomerDirectory } from '@/customers/useCustomerDirectory';
 import { useCustomerSearch } from '@/customers/useCustomerSearch';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -47,7 +47,7 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
   const search = useCustomerSearch(searchText);
   const isSearching = searchText.trim() !== '';
   const list = isSearching ? search : directory;
-  const previousLetter = findAdjacentLetter(startLetter, -1, usedLetters);
+  const previousLetter = list.status === 'ready' ? findAdjacentLetter(startLetter, -1, usedLetters) : undefined;
   const rows = useMemo(
     () => (isSearching ? list.items.map(toCustomerRow) : buildDirectoryRows(list.items, previousLetter)),
     [isSearching, list.items, previousLetter],
@@ -84,26 +84,17 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
     }
   }
 
-  function describeEmptyList(): StateMessageProps {
-    if (isSearching) {
-      return {
-        icon: 'search-outline',
-        title: t('common.states.noMatchTitle'),
-        message: t(isOffline ? 'customers.directory.noCachedMatch' : 'customers.directory.noMatch'),
-      };
-    }
-    return {
-      icon: 'people-outline',
-      title: t(previousLetter ? 'customers.directory.endTitle' : 'customers.directory.emptyTitle'),
-      message: t('customers.directory.emptyMessage'),
-      action: previousLetter
-        ? {
-            label: t('customers.directory.showFrom', { letter: FIRST_LETTER }),
-            onPress: () => jumpToLetter(FIRST_LETTER),
-          }
-        : { label: t('customers.customer.new'), onPress: openCustomerForm },
-    };
-  }
+  const noMatch: StateMessageProps = {
+    icon: 'search-outline',
+    title: t('common.states.noMatchTitle'),
+    message: t(isOffline ? 'customers.directory.noCachedMatch' : 'customers.directory.noMatch'),
+  };
+  const noCustomers: StateMessageProps = {
+    icon: 'people-outline',
+    title: t('customers.directory.emptyTitle'),
+    message: t('customers.directory.emptyMessage'),
+    action: { label: t('customers.customer.new'), onPress: openCustomerForm },
+  };
 
   return (
     <TabListScreen
@@ -123,9 +114,13 @@ export function CustomerDirectory({ selectedId, onSelect }: CustomerDirectoryPro
       }
       listRef={listRef}
       list={{ ...list, items: rows }}
-      empty={describeEmptyList()}
+      empty={isSearching ? noMatch : noCustomers}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
+      // The first viewable row may be a sliver of the previous letter.
+      onViewableItemsChanged={({ viewableItems: [, second] }) =>
+        second?.item && setVisibleLetter(getRowLetter(second.item))
+      }
       controls={
         <>
           <View style={styles.headerArea} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} />

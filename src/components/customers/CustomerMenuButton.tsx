@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteCustomer } from '@/customers/customerEdits';
 import { reassignCustomer, useCanReassign } from '@/customers/reassignCustomer';
@@ -38,6 +39,11 @@ export function CustomerMenuButton({ customer, onDeleted }: { customer: Customer
 
   const items = compact<MenuItem | false>([
     { title: t('customers.card.copy'), icon: 'copy-outline', onPress: copyDetails },
+    {
+      title: t('customers.card.schedule'),
+      icon: 'calendar-outline',
+      onPress: () => router.navigate({ pathname: '/event-form', params: { customerId: customer.id } }),
+    },
     canReassign && { title: t('customers.card.reassign'), icon: 'swap-horizontal', onPress: pickNewOwner },
     canEditRecord(customer, access.userId) && {
       title: t('customers.customer.delete'),

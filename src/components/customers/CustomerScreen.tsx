@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import { useFormatters } from '@/i18n/useFormatters';
 import { Avatar } from '../Avatar';
+import { CustomerLeads } from '../leads/CustomerLeads';
 import { ScrollScreen } from '../screen/ScrollScreen';
 import { LoadStateView } from '../States';
 import { CustomerConflicts } from './CustomerConflicts';
@@ -43,6 +44,7 @@ export function CustomerScreen({ customerId, onDeleted }: { customerId: string; 
       <CustomerConflicts customerId={customerId} />
       <CustomerContacts customer={customer} />
       <ProposalSection customerId={customerId} />
+      <CustomerLeads customerId={customerId} />
       <TimelineSection customerId={customerId} />
     </ScrollScreen>
   );

@@ -1,5 +1,4 @@
 import { compact, uniq } from 'es-toolkit';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deleteProposal, saveProposal } from '@/customers/customerEdits';
 import { useProposalForm } from '@/customers/proposalForm';
@@ -7,9 +6,8 @@ import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
 import { proposalSchema, proposalStatusSchema, type Proposal } from '@/domain/customers/proposal';
 import { canEditRecord } from '@/domain/customers/record';
 import { COMMON_CURRENCIES } from '@/domain/customers/typedAmount';
-import { Segments } from '../Chips';
 import { FormTextField } from '../FormTextField';
-import { Field } from '../TextField';
+import { ChoiceField } from './ChoiceField';
 import { RecordFormScreen } from './RecordFormScreen';
 import { RecordLoader, type FormTarget } from './RecordLoader';
 
@@ -17,9 +15,7 @@ function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { c
   const { t } = useTranslation();
   const form = useProposalForm(original);
   const { control } = form;
-  const { value: currency, onChange: setCurrency } = useController({ control, name: 'currency' }).field;
-  const { value: status, onChange: setStatus } = useController({ control, name: 'status' }).field;
-  const currencies = uniq(compact([...COMMON_CURRENCIES, form.formState.defaultValues?.currency]));
+  const currencies = uniq(compact([form.formState.defaultValues?.currency, ...COMMON_CURRENCIES]));
 
   return (
     <RecordFormScreen
@@ -46,22 +42,19 @@ function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { c
         inputMode="decimal"
         isMono
       />
-      <Field label={t('customers.fields.currency')}>
-        <Segments
-          label={t('customers.fields.currency')}
-          options={currencies.map((value) => ({ value, label: value }))}
-          value={currency}
-          onChange={setCurrency}
-        />
-      </Field>
-      <Field label={t('customers.fields.status')} hint={t('customers.hints.status')}>
-        <Segments
-          label={t('customers.fields.status')}
-          options={proposalStatusSchema.options.map((value) => ({ value, label: t(`customers.statuses.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      </Field>
+      <ChoiceField
+        control={control}
+        name="currency"
+        label={t('customers.fields.currency')}
+        options={currencies.map((value) => ({ value, label: value }))}
+      />
+      <ChoiceField
+        control={control}
+        name="status"
+        label={t('customers.fields.status')}
+        hint={t('customers.hints.status')}
+        options={proposalStatusSchema.options.map((value) => ({ value, label: t(`customers.statuses.${value}`) }))}
+      />
     </RecordFormScreen>
   );
 }

@@ -12,7 +12,6 @@ export const customers: Translation<typeof english> = {
     jump: 'Aller à une lettre',
     showFrom: 'Afficher à partir de {{letter}}',
     emptyTitle: 'Aucun client pour l’instant',
-    endTitle: 'Aucun client à partir de cette lettre',
     emptyMessage: 'Ajoutez-en un ici, convertissez un prospect ou importez votre liste dans le portail web.',
     noMatch: 'Saisissez le début d’un nom, d’une société ou d’un e-mail, ou au moins trois chiffres d’un numéro.',
     noCachedMatch:
@@ -34,6 +33,7 @@ export const customers: Translation<typeof english> = {
     writeTo: 'Écrire à {{address}}',
     noMailApp: 'Aucune application de messagerie n’est configurée sur cet appareil.',
     copy: 'Copier les coordonnées',
+    schedule: 'Planifier un événement',
     ownedBy: 'Suivi par {{name}}',
     ownerOnly: 'Seul le responsable peut modifier ces coordonnées.',
     reassign: 'Réattribuer',
