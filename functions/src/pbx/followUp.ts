@@ -1,6 +1,5 @@
 import { callSchema, isInternalCall, type Call } from '@/domain/calls/call';
 import { userSchema } from '@/domain/directory/user';
-import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { readDocument } from '../core/firestore';
 import { saveCallActivity } from '../customers/callerRecord';
 import { recordLeadCall } from '../leads/leadCalls';
@@ -10,15 +9,14 @@ import { getCallRef, getUserRef } from './callStore';
 
 /** The alert's `name` is the caller's name or else their number, and is empty for a withheld number. */
 async function alertMissedCall(companyId: string, call: Call, callerName: string | undefined): Promise<void> {
-  const { id, departmentId, calleeId } = call;
-  const number = formatPhoneNumber(call.fromNumber);
+  const { id, departmentId, calleeId, fromNumber } = call;
   const alert: Alert = {
     kind: 'call_missed',
     subjectPath: `calls/${id}`,
     eventKey: id,
     departmentId,
-    name: callerName ?? number,
-    preview: callerName ? number : '',
+    name: callerName ?? fromNumber,
+    preview: callerName ? fromNumber : '',
   };
   if (departmentId) await notifyDepartment(companyId, { ...alert, departmentId });
   else if (calleeId) await notifyUser(companyId, calleeId, alert);
