@@ -46,7 +46,7 @@ export const GridColumnView = memo(function GridColumnView({
 }) {
   const styles = useStyles();
   return (
-    <View style={[styles.column, { left: column.left, width: column.width }]}>
+    <View style={[styles.column, showsAssignee && styles.dayBoundary, { left: column.left, width: column.width }]}>
       <EmptySlots column={column} />
       {column.blocks.map(({ entries, startMinute, endMinute, laneIndex, laneCount }) => {
         const [item] = entries;
@@ -76,6 +76,7 @@ export const GridColumnView = memo(function GridColumnView({
 
 const useStyles = defineStyles(({ colors, tintAlpha }) => ({
   column: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, borderLeftColor: colors.hairline },
+  dayBoundary: { borderLeftColor: colors.rim },
   highlight: {
     height: SLOT_MINUTES * POINTS_PER_MINUTE,
     borderRadius: RADIUS.sm,

@@ -11,15 +11,23 @@ import { Row } from '../Flex';
 import { Text } from '../Text';
 
 export const HOUR_GUTTER_WIDTH = 50;
+const HOUR_HEIGHT = 60 * POINTS_PER_MINUTE;
 const LABEL_HEIGHT = 16;
 const NOW_REFRESH_MS = 15_000;
 
-export const HourLines = memo(function HourLines() {
+function showsTime(columns: readonly GridColumn[], time: number): boolean {
+  return columns.some(({ day }) => containsTime(day, time));
+}
+
+/** The label that `NowMarker` would overlap is left out. */
+export const HourLines = memo(function HourLines({ columns }: { columns: readonly GridColumn[] }) {
   const styles = useStyles();
+  const now = useNow(NOW_REFRESH_MS);
+  const markerTop = showsTime(columns, now) ? getMinuteOfDay(now) * POINTS_PER_MINUTE : Infinity;
   return range(1, 25).map((hour) => (
-    <Row key={hour} aria-hidden style={[styles.row, { top: hour * 60 * POINTS_PER_MINUTE }]}>
+    <Row key={hour} aria-hidden style={[styles.row, { top: hour * HOUR_HEIGHT }]}>
       <Text variant="figure" align="center" isChrome style={[styles.time, styles.hour]}>
-        {`${String(hour % 24).padStart(2, '0')}:00`}
+        {Math.abs(hour * HOUR_HEIGHT - markerTop) >= LABEL_HEIGHT && `${String(hour % 24).padStart(2, '0')}:00`}
       </Text>
       <View style={styles.hourLine} />
     </Row>
@@ -31,7 +39,7 @@ export function NowMarker({ columns }: { columns: readonly GridColumn[] }) {
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const now = useNow(NOW_REFRESH_MS);
-  if (!columns.some(({ day }) => containsTime(day, now))) return null;
+  if (!showsTime(columns, now)) return null;
   return (
     <Row aria-hidden style={[styles.row, { top: getMinuteOfDay(now) * POINTS_PER_MINUTE }]}>
       <View style={styles.nowBadge}>

@@ -23,6 +23,7 @@ const LINE_HEIGHT = 15;
 const VERTICAL_INSET = 13;
 /** A narrower block shows only its title. */
 const MIN_DETAILED_WIDTH = 64;
+const MIN_END_TIME_WIDTH = 130;
 
 const customerNameSchema = customerSchema.pick({ id: true, name: true, deleted: true });
 
@@ -55,7 +56,9 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
   const times = isFollowUp
     ? `${formatters.formatDay(item.start)}, ${formatters.formatTime(item.start)}`
     : formatTimeRange(item, formatters);
-  const color = assignee.identity ? getIdentityColor(theme, assignee.identity.name) : theme.colors.textSupporting;
+  const teammateColor = assignee.identity ? getIdentityColor(theme, assignee.identity.name) : theme.colors.text;
+  const color = assignee.isOwnUser ? theme.colors.accentText : teammateColor;
+  const shownTimes = isFollowUp || frame.width < MIN_END_TIME_WIDTH ? [item.start] : [item.start, item.end];
 
   return (
     <BlockSurface
@@ -65,14 +68,14 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
       frame={frame}
       contentStyle={[
         styles.content,
-        { paddingHorizontal: isDetailed ? 5 : 2 },
+        { paddingHorizontal: isDetailed ? 5 : 1 },
         isFollowUp ? { borderColor: color } : { backgroundColor: applyAlpha(color, theme.avatarAlpha) },
       ]}
       onPress={() => (isFollowUp ? router.navigate(`/lead/${encodeURIComponent(item.id)}`) : showEventSheet(item))}
     >
       <Text
         variant="caption"
-        weight="semibold"
+        weight={isDetailed ? 'semibold' : 'medium'}
         isChrome
         numberOfLines={lineCount - compact([detail, isDetailed || syncState]).length}
         style={[{ color }, !isDetailed && styles.small]}
@@ -88,7 +91,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
         {isDetailed && isFollowUp && <Icon name="alarm-outline" size={11} color="text" />}
         {isDetailed && (
           <Text variant="figure" color="text" isChrome style={[styles.small, styles.supporting]}>
-            {formatters.formatTime(item.start)}
+            {shownTimes.map(formatters.formatTime).join(' – ')}
           </Text>
         )}
         {syncState === 'pending' && <Icon name="time-outline" size={12} color="warning" />}
@@ -100,7 +103,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: 'transparent' },
-  small: { fontSize: 10, lineHeight: LINE_HEIGHT - 1, letterSpacing: -0.2 },
+  small: { fontSize: 10, lineHeight: LINE_HEIGHT - 1, letterSpacing: -0.3 },
   // The palette's supporting text falls below 4.5:1 on the darker tints.
   supporting: { opacity: 0.75 },
 });

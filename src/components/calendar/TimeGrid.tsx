@@ -12,6 +12,7 @@ import {
 } from '@/calendar/gridLayout';
 import { getNow } from '@/lib/clock';
 import { useAccess } from '@/session/sessionStore';
+import { SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
 import { Column, Row } from '../Flex';
 import { ColumnHeader } from './ColumnHeader';
@@ -36,7 +37,8 @@ function getHeaderHeight({ mode, scope }: Omit<CalendarView, 'dayTime'>): number
 function SizedGrid({ mode, scope, dayTime, items, focusTime, size }: TimeGridProps & { size: LayoutRectangle }) {
   const styles = useStyles();
   const { userId } = useAccess();
-  const viewportWidth = size.width - HOUR_GUTTER_WIDTH;
+  // Seven days need the whole width.
+  const viewportWidth = size.width - HOUR_GUTTER_WIDTH - (mode === 'day' ? SPACE.sm : 0);
   const headerHeight = getHeaderHeight({ mode, scope });
   const columns = useMemo(
     () => layOutGrid(items, { mode, scope, dayTime }, userId, viewportWidth),
@@ -66,12 +68,13 @@ function SizedGrid({ mode, scope, dayTime, items, focusTime, size }: TimeGridPro
           </Animated.View>
         </View>
       </View>
-      <ScrollView ref={hoursRef} onContentSizeChange={scrollToFocusTime}>
+      <ScrollView ref={hoursRef} tabIndex={0} onContentSizeChange={scrollToFocusTime}>
         <Row align="stretch" style={{ height: GRID_HEIGHT }}>
-          <HourLines />
+          <HourLines columns={columns} />
           <Animated.ScrollView
             ref={scrollRef}
             horizontal
+            tabIndex={0}
             bounces={false}
             scrollEventThrottle={16}
             onScroll={handleScroll}
