@@ -10,40 +10,38 @@ import { findCachedItem } from '@/sync/cachedItems';
 import { splitDocumentPath } from '@/sync/documentPath';
 import { useEditQueueStore } from '@/sync/editQueue';
 import type { LoadState } from '@/sync/liveData';
+import type { QueuedEdit } from '@/sync/queuedEdit';
 import { useLiveList } from '@/sync/useLiveList';
 import { useEditedItems } from '@/sync/useQueuedEdits';
 import { toEventItem, toFollowUpItem, type CalendarItem } from './calendarItem';
 import { getDayRange, getWeekRange, overlapsRange } from './calendarTime';
 import type { CalendarView } from './gridLayout';
 
-function useAllPages<Item extends Entity>(query: BoundQuery<Item>) {
+/** Returns every page of `query` with the queued edits applied. The caller filters the items again. */
+function useEditedList<Item extends Entity>(query: BoundQuery<Item>) {
+  const { path, schema } = query;
   const list = useLiveList(query);
   const { hasMore, loadMore } = list;
   useEffect(() => {
     if (hasMore) loadMore();
   }, [hasMore, loadMore]);
-  return list;
+
+  // An edit can move an item into the query's range from another one.
+  const edits = useEditQueueStore((state) => state.edits);
+  const candidates = useMemo(() => {
+    const editedItems = edits
+      .map((edit) => splitDocumentPath(edit.path))
+      .filter(({ collectionPath }) => collectionPath === path)
+      .flatMap(({ id }) => findCachedItem(path, id, schema) ?? []);
+    return [...editedItems, ...list.items];
+  }, [edits, path, schema, list.items]);
+
+  return { ...list, items: useEditedItems(path, candidates, schema) };
 }
 
-/** Applies the queued edits. An edit can move an event here from another range, and a refused deletion stays in view. */
-function useEditedEvents(listedEvents: CalendarEvent[]): CalendarEvent[] {
-  const edits = useEditQueueStore((state) => state.edits);
-  const baseEvents = useMemo(() => {
-    const targets = edits.map(({ path }) => splitDocumentPath(path));
-    const editedEvents = targets
-      .filter(({ collectionPath }) => collectionPath === 'events')
-      .flatMap(({ id }) => findCachedItem('events', id, eventSchema) ?? []);
-    return [...editedEvents, ...listedEvents];
-  }, [edits, listedEvents]);
-
-  const events = useEditedItems('events', baseEvents, eventSchema);
-  return useMemo(
-    () =>
-      events.filter(
-        ({ id, deleted }) => !deleted || edits.some((edit) => edit.conflict && edit.path === getEventPath(id)),
-      ),
-    [events, edits],
-  );
+/** An event whose edit was refused stays in view, so that the user can resolve the conflict. */
+function isEventShown({ id, deleted }: CalendarEvent, edits: readonly QueuedEdit[]): boolean {
+  return !deleted || edits.some((edit) => edit.conflict && edit.path === getEventPath(id));
 }
 
 /** Returns the events and the user's lead follow-ups that the view shows. */
@@ -54,22 +52,21 @@ export function useCalendarItems({ mode, scope, dayTime }: CalendarView): LoadSt
 
   // One person's week is a few documents, and reading it whole makes its other days instant and available offline.
   const [weekStart, weekEnd] = [toTimeValue(week.start), toTimeValue(week.end)];
-  const eventList = useAllPages(
+  const eventList = useEditedList(
     scope === 'me'
       ? queryUserEvents({ userId, from: weekStart, to: weekEnd })
       : queryTeamEvents({ from: toTimeValue(start), to: toTimeValue(end) }),
   );
-  const leadList = useAllPages(queryOwnFollowUps({ userId, departmentIds, from: weekStart, before: weekEnd }));
-  const events = useEditedEvents(eventList.items);
-  const leads = useEditedItems('leads', leadList.items, leadSchema);
+  const leadList = useEditedList(queryOwnFollowUps({ userId, departmentIds, from: weekStart, before: weekEnd }));
+  const edits = useEditQueueStore((state) => state.edits);
 
-  const items = useMemo(
-    () =>
-      [...events.map(toEventItem), ...leads.flatMap((lead) => toFollowUpItem(lead) ?? [])].filter(
-        (item) => overlapsRange(item, { start, end }) && (scope === 'team' || item.assigneeId === userId),
-      ),
-    [events, leads, start, end, scope, userId],
-  );
+  const items = useMemo(() => {
+    const events = eventList.items.filter((event) => isEventShown(event, edits)).map(toEventItem);
+    const followUps = leadList.items.flatMap((lead) => toFollowUpItem(lead) ?? []);
+    return [...events, ...followUps].filter(
+      (item) => overlapsRange(item, { start, end }) && (scope === 'team' || item.assigneeId === userId),
+    );
+  }, [eventList.items, leadList.items, edits, start, end, scope, userId]);
   const { status, errorCode, retry } = leadList.status === 'failed' ? leadList : eventList;
   return { items, status, errorCode, retry };
 }
