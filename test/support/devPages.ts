@@ -8,14 +8,3 @@ export async function openDevPage(openDevice, company, path: string, contextOpti
   await page.goto(`${PANEL_URL}${path}?companyId=${company.companyId}`);
   return page;
 }
-
-export async function sendVisitorText(website, text: string) {
-  await website.getByRole('textbox', { name: 'Message' }).fill(text);
-  await website.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
-export async function attachVisitorFile(website, file: { name: string; mimeType: string; buffer: Buffer }) {
-  const fileChooser = website.waitForEvent('filechooser');
-  await website.getByRole('button', { name: 'Attach a file' }).click();
-  await (await fileChooser).setFiles(file);
-}

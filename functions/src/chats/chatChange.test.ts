@@ -46,6 +46,7 @@ test('the alert of a previous department is not current', () => {
 test.each([
   ['ends the wait', { unansweredSince: 10, lastMessageAt: 10 }, null],
   ['restarts the wait at a later message', { unansweredSince: 10, lastMessageAt: 30 }, 30],
+  ['never starts a wait', { unansweredSince: null, lastMessageAt: 30 }, null],
   ['keeps a wait that began after it', { unansweredSince: 25, lastMessageAt: 30 }, 25],
 ])('a reply %s', (_, times, expected) => {
   expect(getUnansweredSince({ ...addMessage(OWNED, 'visitor'), ...times }, { sentAt: 20 })).toBe(expected);

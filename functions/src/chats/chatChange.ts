@@ -64,6 +64,6 @@ export function isAlertCurrent(
 
 /** Returns the chat's `unansweredSince` after an agent's `reply`. The visitor may have written again since then. */
 export function getUnansweredSince(chat: Chat, reply: Pick<ChatMessage, 'sentAt'>): number | null {
-  if (chat.unansweredSince !== null && chat.unansweredSince > reply.sentAt) return chat.unansweredSince;
+  if (chat.unansweredSince === null || chat.unansweredSince > reply.sentAt) return chat.unansweredSince;
   return chat.preview?.sender === 'visitor' && chat.lastMessageAt > reply.sentAt ? chat.lastMessageAt : null;
 }

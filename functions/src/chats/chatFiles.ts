@@ -34,6 +34,10 @@ export async function saveFileMessage(
     fileName,
     fileBytes: bytes,
     fileType: contentType,
+  }).catch(async (error: unknown) => {
+    // After any failure but a refusal, the message may have been stored and may need its file.
+    if (error instanceof AppError) await Promise.allSettled([deleteFile(key)]);
+    throw error;
   });
   // The message is sent, so a failed cleanup must not fail the request.
   await Promise.allSettled([isCreated ? deleteUpload(uploadKey) : deleteFile(key)]);

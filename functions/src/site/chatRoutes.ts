@@ -6,8 +6,8 @@ import { AppError } from '@/domain/errors';
 import { idSchema, MAX_NAME_LENGTH } from '@/domain/fields';
 import { getChatRef, getMessageRef, queueChatIf, readChat } from '../chats/chatDocuments';
 import { assertReferenceExists, buildQuery, getDocumentRef, parseSnapshot } from '../core/firestore';
+import { hasGrpcStatus } from '../core/grpcStatus';
 import { defineRoute, idParamsSchema } from '../core/route';
-import { hasGrpcStatus } from './grpcStatus';
 import { readSiteStatus, toSiteMessage } from './siteViews';
 
 function createOptionalTextSchema(maxLength: number) {

@@ -4,7 +4,7 @@ import { buildMessagePreview, type MessageContent } from '@/domain/chats/message
 import { AppError } from '@/domain/errors';
 import { getChatRef, getMessageRef, queueChatIf, readChat, type MessageAddress } from '../chats/chatDocuments';
 import { firestore, requireDocument } from '../core/firestore';
-import { hasGrpcStatus } from './grpcStatus';
+import { hasGrpcStatus } from '../core/grpcStatus';
 
 function buildMessageWrites({ chatId, messageId }: MessageAddress, sender: 'visitor' | 'bot', content: MessageContent) {
   const sentAt = FieldValue.serverTimestamp();
