@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCallOverlay } from '@/calls/useCallOverlay';
+import { useCallOverlay, useIsOverLockScreen } from '@/calls/useCallOverlay';
 import { useDialogStore } from '@/lib/dialog';
 import { useSessionStore } from '@/session/sessionStore';
 import { NotificationBannerHost } from '../notifications/NotificationBannerHost';
@@ -43,6 +43,7 @@ export function RootNavigator() {
   const isLinked = useSessionStore(({ phase }) => phase === 'linked');
   const hasSheet = useSheetStore(({ sheet }) => sheet !== null);
   const hasDialog = useDialogStore(({ dialog }) => dialog !== null);
+  const isOverLockScreen = useIsOverLockScreen();
   const callOverlay = useCallOverlay();
 
   return (
@@ -58,7 +59,7 @@ export function RootNavigator() {
           </ErrorBoundary>
         </Layer>
         <DialogHost />
-        {isLinked && <NotificationBannerHost />}
+        {isLinked && !isOverLockScreen && <NotificationBannerHost />}
       </Layer>
       {callOverlay === 'incoming' && <IncomingCallScreen />}
       <ToastHost />
