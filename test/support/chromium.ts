@@ -1,11 +1,26 @@
 import { findChromium } from '@dev/stack/prerequisites';
 
+/** Chromium reads only the last --disable-features, so ours repeats the features that Playwright turns off. */
+const PLAYWRIGHT_DISABLED_FEATURES = [];
+
+/** These load browser UI that a headless window never shows, at a second of CPU for each test device. */
+const BROWSER_UI_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+];
+
 export function buildLaunchOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...BROWSER_UI_FEATURES]}`,
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
       '--autoplay-policy=no-user-gesture-required',
