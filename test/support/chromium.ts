@@ -1,7 +1,22 @@
 import { findChromium } from '@dev/stack/prerequisites';
 
 /** Chromium reads only the last --disable-features, so ours repeats the features that Playwright turns off. */
-const PLAYWRIGHT_DISABLED_FEATURES = [];
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'HttpsFirstBalancedModeAutoEnable',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
 
 /** These load browser UI that a headless window never shows, at a second of CPU for each test device. */
 const BROWSER_UI_FEATURES = [
