@@ -2,7 +2,7 @@ import moment from 'moment';
 import { expect, getVisibleText, test } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { getTrayAlerts } from '@test/support/notifications';
-import { addNote, getButton, getStepper, openLead, waitUntilStored } from './leadPage';
+import { addNote, getButton, getStepper, openLead, waitUntilStored } from '@test/support/leadScreens';
 
 test('the stepper moves one step at a time and asks before closing', async ({ company, openApp }) => {
   const id = await putLead(company);

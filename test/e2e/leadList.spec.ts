@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, getVisibleText, openTab, test } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { refuseReads } from '@test/support/refuseReads';
-import { getButton, getLeadRows } from './leadPage';
+import { getButton, getLeadRows } from '@test/support/leadScreens';
 
 test('a lead arrives live in an empty list, and another department’s does not', async ({ company, openApp }) => {
   const page = await openApp('deniz');

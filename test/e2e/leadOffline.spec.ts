@@ -1,6 +1,6 @@
 import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, test } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
-import { addNote, getButton, getLeadRows, getStepper, openLead, waitUntilStored } from './leadPage';
+import { addNote, getButton, getLeadRows, getStepper, openLead, waitUntilStored } from '@test/support/leadScreens';
 
 test('a status change made offline is queued, then synced after reconnecting', async ({ company, openApp }) => {
   const id = await putLead(company);
