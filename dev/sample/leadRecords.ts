@@ -15,6 +15,8 @@ export interface SampleLead {
   customerId?: string;
   /** The follow-up is at 10:00, this many days from today. */
   followUpDayOffset?: number;
+  /** An answered call by the assignee. Its log in the sample calls has the lead's id. */
+  callAgeMinutes?: number;
   notes?: { authorId: string; ageMinutes: number; text: string }[];
 }
 
@@ -66,6 +68,7 @@ const RECENT_LEADS: SampleLead[] = [
     phone: '0555 274 60 18',
     email: 'gokhan@pusula.example',
     followUpDayOffset: 1,
+    callAgeMinutes: 207,
     notes: [
       { authorId: 'selin', ageMinutes: 222, text: 'Referred by Marmara Hukuk. Prefers a call in the morning.' },
       { authorId: 'deniz', ageMinutes: 202, text: 'Budget is about ₺900,000. He will send the floor plan tonight.' },

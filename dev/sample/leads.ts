@@ -18,9 +18,13 @@ async function saveLeadHistory(companyId: string, lead: SampleLead): Promise<voi
   const { id, status, assigneeId = null, customerId = null, followUpDayOffset = 0, notes = [] } = lead;
   const followUpAt = followUpDayOffset ? getFollowUpTime(followUpDayOffset) : null;
   const reminderAt = followUpDayOffset > 0 ? followUpAt : null;
+  const lastCall = lead.callAgeMinutes
+    ? { callId: id, userId: assigneeId, outcome: 'answered', startedAt: getPastTime(lead.callAgeMinutes) }
+    : null;
+  const createdAt = getPastTime(lead.ageMinutes);
   const ref = getDocumentRef(companyId, `leads/${id}`);
   await Promise.all([
-    ref.update({ status, assigneeId, customerId, followUpAt, reminderAt, createdAt: getPastTime(lead.ageMinutes) }),
+    ref.update({ status, assigneeId, customerId, followUpAt, reminderAt, lastCall, createdAt }),
     ...notes.map(({ authorId, text, ageMinutes }) =>
       ref.collection('notes').add({ leadId: id, authorId, text, createdAt: getPastTime(ageMinutes) }),
     ),

@@ -10,6 +10,15 @@ export function getLeadRows(page: Page, name = '[^,]+') {
   return page.getByRole('button', { name: new RegExp(`^${name}, (New|Contacted|Qualified|Won|Lost), `) });
 }
 
+/** Returns the rows' accessible names from top to bottom. The list recycles rows, so document order is arbitrary. */
+export function listRowLabels(page: Page) {
+  return getLeadRows(page).evaluateAll((rows) =>
+    rows
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map((row) => row.ariaLabel),
+  );
+}
+
 export function getStepper(page: Page) {
   return page.getByRole('group', { name: /^Status, / });
 }

@@ -6,8 +6,9 @@ import { leadSchema } from '@/domain/leads/lead';
 import { queryOwnedLeads } from '@/domain/leads/queries';
 import { assertDepartmentManager } from '../core/access';
 import { handleAction } from '../core/callable';
-import { firestore, getDocumentRef, readDocument, readQuery, requireDocument } from '../core/firestore';
+import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
 import type { MembershipLoss } from '../core/serverModule';
+import { releaseRecords } from '../panel/recordStore';
 import { sendLeadAlert } from './leadAlerts';
 import { getLeadRef } from './leadRef';
 
@@ -43,14 +44,6 @@ export const reopenLead = handleAction(reopenLeadAction, async ({ leadId }, call
 
 /** Leaves the user's leads in `departmentIds` unowned. Their follow-ups then remind the whole department. */
 export async function releaseLeads({ companyId, userId, departmentIds }: MembershipLoss): Promise<void> {
-  const query = queryOwnedLeads({ departmentIds, userId });
-  let releasedCount: number;
-  do {
-    releasedCount = await firestore.runTransaction(async (transaction) => {
-      const leads = await readQuery(companyId, query, transaction);
-      for (const { id } of leads)
-        transaction.update(getLeadRef(companyId, id), { assigneeId: null, updatedAt: FieldValue.serverTimestamp() });
-      return leads.length;
-    });
-  } while (releasedCount > 0);
+  if (departmentIds.length === 0) return;
+  await releaseRecords(companyId, queryOwnedLeads({ departmentIds, userId }), 'assigneeId');
 }

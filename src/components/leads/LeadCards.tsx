@@ -1,22 +1,23 @@
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { useMemberName } from '@/calendar/useMemberName';
+import { callSchema } from '@/domain/calls/call';
 import { emailSchema } from '@/domain/fields';
 import { getLeadPath, leadSchema, type Lead, type LeadCall } from '@/domain/leads/lead';
 import { isClosedStatus } from '@/domain/leads/workflow';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useFormatters } from '@/i18n/useFormatters';
 import { callLead } from '@/leads/leadCommands';
-import { showToast } from '@/lib/toast';
-import { useLiveDocument } from '@/sync/useLiveDocument';
+import { composeMail } from '@/lib/composeMail';
+import { useDocumentOnce, useLiveDocument } from '@/sync/useLiveDocument';
 import { SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
 import { CardList, CardRow } from '../Card';
 import { IconTile } from '../Indicators';
-import { Text } from '../Text';
+import { LinkedText } from '../LinkedText';
 import { FollowUpRow } from './FollowUpRow';
-import { useAssignmentText, useDayTimeFormatter, useTeammateName } from './leadText';
+import { useAssignmentText, useDayTimeFormatter } from './leadText';
 
 export function DuplicateBanner({ firstLeadId }: { firstLeadId: string }) {
   const { t } = useTranslation();
@@ -42,18 +43,15 @@ export function ContactCard({ lead }: { lead: Lead }) {
   const { message, phone, email } = lead;
   const address = emailSchema.safeParse(email).data;
 
-  function composeEmail(recipient: string): void {
-    Linking.openURL(`mailto:${encodeURIComponent(recipient).replace('%40', '@')}`).catch(() =>
-      showToast(t('leads.detail.noMailApp'), 'negative'),
-    );
-  }
-
   return (
     <CardList>
       {message ? (
-        <Text selectable variant="message" style={{ paddingHorizontal: 14, paddingVertical: SPACE.md }}>
-          {message}
-        </Text>
+        <LinkedText
+          selectable
+          text={message}
+          variant="message"
+          style={{ paddingHorizontal: 14, paddingVertical: SPACE.md }}
+        />
       ) : null}
       {phone ? (
         <CardRow
@@ -72,7 +70,7 @@ export function ContactCard({ lead }: { lead: Lead }) {
           title={email}
           titleVariant="body"
           label={t('leads.detail.sendEmail', { email })}
-          onPress={address ? () => composeEmail(address) : undefined}
+          onPress={address ? () => composeMail(address) : undefined}
         />
       ) : null}
     </CardList>
@@ -82,12 +80,16 @@ export function ContactCard({ lead }: { lead: Lead }) {
 function LastCallRow({ call }: { call: LeadCall }) {
   const { t } = useTranslation();
   const formatDayTime = useDayTimeFormatter();
-  const agentName = useTeammateName(call.userId);
+  const agentName = useMemberName(call.userId).name;
+  // An agent of two departments may have placed the call for the other one, whose logs the user cannot read.
+  const callLog = useDocumentOnce(`calls/${call.callId}`, callSchema).item;
   return (
     <CardRow
       leading={<IconTile icon="call-outline" />}
       title={t('leads.call.last', { outcome: t(`leads.call.outcomes.${call.outcome}`) })}
       subtitle={`${formatDayTime(call.startedAt)} · ${agentName}`}
+      hasChevron={callLog !== null}
+      onPress={callLog ? () => router.navigate(`/call/${encodeURIComponent(callLog.id)}`) : undefined}
     />
   );
 }

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useMemberName } from '@/calendar/useMemberName';
 import { leadStatusSchema, type Lead } from '@/domain/leads/lead';
 import { isTimeValue } from '@/domain/timeValue';
 import { canResendEdit } from '@/leads/leadEdits';
 import { useAccess } from '@/session/sessionStore';
 import type { QueuedEdit } from '@/sync/queuedEdit';
 import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
-import { useDayTimeFormatter, useTeammateName } from './leadText';
+import { useDayTimeFormatter } from './leadText';
 
 /** Compares a refused edit with `serverLead`, which is null when the user can no longer read the lead. */
 export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serverLead: Lead | null }) {
   const { t } = useTranslation();
   const formatDayTime = useDayTimeFormatter();
   const { userId } = useAccess();
-  const ownerName = useTeammateName(serverLead?.assigneeId ?? null);
+  const owner = useMemberName(serverLead?.assigneeId ?? null);
   const { changes } = edit;
 
   if (edit.kind === 'create') {
@@ -34,7 +35,9 @@ export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serve
     addField(t('leads.fields.followUp'), ownTime, ({ followUpAt }) => (followUpAt ? formatDayTime(followUpAt) : ''));
   }
   if (serverLead?.assigneeId !== userId) {
-    addField(t('leads.fields.owner'), t('common.you'), () => ownerName ?? t('common.unassigned'));
+    addField(t('leads.fields.owner'), t('common.you'), ({ assigneeId }) =>
+      assigneeId ? owner.name : t('common.unassigned'),
+    );
   }
 
   const canResend = serverLead !== null && canResendEdit(edit, serverLead, userId);

@@ -1,30 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { useMemberName } from '@/calendar/useMemberName';
 import { getLeadPath } from '@/domain/leads/lead';
 import type { Note } from '@/domain/leads/note';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLeadNotes } from '@/leads/useLead';
 import { getNow } from '@/lib/clock';
-import { useUserIdentity } from '@/session/directory';
-import { useOwnUser } from '@/session/sessionStore';
 import type { LoadState } from '@/sync/liveData';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { SPACE } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Column, Row } from '../Flex';
+import { LinkedText } from '../LinkedText';
 import { Section } from '../SectionHeader';
 import { SkeletonRows } from '../States';
 import { SyncMarker } from '../sync/SyncMarker';
 import { Text } from '../Text';
-import { useTeammateName } from './leadText';
 
 function NoteRow({ note }: { note: Note }) {
   const { formatDate, formatTime, toMoment } = useFormatters();
-  const ownUser = useOwnUser();
-  const isOwnNote = note.authorId === ownUser.id;
-  const teammate = useUserIdentity(isOwnNote ? null : note.authorId);
-  const author = isOwnNote ? ownUser : teammate;
-  const authorName = useTeammateName(note.authorId);
+  const { name: authorName, identity: author } = useMemberName(note.authorId);
   const syncState = useSyncState(`${getLeadPath(note.leadId)}/notes/${note.id}`);
   const time = formatTime(note.createdAt);
   return (
@@ -39,7 +34,7 @@ function NoteRow({ note }: { note: Note }) {
             {toMoment(note.createdAt).isSame(getNow(), 'day') ? time : `${formatDate(note.createdAt)} ${time}`}
           </Text>
         </Row>
-        <Text selectable>{note.text}</Text>
+        <LinkedText selectable text={note.text} />
         <SyncMarker state={syncState} />
       </Column>
     </Row>

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMemberName } from '@/calendar/useMemberName';
 import { getLeadPath, type Lead } from '@/domain/leads/lead';
 import { toPreview } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -17,7 +18,6 @@ import { SwipeActions } from '../SwipeActions';
 import { SyncMarker } from '../sync/SyncMarker';
 import { Text } from '../Text';
 import { LeadStatusTag } from './LeadStatusTag';
-import { useTeammateName } from './leadText';
 
 export function openLead(leadId: string): void {
   router.navigate(`/lead/${encodeURIComponent(leadId)}`);
@@ -36,8 +36,8 @@ export const LeadRow = memo(function LeadRow({ lead, isOverdue, isSelected, acti
   const { t } = useTranslation();
   const { formatRowTime } = useFormatters();
   const syncState = useSyncState(getLeadPath(lead.id));
-  const ownerName = useTeammateName(lead.assigneeId);
-  const origin = compact([t(`leads.sources.${lead.source}`), ownerName]).join(' · ');
+  const owner = useMemberName(lead.assigneeId);
+  const origin = compact([t(`leads.sources.${lead.source}`), lead.assigneeId && owner.name]).join(' · ');
   const preview = toPreview(lead.message);
   const label = compact([
     lead.name,

@@ -1,15 +1,14 @@
 import { compact } from 'es-toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import type { Lead } from '@/domain/leads/lead';
 import { canReopenLead, listNextStatuses, type NextLeadStatus } from '@/domain/leads/workflow';
 import { isDepartmentManager } from '@/domain/linking/access';
 import { translate } from '@/i18n/i18n';
 import { changeLeadStatus, claimLead, reassignLead, reopenLead } from '@/leads/leadCommands';
-import { showErrorToast, showToast } from '@/lib/toast';
 import { getSession } from '@/session/sessionStore';
 import type { IconName } from '../Icon';
 import { showMenuSheet, type MenuItem } from '../overlays/menuSheet';
 import { showTeammatePicker } from '../people/teammatePicker';
+import { copyText } from '../thread/messageMenu';
 
 const STATUS_ICONS: Record<NextLeadStatus, IconName> = {
   contacted: 'arrow-forward-circle-outline',
@@ -36,13 +35,6 @@ export function showReassignPicker(lead: Lead): void {
   });
 }
 
-function copyContactDetails({ name, phone, email }: Lead): void {
-  setStringAsync(compact([name, phone, email]).join('\n')).then(
-    () => showToast(translate('common.copied')),
-    showErrorToast,
-  );
-}
-
 export function showLeadMenu(lead: Lead, isEditable: boolean): void {
   const { access } = getSession();
   const items = isEditable ? listStatusItems(lead) : [];
@@ -57,6 +49,7 @@ export function showLeadMenu(lead: Lead, isEditable: boolean): void {
       onPress: () => showReassignPicker(lead),
     });
   }
-  items.push({ title: translate('leads.detail.copy'), icon: 'copy-outline', onPress: () => copyContactDetails(lead) });
+  const contactDetails = compact([lead.name, lead.phone, lead.email]).join('\n');
+  items.push({ title: translate('leads.detail.copy'), icon: 'copy-outline', onPress: () => copyText(contactDetails) });
   showMenuSheet(lead.name, items);
 }

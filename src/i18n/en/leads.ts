@@ -55,7 +55,6 @@ export const leads = {
   owner: {
     you: 'Assigned to you',
     other: 'Assigned to {{name}}',
-    teammate: 'Teammate',
     claim: 'Assign to me',
     reassign: 'Reassign',
     reassignTitle: 'Reassign to',

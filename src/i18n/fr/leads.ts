@@ -70,7 +70,6 @@ export const leads: Translation<typeof english> = {
   owner: {
     you: 'Suivi par vous',
     other: 'Suivi par {{name}}',
-    teammate: 'Collègue',
     claim: 'Me l’attribuer',
     reassign: 'Réattribuer',
     reassignTitle: 'Réattribuer à',

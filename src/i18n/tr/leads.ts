@@ -64,7 +64,6 @@ export const leads: Translation<typeof english> = {
   owner: {
     you: 'Size atandı',
     other: 'Sorumlu: {{name}}',
-    teammate: 'Ekip arkadaşı',
     claim: 'Bana ata',
     reassign: 'Başkasına ata',
     reassignTitle: 'Kime atansın?',
