@@ -8,7 +8,7 @@ export interface SampleLead {
   status: LeadStatus;
   assigneeId?: string;
   isFromChatbot?: boolean;
-  /** Generated when omitted. */
+  /** In E.164. Generated when omitted. */
   phone?: string | null;
   email?: string;
   chatId?: string;
@@ -65,7 +65,7 @@ const RECENT_LEADS: SampleLead[] = [
     ageMinutes: 230,
     status: 'contacted',
     assigneeId: 'deniz',
-    phone: '0555 274 60 18',
+    phone: '+905552746018',
     email: 'gokhan@pusula.example',
     followUpDayOffset: 1,
     callAgeMinutes: 207,
@@ -101,7 +101,7 @@ const RECENT_LEADS: SampleLead[] = [
     ageMinutes: 2 * DAY,
     status: 'contacted',
     assigneeId: 'emre',
-    phone: '+33 6 39 98 02 06',
+    phone: '+33639980206',
     notes: [{ authorId: 'emre', ageMinutes: 2 * DAY - 35, text: 'Wants lockable doors. Catalog sent.' }],
   },
   {

@@ -1,10 +1,15 @@
-import { orderBy } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import moment from 'moment';
-import { getDocumentRef } from '@functions/core/firestore';
+import { leadInputSchema, type LeadInput } from '@/domain/leads/lead';
+import { firestore } from '@functions/core/firestore';
+import { buildStoredLead } from '@functions/leads/createLead';
+import { recountLeads } from '@functions/leads/leadCounts';
+import { getLeadRef } from '@functions/leads/leadRef';
 import type { CompanyCredentials } from '@functions/panel/createCompany';
 import { callApi } from '../companyApi';
 import { SAMPLE_LEADS, type SampleLead } from './leadRecords';
 
+const DEPARTMENT_ID = 'sales';
 const ISTANBUL_UTC_OFFSET = '+03:00';
 
 const getPastTime = (ageMinutes: number) => moment().subtract(ageMinutes, 'minutes').toDate();
@@ -13,31 +18,51 @@ function getFollowUpTime(dayOffset: number): Date {
   return moment().utcOffset(ISTANBUL_UTC_OFFSET).add(dayOffset, 'days').startOf('day').hour(10).toDate();
 }
 
-/** Back-dates the lead and writes what agents have done with it. */
-async function saveLeadHistory(companyId: string, lead: SampleLead): Promise<void> {
-  const { id, status, assigneeId = null, customerId = null, followUpDayOffset = 0, notes = [] } = lead;
+function buildLeadInput(lead: SampleLead): LeadInput {
+  const index = SAMPLE_LEADS.indexOf(lead);
+  return leadInputSchema.parse({
+    phone: `+90555${310 + index * 17}${20 + index}${71 - index}`,
+    ...lead,
+    departmentId: DEPARTMENT_ID,
+    source: lead.isFromChatbot ? 'chatbot' : 'web_form',
+  });
+}
+
+function buildWorkedLead(lead: SampleLead) {
+  const { id, status, assigneeId = null, customerId = null, followUpDayOffset = 0, callAgeMinutes } = lead;
   const followUpAt = followUpDayOffset ? getFollowUpTime(followUpDayOffset) : null;
-  const reminderAt = followUpDayOffset > 0 ? followUpAt : null;
-  const lastCall = lead.callAgeMinutes
-    ? { callId: id, userId: assigneeId, outcome: 'answered', startedAt: getPastTime(lead.callAgeMinutes) }
-    : null;
-  const createdAt = getPastTime(lead.ageMinutes);
-  const ref = getDocumentRef(companyId, `leads/${id}`);
-  await Promise.all([
-    ref.update({ status, assigneeId, customerId, followUpAt, reminderAt, lastCall, createdAt }),
-    ...notes.map(({ authorId, text, ageMinutes }) =>
-      ref.collection('notes').add({ leadId: id, authorId, text, createdAt: getPastTime(ageMinutes) }),
-    ),
-  ]);
+  return {
+    ...buildStoredLead({ ...buildLeadInput(lead), assigneeId }, null),
+    status,
+    customerId,
+    followUpAt,
+    reminderAt: followUpDayOffset > 0 ? followUpAt : null,
+    lastCall: callAgeMinutes
+      ? { callId: id, userId: assigneeId, outcome: 'answered', startedAt: getPastTime(callAgeMinutes) }
+      : null,
+    createdAt: getPastTime(lead.ageMinutes),
+  };
+}
+
+/** Writes leads that agents have already worked on, which the site API cannot express. */
+async function saveWorkedLeads(companyId: string, leads: SampleLead[]): Promise<void> {
+  const batch = firestore.batch();
+  for (const lead of leads) {
+    const ref = getLeadRef(companyId, lead.id);
+    batch.set(ref, buildWorkedLead(lead));
+    for (const { ageMinutes, ...note } of lead.notes ?? [])
+      batch.set(ref.collection('notes').doc(), { ...note, leadId: lead.id, createdAt: getPastTime(ageMinutes) });
+  }
+  await batch.commit();
+  const statuses = uniq(leads.map((lead) => lead.status));
+  await Promise.all(statuses.map((status) => recountLeads(companyId, DEPARTMENT_ID, status)));
 }
 
 export async function loadSampleLeads(company: CompanyCredentials): Promise<void> {
-  // Oldest first, so that the server flags the later of two duplicates.
-  for (const [index, lead] of orderBy(SAMPLE_LEADS, ['ageMinutes'], ['desc']).entries()) {
-    const { id, name, message, email, chatId, phone = `0555 ${310 + index * 17} ${20 + index} ${71 - index}` } = lead;
-    const source = lead.isFromChatbot ? 'chatbot' : 'web_form';
-    const input = { departmentId: 'sales', source, name, phone, email, message, chatId };
-    await callApi(company, 'site', 'PUT', `/v1/leads/${id}`, input);
-    await saveLeadHistory(company.companyId, lead);
+  const [newLeads, workedLeads] = partition(SAMPLE_LEADS, (lead) => lead.status === 'new');
+  await saveWorkedLeads(company.companyId, workedLeads);
+  for (const lead of newLeads) {
+    await callApi(company, 'site', 'PUT', `/v1/leads/${lead.id}`, buildLeadInput(lead));
+    await getLeadRef(company.companyId, lead.id).update({ createdAt: getPastTime(lead.ageMinutes) });
   }
 }

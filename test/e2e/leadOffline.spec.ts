@@ -97,3 +97,23 @@ test('a list that was never cached says so offline, and loads on reconnecting', 
 
   await expect(getLeadRows(page)).toHaveCount(1);
 });
+
+test('a note for a department that the user has left meanwhile keeps its text for review', async ({
+  company,
+  openApp,
+}) => {
+  const id = await putLead(company, {}, { assigneeId: 'emre' });
+  const page = await openApp('burak');
+  await openLead(page);
+  await expect(getStepper(page)).toBeVisible();
+  await disconnectServer(page);
+  await addNote(page, 'Wants lockable doors');
+  await getButton(page, 'Back').click();
+
+  await company.putUser('burak', { departmentIds: ['support'] });
+  await reconnectServer(page);
+  await getButton(page, 'Review').click();
+
+  await expect(getVisibleText(page, 'Wants lockable doors')).toBeVisible();
+  expect(await company.readCollection(`leads/${id}/notes`)).toEqual([]);
+});

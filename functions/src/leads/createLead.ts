@@ -25,6 +25,22 @@ import { getLeadRef } from './leadRef';
 
 type NewLead = LeadInput & Pick<Lead, 'assigneeId'>;
 
+/** `lead` must have its phone and email in their stored form. */
+export function buildStoredLead(lead: NewLead, duplicateOfId: string | null) {
+  return {
+    ...lead,
+    duplicateOfId,
+    status: 'new',
+    customerId: null,
+    followUpAt: null,
+    reminderAt: null,
+    lastCall: null,
+    searchTokens: buildSearchTokens(getLeadSearchFields(lead)),
+    createdAt: FieldValue.serverTimestamp(),
+    updatedAt: FieldValue.serverTimestamp(),
+  };
+}
+
 /** Returns the id of the department's oldest lead with the same phone or email. */
 async function findFirstLeadId(
   transaction: Transaction,
@@ -55,18 +71,7 @@ async function createLead(companyId: string, leadId: string, input: NewLead): Pr
       findFirstLeadId(transaction, companyId, { departmentId, phone, email }),
       assertReferenceExists('departmentId', getDocumentRef(companyId, `departments/${departmentId}`), transaction),
     ]);
-    transaction.create(ref, {
-      ...fields,
-      status: 'new',
-      duplicateOfId,
-      customerId: null,
-      followUpAt: null,
-      reminderAt: null,
-      lastCall: null,
-      searchTokens: buildSearchTokens(getLeadSearchFields(fields)),
-      createdAt: FieldValue.serverTimestamp(),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
+    transaction.create(ref, buildStoredLead(fields, duplicateOfId));
     return fields;
   });
   await recountLeads(companyId, lead.departmentId, 'new');

@@ -6,23 +6,19 @@ import { readDocument } from '../core/firestore';
 import { clearNotifications, notifyDepartment, notifyUser } from '../notifications/notify';
 import { getLeadRef } from './leadRef';
 
-function isAlertStale({ kind, userId }: Notification, lead: Lead): boolean {
+function isAlertStale({ kind, userId, createdAt }: Notification, lead: Lead, readAt: number): boolean {
   if (kind === 'lead_new') return lead.assigneeId !== null;
-  if (kind === 'lead_follow_up' && !isFollowUpOverdue(lead, Date.now())) return true;
+  // An alert that was created after the lead was read may belong to its next owner.
+  if (createdAt > readAt) return false;
+  if (kind === 'lead_follow_up' && !isFollowUpOverdue(lead, readAt)) return true;
   return lead.assigneeId !== null && lead.assigneeId !== userId;
 }
 
-/** Clears the alerts that the lead's current state has overtaken. It reads the lead, so the order of calls is free. */
+/** Clears the alerts that no longer apply. It reads the current lead, so calls may run in any order. */
 export async function clearStaleAlerts(companyId: string, leadId: string): Promise<void> {
   const readAt = Date.now();
   const lead = await readDocument(getLeadRef(companyId, leadId), leadSchema);
-  if (!lead) return;
-  // A later alert may belong to a later state of the lead.
-  await clearNotifications(
-    companyId,
-    getLeadPath(leadId),
-    (notification) => notification.createdAt <= readAt && isAlertStale(notification, lead),
-  );
+  if (lead) await clearNotifications(companyId, getLeadPath(leadId), (alert) => isAlertStale(alert, lead, readAt));
 }
 
 /** Alerts the lead's owner, or its department while it has none. A repeated `eventKey` alerts nobody again. */

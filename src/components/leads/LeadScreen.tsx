@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { getLeadPath } from '@/domain/leads/lead';
+import { Keyboard } from 'react-native';
+import { getLeadPath, type Lead } from '@/domain/leads/lead';
 import { MAX_NOTE_LENGTH } from '@/domain/leads/note';
+import { translate } from '@/i18n/i18n';
 import { useFormatters } from '@/i18n/useFormatters';
 import { addLeadNote } from '@/leads/leadCommands';
 import { useLead } from '@/leads/useLead';
+import { showToast } from '@/lib/toast';
 import { useSubjectOnScreen } from '@/notifications/useSubjectOnScreen';
 import { Composer } from '../Composer';
 import { IconButton } from '../IconButton';
@@ -18,6 +21,13 @@ import { showLeadMenu } from './leadMenus';
 import { LeadNotes } from './LeadNotes';
 import { useAssignmentText } from './leadText';
 import { StatusStepper } from './StatusStepper';
+
+/** The notes come last on the screen, where the keyboard or a small window hides a new one. */
+async function submitNote(lead: Lead, text: string): Promise<void> {
+  await addLeadNote(lead, text);
+  Keyboard.dismiss();
+  showToast(translate('leads.notes.added'));
+}
 
 export function LeadScreen({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
@@ -65,7 +75,7 @@ export function LeadScreen({ leadId }: { leadId: string }) {
           label={t('leads.notes.add')}
           sendLabel={t('leads.notes.save')}
           maxLength={MAX_NOTE_LENGTH}
-          onSend={(text) => addLeadNote(lead, text)}
+          onSend={(text) => submitNote(lead, text)}
         />
       }
     >

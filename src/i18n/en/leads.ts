@@ -96,6 +96,7 @@ export const leads = {
     title: 'Notes',
     add: 'Add a note',
     save: 'Save note',
+    added: 'Note added',
     empty: 'No notes yet. Your department sees what you add here.',
     offline: 'Earlier notes load when you reconnect.',
     failed: 'The notes didn’t load.',

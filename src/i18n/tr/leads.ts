@@ -105,6 +105,7 @@ export const leads: Translation<typeof english> = {
     title: 'Notlar',
     add: 'Not ekle',
     save: 'Notu kaydet',
+    added: 'Not eklendi',
     empty: 'Henüz not yok. Eklediklerinizi departmanınız görür.',
     offline: 'Önceki notlar bağlantı gelince yüklenir.',
     failed: 'Notlar yüklenemedi.',
