@@ -21,6 +21,12 @@ export function useChatThread(chatId: string) {
   return { items, history };
 }
 
+export function useHasFailedMessages(chatId: string): boolean {
+  const hasFailedMessage = messageOutbox.useHasFailedEntries(chatId);
+  const hasFailedFile = fileOutbox.useHasFailedEntries(chatId);
+  return hasFailedMessage || hasFailedFile;
+}
+
 export function retryFailedMessages(chatId: string): void {
   for (const outbox of OUTBOXES) outbox.retryFailedEntries(chatId);
 }

@@ -15,7 +15,8 @@ function watchAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function useIsScreenVisible(): boolean {
+/** True while the calling screen is focused, the app is active and no call covers it. */
+export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   const isCoveredByCall = useCallOverlay() !== null;
   const isAppActive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');

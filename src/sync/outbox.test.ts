@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { AppError } from '@/domain/errors';
 import { registerServices } from '@/services/services';
 import { openUserStorage, readUserEntry, writeUserEntry } from '@/session/userStorage';
-import { createOutbox } from './outbox';
+import { countUnsentMessages, createOutbox } from './outbox';
 
 beforeEach(async () => {
   registerServices({
@@ -88,6 +88,15 @@ test('a restart fails unacknowledged messages and drops acknowledged ones', asyn
   outbox.enqueueEntry('a', 'two');
   await outbox.acknowledgeAttempt();
   expect(startOutbox().listDeliveries()).toEqual(['two: failed']);
+});
+
+test('only unacknowledged messages count as unsent', async () => {
+  const initialCount = countUnsentMessages();
+  const outbox = startOutbox();
+  outbox.enqueueEntry('a', 'one');
+  outbox.enqueueEntry('a', 'two');
+  await outbox.acknowledgeAttempt();
+  expect(countUnsentMessages()).toBe(initialCount + 1);
 });
 
 test('a corrupt stored entry does not lose the others', async () => {

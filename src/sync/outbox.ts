@@ -35,6 +35,13 @@ interface OutboxOptions<Content> {
   deliverEntry(entry: OutboxEntry<Content>, signal: AbortSignal): Promise<void>;
 }
 
+const outboxStores: { getState(): { entries: OutboxEntry<unknown>[] } }[] = [];
+
+/** Counts the messages of every outbox that would be lost if the session ended now. */
+export function countUnsentMessages(): number {
+  return outboxStores.flatMap((store) => store.getState().entries).filter(({ delivery }) => delivery !== 'sent').length;
+}
+
 /** After a restart, every message that the server did not acknowledge is failed: a stale reply is never sent unasked. */
 function createStoredStateSchema<Content>(contentSchema: z.ZodType<Content>) {
   const entrySchema = z.object({
@@ -56,6 +63,7 @@ function createStoredStateSchema<Content>(contentSchema: z.ZodType<Content>) {
 export function createOutbox<Content>({ name, contentSchema, deliverEntry }: OutboxOptions<Content>) {
   type Entry = OutboxEntry<Content>;
   const useStore = createPersistedStore(name, createStoredStateSchema(contentSchema), { entries: [] });
+  outboxStores.push(useStore);
   const attemptsByThreadId = new Map<string, { entryId: string; controller: AbortController }>();
 
   function listEntries(threadId: string): Entry[] {
@@ -110,7 +118,7 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
   }
 
   function retryFailedEntries(threadId: string): void {
-    updateEntries((entry) => entry.threadId === threadId && entry.delivery === 'failed', { delivery: 'sending' });
+    updateEntries((entry) => isFailedInThread(entry, threadId), { delivery: 'sending' });
     void deliverNextEntry(threadId);
   }
 
@@ -130,7 +138,23 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
     );
   }
 
-  return { enqueueEntry, retryFailedEntries, discardEntry, discardFailedEntries, listEntries, usePendingEntries };
+  function useHasFailedEntries(threadId: string): boolean {
+    return useStore(({ entries }) => entries.some((entry) => isFailedInThread(entry, threadId)));
+  }
+
+  return {
+    enqueueEntry,
+    retryFailedEntries,
+    discardEntry,
+    discardFailedEntries,
+    listEntries,
+    usePendingEntries,
+    useHasFailedEntries,
+  };
+}
+
+function isFailedInThread(entry: OutboxEntry<unknown>, threadId: string): boolean {
+  return entry.threadId === threadId && entry.delivery === 'failed';
 }
 
 function includesId(entities: readonly Entity[], id: string): boolean {

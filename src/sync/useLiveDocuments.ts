@@ -35,6 +35,7 @@ export function useLiveDocuments<Item extends Entity>(
   collectionPath: string,
   ids: readonly string[],
   schema: z.ZodType<Item>,
+  { isPaused = false } = {},
 ): LoadState & { items: Item[] } {
-  return useLiveData(ids.length > 0 ? createDocumentsSource(collectionPath, ids, schema) : null);
+  return useLiveData(ids.length > 0 ? createDocumentsSource(collectionPath, ids, schema) : null, isPaused);
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
+import { useHasFailedMessages } from '@/chats/useChatThread';
 import { useTeammateName } from '@/chats/useTeammateName';
 import type { Chat } from '@/domain/chats/chat';
 import { getFirstName, toPreview } from '@/domain/text';
@@ -47,6 +48,7 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, onPress }: Chat
   const owner = useTeammateName(chat.assigneeId);
   const draft = useDraft(getChatPath(chat.id)).trim();
   const lastMessageText = usePreviewText(chat);
+  const failureText = useHasFailedMessages(chat.id) && t('chats.thread.failed');
 
   const hasUnread = chat.unread > 0;
   const name = chat.visitorName || t('chats.visitor');
@@ -59,7 +61,7 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, onPress }: Chat
 
   return (
     <ListRow
-      label={[name, statusText, ownerText, unreadText, previewText].filter(Boolean).join(', ')}
+      label={[name, statusText, ownerText, unreadText, failureText, previewText].filter(Boolean).join(', ')}
       leading={<Avatar name={chat.visitorName} />}
       isTopAligned
       isSelected={isSelected}
@@ -83,9 +85,10 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, onPress }: Chat
         ) : (
           <WaitingTag label={statusText} waitingSince={chat.waitingSince} />
         )}
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} fill>
           {[ownerText, chat.visitorPage].filter(Boolean).join(' · ')}
         </Text>
+        {failureText && <Tag label={failureText} color="negative" icon="alert-circle" />}
       </Row>
     </ListRow>
   );

@@ -1,14 +1,11 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { openLink } from '@/lib/openLink';
+import { Pressable, View } from 'react-native';
 import { SPACE } from '@/theme/metrics';
 import { applyAlpha } from '@/theme/palette';
 import { defineStyles } from '@/theme/theme';
-import { Text } from '../Text';
+import { LinkedText } from '../LinkedText';
 import { getBubbleShape, type BubblePlacement } from './bubbleShape';
 import { copyText, showMessageMenu } from './messageMenu';
-import { splitTextSegments } from './textSegments';
 
 interface TextBubbleProps extends BubblePlacement {
   text: string;
@@ -19,54 +16,41 @@ interface TextBubbleProps extends BubblePlacement {
 export function TextBubble({ text, isAutomated, ...placement }: TextBubbleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const segments = useMemo(() => splitTextSegments(text), [text]);
+  const shape = getBubbleShape(placement);
   const color = placement.isOutgoing && !isAutomated ? 'onOwnBubble' : 'text';
 
   return (
-    // Screen readers skip the press target and focus the text, so that they can reach its links.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={() => showMessageMenu(text)}
-      style={({ pressed }) => [
-        styles.bubble,
-        getBubbleShape(placement),
-        placement.isOutgoing && styles.outgoing,
-        isAutomated && styles.automated,
-        pressed && styles.pressed,
-      ]}
-    >
-      <Text
-        variant="message"
-        color={color}
-        accessibilityActions={[{ name: 'copy', label: t('common.actions.copy') }]}
-        onAccessibilityAction={() => copyText(text)}
+    <View style={[styles.column, { alignSelf: shape.alignSelf }]}>
+      {/* Screen readers skip the press target and focus the text, so that they can reach its links. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={() => showMessageMenu(text)}
+        style={({ pressed }) => [
+          styles.bubble,
+          shape,
+          placement.isOutgoing && styles.outgoing,
+          isAutomated && styles.automated,
+          pressed && styles.pressed,
+        ]}
       >
-        {segments.map(({ text: segmentText, url }, index) =>
-          url === null ? (
-            segmentText
-          ) : (
-            <Text
-              key={index}
-              role="link"
-              variant="message"
-              color={color}
-              style={styles.link}
-              onPress={() => openLink(url)}
-              onLongPress={() => showMessageMenu(text)}
-            >
-              {segmentText}
-            </Text>
-          ),
-        )}
-      </Text>
-    </Pressable>
+        <LinkedText
+          text={text}
+          variant="message"
+          color={color}
+          accessibilityActions={[{ name: 'copy', label: t('common.actions.copy') }]}
+          onAccessibilityAction={() => copyText(text)}
+          onLinkLongPress={() => showMessageMenu(text)}
+        />
+      </Pressable>
+    </View>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
+  column: { width: '82%', maxWidth: 440 },
   bubble: {
-    maxWidth: '82%',
+    maxWidth: '100%',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     backgroundColor: colors.otherBubble,
@@ -78,5 +62,4 @@ const useStyles = defineStyles(({ colors }) => ({
     borderColor: applyAlpha(colors.bot, 0.28),
   },
   pressed: { opacity: 0.8 },
-  link: { textDecorationLine: 'underline' },
 }));

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
@@ -28,11 +29,14 @@ export function PollScreen({ chatId }: { chatId: string }) {
     defaultValues: { question: '', options: [EMPTY_OPTION, EMPTY_OPTION] },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
+  // The screen stays under the user's finger while it slides away.
+  const [isSent, setIsSent] = useState(false);
 
   function sendPoll(poll: PollInput): void {
     if (isOffline()) return showToast(t('chats.notices.offlineOwner'), 'negative');
     if (!chat || !isChatOwner(chat, userId)) return showToast(t('chats.failures.notOwner'), 'negative');
     messageOutbox.enqueueEntry(chatId, buildPollContent(poll));
+    setIsSent(true);
     goBack();
   }
 
@@ -41,7 +45,7 @@ export function PollScreen({ chatId }: { chatId: string }) {
       title={t('chats.poll.title')}
       subtitle={chat && t('chats.poll.recipient', { name: chat.visitorName || t('chats.visitor') })}
       isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
+      isSubmitting={formState.isSubmitting || isSent}
       submitLabel={t('chats.poll.send')}
       onSubmit={handleSubmit(sendPoll)}
     >
