@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { useHasFailedMessages } from '@/chats/useChatThread';
@@ -21,6 +21,8 @@ import { getViewerStatus, STATUS_STYLES } from './chatStatus';
 interface ChatRowProps {
   chat: Chat;
   isSelected?: boolean;
+  /** A control of its own at the right. */
+  action?: ReactNode;
   onPress(chatId: string): void;
 }
 
@@ -41,7 +43,7 @@ function usePreviewText({ preview }: Chat): string {
   return t('chats.list.preview', { author: preview.sender === 'bot' ? t('chats.status.bot') : agentName, text });
 }
 
-export const ChatRow = memo(function ChatRow({ chat, isSelected, onPress }: ChatRowProps) {
+export const ChatRow = memo(function ChatRow({ chat, isSelected, action, onPress }: ChatRowProps) {
   const { t } = useTranslation();
   const { formatRowTime } = useFormatters();
   const status = getViewerStatus(chat, useAccess().userId);
@@ -63,6 +65,7 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, onPress }: Chat
     <ListRow
       label={[name, statusText, ownerText, unreadText, failureText, previewText].filter(Boolean).join(', ')}
       leading={<Avatar name={chat.visitorName} />}
+      action={action}
       isTopAligned
       isSelected={isSelected}
       onPress={() => onPress(chat.id)}
