@@ -1,6 +1,6 @@
 import { notifyManager, QueryClient, skipToken, useQuery } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { useIsOffline, watchReconnect } from './connectivity';
@@ -173,8 +173,12 @@ export function useLiveData<Item>(source: LiveSource<Item> | null, isPaused = fa
     },
   });
 
-  const retainCurrentFeed = useEffectEvent(() => (source ? retainFeed(source) : undefined));
-  useEffect(() => (isPaused ? undefined : retainCurrentFeed()), [key, isPaused]);
+  // Not `useEffectEvent`: in React 19.2 it keeps its first closure inside a `memo` component.
+  const sourceRef = useRef(source);
+  useEffect(() => {
+    sourceRef.current = source;
+  });
+  useEffect(() => (sourceRef.current && !isPaused ? retainFeed(sourceRef.current) : undefined), [key, isPaused]);
 
   return {
     items: state?.items ?? NO_ITEMS,
