@@ -1,4 +1,3 @@
-import { isPlainObject, mapValues } from 'es-toolkit';
 import {
   collection,
   disableNetwork,
@@ -11,7 +10,6 @@ import {
   onSnapshot,
   orderBy,
   query as createQuery,
-  runTransaction,
   serverTimestamp,
   setDoc,
   startAfter,
@@ -22,25 +20,16 @@ import {
   type Firestore,
   type Query,
   type QueryDocumentSnapshot,
-  type Transaction,
 } from 'firebase/firestore';
 import type { BoundQuery } from '@/domain/query';
-import { isTimeValue } from '@/domain/timeValue';
-import type { Database, DatabaseTransaction, DocumentFields, QueryRange, StoredDocument } from '../backend';
+import type { Database, QueryRange, StoredDocument } from '../backend';
 import { convertFirebaseError, rethrowAsAppError } from './firebaseErrors';
+import { createValueEncoder } from './firestoreValues';
 
 /** Without metadata changes, a listener is not told when the server confirms a cached result. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function encodeValue(value: unknown): unknown {
-  if (isTimeValue(value)) return value.$time === 'server' ? serverTimestamp() : Timestamp.fromMillis(value.$time);
-  if (Array.isArray(value)) return value.map(encodeValue);
-  return isPlainObject(value) ? encodeFields(value) : value;
-}
-
-function encodeFields(fields: DocumentFields): DocumentFields {
-  return mapValues(fields, encodeValue);
-}
+const { encodeValue, encodeFields } = createValueEncoder(serverTimestamp, Timestamp.fromMillis);
 
 function decodeSnapshot(snapshot: QueryDocumentSnapshot): StoredDocument {
   return { id: snapshot.id, fields: snapshot.data({ serverTimestamps: 'estimate' }), cursor: snapshot };
@@ -61,17 +50,8 @@ function buildQuery(firestore: Firestore, query: BoundQuery<unknown>, range: Que
   );
 }
 
-function wrapTransaction(firestore: Firestore, transaction: Transaction): DatabaseTransaction {
-  return {
-    getDocument: (path) => transaction.get(doc(firestore, path)).then(decodeOptionalSnapshot),
-    setDocument: (path, fields) => transaction.set(doc(firestore, path), encodeFields(fields)),
-    updateDocument: (path, fields) => transaction.update(doc(firestore, path), encodeFields(fields)),
-    deleteDocument: (path) => transaction.delete(doc(firestore, path)),
-  };
-}
-
 /** `getFirestore` returns the current instance, which the backend replaces at sign-out. */
-export function createFirestoreDatabase(getFirestore: () => Firestore): Database {
+export function createFirestoreDatabase(getFirestore: () => Firestore): Omit<Database, 'runTransaction'> {
   return {
     watchDocument: (path, listener) =>
       onSnapshot(
@@ -110,13 +90,6 @@ export function createFirestoreDatabase(getFirestore: () => Firestore): Database
 
     updateDocument: (path, fields) =>
       updateDoc(doc(getFirestore(), path), encodeFields(fields)).catch(rethrowAsAppError),
-
-    runTransaction(run, maxAttempts) {
-      const firestore = getFirestore();
-      return runTransaction(firestore, (transaction) => run(wrapTransaction(firestore, transaction)), {
-        maxAttempts,
-      }).catch(rethrowAsAppError);
-    },
 
     async reconnect() {
       const firestore = getFirestore();

@@ -1,0 +1,36 @@
+import {
+  doc,
+  runTransaction,
+  serverTimestamp,
+  Timestamp,
+  type Firestore,
+  type Transaction,
+} from 'firebase/firestore/lite';
+import type { Database, DatabaseTransaction } from '../backend';
+import { rethrowAsAppError } from './firebaseErrors';
+import { createValueEncoder } from './firestoreValues';
+
+const { encodeFields } = createValueEncoder(serverTimestamp, Timestamp.fromMillis);
+
+function wrapTransaction(firestore: Firestore, transaction: Transaction): DatabaseTransaction {
+  return {
+    async getDocument(path) {
+      const snapshot = await transaction.get(doc(firestore, path));
+      return snapshot.exists() ? { id: snapshot.id, fields: snapshot.data(), cursor: null } : null;
+    },
+    setDocument: (path, fields) => transaction.set(doc(firestore, path), encodeFields(fields)),
+    updateDocument: (path, fields) => transaction.update(doc(firestore, path), encodeFields(fields)),
+    deleteDocument: (path) => transaction.delete(doc(firestore, path)),
+  };
+}
+
+/**
+ * Runs transactions on Firestore Lite. The full SDK awaits a commit on the queue that also serves its listeners and
+ * reconnection, so a commit on a dead connection would stop all live data.
+ */
+export function createTransactionRunner(firestore: Firestore): Database['runTransaction'] {
+  return (run, maxAttempts) =>
+    runTransaction(firestore, (transaction) => run(wrapTransaction(firestore, transaction)), { maxAttempts }).catch(
+      rethrowAsAppError,
+    );
+}
