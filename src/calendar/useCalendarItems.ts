@@ -1,7 +1,6 @@
 import { useEffect, useMemo } from 'react';
-import { eventSchema, getEventPath, type CalendarEvent } from '@/domain/calendar/event';
+import { getEventPath, type CalendarEvent } from '@/domain/calendar/event';
 import { queryTeamEvents, queryUserEvents } from '@/domain/calendar/queries';
-import { leadSchema } from '@/domain/leads/lead';
 import { queryOwnFollowUps } from '@/domain/leads/queries';
 import type { BoundQuery, Entity } from '@/domain/query';
 import { toTimeValue } from '@/domain/timeValue';

@@ -125,7 +125,7 @@ test('a phone that presents its own reminder ignores the server’s copy', async
   await getButton(page, 'Back').click();
   await setAppState(page, 'background');
 
-  const dueAt = new Date(Date.now() + 3_000);
+  const dueAt = new Date(Date.now() + 5_000);
   await company.getRef('leads/oya').update({ assigneeId: 'deniz', followUpAt: dueAt, reminderAt: dueAt });
   await expect(getTrayAlerts(page)).toHaveText([/^Time to follow up · Oya/]);
   await getButton(page, 'Empty').click();

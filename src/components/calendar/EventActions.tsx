@@ -54,7 +54,12 @@ function OwnerActions({ event }: { event: CalendarEvent }) {
 function DeclineButton({ eventId, ownerName }: { eventId: string; ownerName: string }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const request = useMutation({ mutationFn: declineEvent, networkMode: 'always', onError: showErrorToast });
+  const request = useMutation({
+    mutationFn: declineEvent,
+    networkMode: 'always',
+    onSuccess: closeSheet,
+    onError: showErrorToast,
+  });
 
   async function confirmDecline(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -62,7 +67,7 @@ function DeclineButton({ eventId, ownerName }: { eventId: string; ownerName: str
       message: t('calendar.decline.message', { name: ownerName }),
       confirmLabel: t('calendar.decline.confirm'),
     });
-    if (isConfirmed) request.mutate(eventId, { onSuccess: closeSheet });
+    if (isConfirmed) request.mutate(eventId);
   }
 
   return (

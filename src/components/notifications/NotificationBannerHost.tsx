@@ -1,5 +1,6 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
+import { minimizeCall } from '@/calls/callControls';
 import { useCallOverlay } from '@/calls/useCallOverlay';
 import { closeDialog } from '@/lib/dialog';
 import { useAlertStore } from '@/notifications/alertStore';
@@ -19,6 +20,7 @@ function useTappedAlertNavigation(): void {
     if (!route) return;
     closeDialog(false);
     closeSheet();
+    minimizeCall();
     router.navigate(route);
   }, [subjectPath, hasReachedHome]);
 }
