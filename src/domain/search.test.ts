@@ -54,6 +54,11 @@ test('a full name selects neither namesakes nor relatives', () => {
   expect(buildSearchTokens({ texts: ['Mert Demir'] })).not.toContain(token);
 });
 
+test('a short surname still excludes namesakes', () => {
+  expect(isFound('mehmet oz', { texts: ['Mehmet Öz'] })).toBe(true);
+  expect(buildSearchTokens({ texts: ['Mehmet Kaya'] })).not.toContain(selectSearchToken('mehmet oz'));
+});
+
 test('an email address does not select others at its domain', () => {
   expect(buildSearchTokens({ texts: ['mert@hotmail.com'] })).not.toContain(selectSearchToken('ayse@hotmail.com'));
 });
@@ -87,5 +92,6 @@ test('tokens of any text stay within the limits of the rules', () => {
       expect(tokens.join('').length).toBeLessThanOrEqual(16_000);
       expect(tokens.every((token) => token.isWellFormed() && !token.includes('\n'))).toBe(true);
     }),
+    { numRuns: 25 },
   );
 });

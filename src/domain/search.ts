@@ -59,10 +59,15 @@ function listDigitGrams(digits: string): string[] {
   );
 }
 
-/** A pair such as `ays dem` selects few documents even when the first name and the surname are both common. */
+/** Pairs such as `ays dem` and, less selective, `ays d` find a full name whose words are each common. */
 function listWordPairs(words: readonly string[]): string[] {
-  const prefixes = uniq(words.flatMap((word) => listPrefixes(word)[PAIR_PREFIX_LENGTH - 1] ?? [])).sort();
-  return prefixes.flatMap((first, index) => prefixes.slice(index + 1).map((second) => `${first} ${second}`));
+  const listStarts = (length: number) => uniq(words.flatMap((word) => listPrefixes(word)[length - 1] ?? []));
+  const prefixes = listStarts(PAIR_PREFIX_LENGTH).sort();
+  const initials = listStarts(1);
+  return [
+    ...prefixes.flatMap((first, index) => prefixes.slice(index + 1).map((second) => `${first} ${second}`)),
+    ...prefixes.flatMap((prefix) => initials.map((initial) => `${prefix} ${initial}`)),
+  ];
 }
 
 /** Many addresses share a domain, so the words before the `@` select best. */
@@ -84,9 +89,10 @@ export function selectSearchToken(searchText: string): string | null {
   const numberedWord = selectiveWords.find((word) => word.length >= MIN_DIGIT_GRAM_LENGTH && /\d/.test(word));
   if (numberedWord && isDigitSequence(numberedWord)) return numberedWord.slice(-MAX_DIGIT_GRAM_LENGTH);
 
-  const words = uniq([...selectiveWords, ...splitSearchText(searchText)]);
-  const [pair] = numberedWord ? [] : listWordPairs(words.slice(0, 2));
-  return pair ?? listPrefixes(numberedWord ?? words[0] ?? '').at(-1) ?? null;
+  const [firstWord = '', secondWord] = uniq([...selectiveWords, ...splitSearchText(searchText)]);
+  // The shorter word leads, so that its initial is used when it is too short for a prefix.
+  const [pair] = secondWord && !numberedWord ? listWordPairs([secondWord, firstWord]) : [];
+  return pair ?? listPrefixes(numberedWord ?? firstWord).at(-1) ?? null;
 }
 
 /** True when every word of `searchText` starts a word, or is part of a number, in `fields`. */

@@ -65,7 +65,7 @@ test('a letter header opens the alphabet, which scrolls to a loaded letter', asy
 });
 
 test('search finds customers beyond the loaded page as people type them', async ({ company, openApp }) => {
-  await importNames(company, [...listNumberedNames('Ali', 60), 'Ali Zorlu', 'İpek Işık', 'Éloïse Lecœur']);
+  await importNames(company, [...listNumberedNames('Ali Zengin', 60), 'Ali Zorlu', 'İpek Işık', 'Éloïse Lecœur']);
   await putCustomer(company, { email: 'ademir@law.example' });
   const page = await openDirectory(openApp);
   for (const [searchText, expectedName] of [
@@ -77,7 +77,7 @@ test('search finds customers beyond the loaded page as people type them', async 
     ['hukuk', 'Ayşe Demir'],
     ['lecoeur', 'Éloïse Lecœur'],
     ['ademir@law', 'Ayşe Demir'],
-    ['ali z', 'Ali Zorlu'],
+    ['ali zo', 'Ali Zorlu'],
   ]) {
     await page.getByRole('searchbox').fill(searchText);
     await expect(getButton(page, /site\.example|Hukuk/)).toHaveText([new RegExp(expectedName)]);
