@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
@@ -13,6 +13,8 @@ import { deriveCustomerFields, updateCustomerCounts } from './customerIndex';
 import { assertUserExists } from './userReference';
 
 const MAX_BATCH_SIZE = 500;
+/** Firestore's 10 MiB transaction limit counts index entries, and each search token makes two. */
+const ROWS_PER_TRANSACTION = 50;
 
 const customerBodySchema = customerInputSchema.safeExtend({
   ownerId: idSchema.nullish(),
@@ -63,15 +65,13 @@ export const customerRoutes = [
         ),
       );
       const { defaultCountry } = await readCompany(companyId);
-      await saveRecords(
-        customerStore,
-        companyId,
-        customers.map((row) => ({
-          id: row.id,
-          updatedAt: row.updatedAt,
-          fields: toCustomerFields(row, defaultCountry),
-        })),
-      );
+      const inputs = customers.map((row) => ({
+        id: row.id,
+        updatedAt: row.updatedAt,
+        fields: toCustomerFields(row, defaultCountry),
+      }));
+      // A conflict leaves the earlier chunks saved. Sending them again changes nothing.
+      for (const rows of chunk(inputs, ROWS_PER_TRANSACTION)) await saveRecords(customerStore, companyId, rows);
       return { count: customers.length };
     },
   }),
