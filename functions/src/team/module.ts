@@ -1,3 +1,4 @@
 import type { ServerModule } from '../core/serverModule';
+import { openThreadHandler } from './openThread';
 
-export const teamModule: ServerModule = {};
+export const teamModule: ServerModule = { actions: [openThreadHandler] };

@@ -1,0 +1,58 @@
+import { compact } from 'es-toolkit';
+import { departmentSchema } from '@/domain/directory/department';
+import { queryDepartmentMembers } from '@/domain/directory/queries';
+import { userSchema } from '@/domain/directory/user';
+import { getThreadPath, teamThreadSchema, type TeamMessage, type TeamThread } from '@/domain/team/thread';
+import { toPreview } from '@/domain/text';
+import { firestore, getDocumentRef, readAllPages, readDocument } from '../core/firestore';
+import { notifyUser, type Alert } from '../notifications/notify';
+import { recountUnread } from './recountUnread';
+
+/** Makes `message` the thread's preview unless a later one is. Returns the thread, or null when it does not exist. */
+function savePreview(companyId: string, { threadId, authorId, text, sentAt }: TeamMessage): Promise<TeamThread | null> {
+  const ref = getDocumentRef(companyId, getThreadPath(threadId));
+  return firestore.runTransaction(async (transaction) => {
+    const thread = await readDocument(ref, teamThreadSchema, transaction);
+    if (thread && sentAt > (thread.lastMessageAt ?? 0)) {
+      transaction.update(ref, { preview: { authorId, text: toPreview(text) }, lastMessageAt: new Date(sentAt) });
+    }
+    return thread;
+  });
+}
+
+async function listMemberIds(companyId: string, { departmentId, memberIds }: TeamThread): Promise<string[]> {
+  if (departmentId === null) return memberIds;
+  const members = await readAllPages(companyId, queryDepartmentMembers({ departmentId }));
+  return members.map(({ id }) => id);
+}
+
+async function buildAlert(companyId: string, { departmentId }: TeamThread, message: TeamMessage): Promise<Alert> {
+  const [author, department] = await Promise.all([
+    readDocument(getDocumentRef(companyId, `users/${message.authorId}`), userSchema),
+    departmentId ? readDocument(getDocumentRef(companyId, `departments/${departmentId}`), departmentSchema) : null,
+  ]);
+  return {
+    kind: 'team_message',
+    subjectPath: getThreadPath(message.threadId),
+    eventKey: message.id,
+    departmentId,
+    name: compact([author?.name, department?.name]).join(' · '),
+    preview: toPreview(message.text),
+  };
+}
+
+/** Updates the preview and each member's unread count, and alerts those who have not read `message`. */
+export async function deliverTeamMessage(companyId: string, message: TeamMessage): Promise<void> {
+  const thread = await savePreview(companyId, message);
+  if (!thread) return;
+  const [memberIds, alert] = await Promise.all([
+    listMemberIds(companyId, thread),
+    buildAlert(companyId, thread, message),
+  ]);
+  await Promise.all(
+    memberIds.map(async (userId) => {
+      const wasUnread = await recountUnread(companyId, userId, thread, message);
+      if (wasUnread && userId !== message.authorId) await notifyUser(companyId, userId, alert);
+    }),
+  );
+}
