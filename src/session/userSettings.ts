@@ -7,7 +7,7 @@ import { watchReconnect } from '@/sync/connectivity';
 import { updateOwnUser } from './profile';
 import { createPersistedStore } from './scopedStore';
 
-const userSettingsSchema = userSchema.pick({ language: true, notificationSettings: true }).partial();
+const userSettingsSchema = userSchema.pick({ language: true, notificationSettings: true, favoriteIds: true }).partial();
 type UserSettings = z.infer<typeof userSettingsSchema>;
 
 /** The SDK keeps an unsent write only in memory, so a change made offline would not survive a restart. */

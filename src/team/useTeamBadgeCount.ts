@@ -1,3 +1,7 @@
+import { sumBy } from 'es-toolkit';
+import { useUnreadMarks } from './useUnreadMarks';
+
+/** Returns the number of unread team messages. */
 export function useTeamBadgeCount(): number {
-  return 0;
+  return sumBy(useUnreadMarks(), ({ unreadCount }) => unreadCount);
 }

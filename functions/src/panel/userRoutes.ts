@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { userInputSchema, userSchema } from '@/domain/directory/user';
 import { languageSchema } from '@/domain/fields';
+import { buildSearchTokens } from '@/domain/search';
 import { foldText } from '@/domain/text';
 import { getAccessRef } from '../core/access';
 import { firestore, getDocumentRef, readDocument } from '../core/firestore';
@@ -40,7 +41,13 @@ async function releaseOwnership(loss: MembershipLoss): Promise<void> {
 function saveUser(companyId: string, userId: string, input: z.infer<typeof userInputSchema>): Promise<string[]> {
   const userRef = getDocumentRef(companyId, `users/${userId}`);
   const departmentIds = uniq(input.departmentIds);
-  const fields = { ...input, departmentIds, sortName: foldText(input.name), panelLanguage: input.language };
+  const fields = {
+    ...input,
+    departmentIds,
+    sortName: foldText(input.name),
+    searchTokens: buildSearchTokens({ texts: [input.name] }),
+    panelLanguage: input.language,
+  };
 
   return firestore.runTransaction(async (transaction) => {
     const stored = await readDocument(userRef, storedUserSchema, transaction);

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTeammateName } from '@/chats/useTeammateName';
+import { teamOutbox } from '@/team/teamOutbox';
+import type { TeamThreadItem } from '@/team/useTeamMessages';
+import { GroupCaption } from '../thread/GroupCaption';
+import { SendFailure } from '../thread/SendFailure';
+import { TextBubble } from '../thread/TextBubble';
+import type { GroupPosition } from '../thread/threadRows';
+
+interface TeamMessageRowProps extends TeamThreadItem, GroupPosition {
+  isOutgoing: boolean;
+}
+
+function GroupFooter({ threadId, authorId, sentAt, delivery, errorCode, isOutgoing }: TeamMessageRowProps) {
+  const { t } = useTranslation();
+  const author = useTeammateName(authorId);
+  if (delivery === 'failed') {
+    return (
+      <SendFailure
+        reason={errorCode === 'unavailable' ? t('chats.failures.unreachable') : null}
+        onRetry={() => teamOutbox.retryFailedEntries(threadId)}
+        onDelete={() => teamOutbox.discardFailedEntries(threadId)}
+      />
+    );
+  }
+  if (isOutgoing) return <GroupCaption authorName={t('common.you')} sentAt={sentAt} isOutgoing delivery={delivery} />;
+  return <GroupCaption authorName={author.name} sentAt={sentAt} isOutgoing={false} />;
+}
+
+export const TeamMessageRow = memo(function TeamMessageRow(props: TeamMessageRowProps) {
+  return (
+    <View>
+      <TextBubble text={props.text} isOutgoing={props.isOutgoing} startsGroup={props.startsGroup} />
+      {props.endsGroup && <GroupFooter {...props} />}
+    </View>
+  );
+});

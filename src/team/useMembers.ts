@@ -1,0 +1,42 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { queryUsersByExtensionRange } from '@/calls/queries';
+import { queryUsers } from '@/domain/directory/queries';
+import { userSchema, type User } from '@/domain/directory/user';
+import { queryUsersByToken } from '@/domain/team/queries';
+import { useAccess } from '@/session/sessionStore';
+import { useLiveList, type LiveList } from '@/sync/useLiveList';
+import { useTokenSearch, type SearchSource } from '@/sync/useTokenSearch';
+
+const MEMBER_SOURCE: SearchSource<User> = {
+  collectionPath: 'users',
+  schema: userSchema,
+  // `~` sorts after every digit, so the range holds the extensions that start with the token.
+  createQuery: (token) =>
+    /^\d+$/.test(token)
+      ? queryUsersByExtensionRange({ first: token, last: `${token}~` })
+      : queryUsersByToken({ token }),
+  getSearchFields: ({ name, extensionNumber }) => ({ texts: [name, extensionNumber] }),
+};
+
+function useTeammatesOf(users: LiveList<User>): LiveList<User> {
+  const { userId } = useAccess();
+  const items = useMemo(
+    () => users.items.filter(({ id, deleted }) => id !== userId && !deleted),
+    [users.items, userId],
+  );
+  return { ...users, items };
+}
+
+/** Finds teammates by name or extension. Pass the text as typed: the query is debounced. */
+export function useMemberSearch(searchText: string): LiveList<User> {
+  return useTeammatesOf(useTokenSearch(useIsFocused() ? searchText : '', MEMBER_SOURCE));
+}
+
+/** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is focused. */
+export function useMembers(searchText: string, { isPaused }: { isPaused: boolean }): LiveList<User> {
+  const isFocused = useIsFocused();
+  const allMembers = useTeammatesOf(useLiveList(queryUsers({}), { isPaused: isPaused || !isFocused }));
+  const foundMembers = useMemberSearch(isPaused ? '' : searchText);
+  return searchText.trim() ? foundMembers : allMembers;
+}
