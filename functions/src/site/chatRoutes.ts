@@ -4,6 +4,7 @@ import { queryChatTranscript } from '@/domain/chats/queries';
 import { buildStatusFields } from '@/domain/chats/writes';
 import { AppError } from '@/domain/errors';
 import { idSchema, MAX_NAME_LENGTH } from '@/domain/fields';
+import { buildSearchTokens } from '@/domain/search';
 import { getChatRef, getMessageRef, queueChatIf, readChat } from '../chats/chatDocuments';
 import { assertReferenceExists, buildQuery, getDocumentRef, parseSnapshot } from '../core/firestore';
 import { hasGrpcStatus } from '../core/grpcStatus';
@@ -29,6 +30,7 @@ async function createChat(companyId: string, chatId: string, input: z.infer<type
       ...input,
       ...buildStatusFields({ status: input.status, assigneeId: null, actorId: null }, now),
       unansweredSince: input.status === 'waiting' ? now : null,
+      searchTokens: buildSearchTokens({ texts: [input.visitorName] }),
       isBotStopped: false,
       unread: 0,
       preview: null,

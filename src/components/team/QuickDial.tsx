@@ -6,7 +6,7 @@ import { MAX_FAVORITE_COUNT, type User } from '@/domain/directory/user';
 import { getFirstName } from '@/domain/text';
 import { callTeammate } from '@/team/callTeammate';
 import { GUTTER, RADIUS, SPACE } from '@/theme/metrics';
-import { PRESENCE_COLORS } from '@/theme/presenceColors';
+import { PRESENCE_COLORS } from '../people/PresenceLabel';
 import { defineStyles } from '@/theme/theme';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';

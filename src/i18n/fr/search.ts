@@ -1,4 +1,15 @@
 import type { search as english } from '../en/search';
 import type { Translation } from '../translation';
 
-export const search: Translation<typeof english> = {};
+export const search: Translation<typeof english> = {
+  placeholder: 'Nom, société ou numéro',
+  prompt: {
+    title: 'Trouvez un contact',
+    message: 'Cherchez parmi les clients, les prospects, les chats ouverts et vos collègues.',
+  },
+  openChats: 'Chats ouverts',
+  teammates: 'Collègues',
+  offline: 'La recherche se limite aux données enregistrées sur ce téléphone.',
+  noOfflineMatch: 'Rien ne correspond sur ce téléphone. Reconnectez-vous pour chercher partout.',
+  truncated: 'D’autres résultats peuvent exister. Complétez le nom pour affiner la recherche.',
+};
