@@ -61,7 +61,7 @@ captureInEveryVariant('Own chat', async ({ openApp, captureScreen, t, variant })
   await openChat(page, 'Oliver Bennett');
   await page.getByRole('textbox').fill('Of course, one moment');
   await captureScreen(page, 'chat-mine');
-  const photo = { name: 'Poyraz (graphite).png', mimeType: 'image/png', buffer: drawFloorPlan() };
+  const photo = { name: 'Floor plan.png', mimeType: 'image/png', buffer: drawFloorPlan() };
 
   await getButton(page, t('chats.actions.more')).click();
   await captureScreen(page, 'chat-menu');
