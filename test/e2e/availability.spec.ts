@@ -1,5 +1,5 @@
 import { PORTS } from '@dev/ports';
-import { disconnectServer, expect, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
+import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
 import { getButton, startChat, takeOverChat } from '@test/support/chatScreens';
 import { getAlertBanner, getTrayAlerts, setAppState } from '@test/support/notifications';
 
@@ -79,4 +79,14 @@ test('neither the status menu nor a banner covers an incoming call', async ({ co
 
   await getButton(page, 'Decline').click();
   await expect(getAlertBanner(page)).toBeVisible();
+});
+
+test('the longest status fits the narrowest phone in French', async ({ openApp }) => {
+  const page = await openApp('deniz', { language: 'fr', viewport: VIEWPORTS.small });
+  await page.getByRole('button', { name: /^Statut/ }).click();
+  await page.getByRole('radio', { name: 'Fin de service' }).click();
+  const label = getVisibleText(page, 'Fin de service · 101');
+  await expect(label).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Rechercher')).toBeInViewport({ ratio: 1 });
+  expect(await label.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 });

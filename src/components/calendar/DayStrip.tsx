@@ -12,6 +12,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const SATURDAY = 6;
+/** Across a tablet, the days would read as the headers of the columns under them. */
+const MAX_STRIP_WIDTH = 420;
 
 function getNumberColor(isToday: boolean, isWeekend: boolean): ColorName {
   if (isToday) return 'accentText';
@@ -56,7 +58,7 @@ export function DayButton({ day, isSelected }: { day: TimeRange; isSelected?: bo
 export function DayStrip({ dayTime }: { dayTime: number }) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={t('calendar.daysOfWeek')} justify="center">
+    <Row role="radiogroup" aria-label={t('calendar.daysOfWeek')} justify="center" style={{ maxWidth: MAX_STRIP_WIDTH }}>
       {listWeekDays(dayTime).map((day, dayIndex) => (
         <DayButton key={dayIndex} day={day} isSelected={containsTime(day, dayTime)} />
       ))}

@@ -58,6 +58,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
     : formatTimeRange(item, formatters);
   const teammateColor = assignee.identity ? getIdentityColor(theme, assignee.identity.name) : theme.colors.text;
   const color = assignee.isOwnUser ? theme.colors.accentText : teammateColor;
+  const tint = applyAlpha(assignee.isOwnUser ? theme.colors.accent : teammateColor, theme.avatarAlpha);
   const shownTimes = isFollowUp || frame.width < MIN_END_TIME_WIDTH ? [item.start] : [item.start, item.end];
 
   return (
@@ -69,7 +70,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
       contentStyle={[
         styles.content,
         { paddingHorizontal: isDetailed ? 5 : 1 },
-        isFollowUp ? { borderColor: color } : { backgroundColor: applyAlpha(color, theme.avatarAlpha) },
+        isFollowUp ? { borderColor: color } : { backgroundColor: tint },
       ]}
       onPress={() => (isFollowUp ? router.navigate(`/lead/${encodeURIComponent(item.id)}`) : showEventSheet(item))}
     >

@@ -6,6 +6,7 @@ import { requestConfirmation } from '@/lib/dialog';
 import { describeError, showToast } from '@/lib/toast';
 import { endSession } from '@/session/sessionLifecycle';
 import { useEditQueueStore } from '@/sync/editQueue';
+import { countUnsentMessages } from '@/sync/outbox';
 import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 import { CardList, CardRow } from '../Card';
@@ -19,7 +20,6 @@ type EndMode = (typeof END_MODES)[number]['mode'];
 export function SessionCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const unsentEditCount = useEditQueueStore(({ edits }) => edits.length);
   const request = useMutation({
     mutationFn: (mode: EndMode) => endSession(mode),
     networkMode: 'always',
@@ -27,10 +27,13 @@ export function SessionCard() {
   });
 
   async function confirmEndSession(mode: EndMode): Promise<void> {
+    const unsentEditCount = useEditQueueStore.getState().edits.length;
+    const unsentMessageCount = countUnsentMessages();
     const isConfirmed = await requestConfirmation({
       title: t(`settings.${mode}.confirmTitle`),
       message: compact([
         unsentEditCount > 0 && t('settings.unsentEdits', { count: unsentEditCount }),
+        unsentMessageCount > 0 && t('settings.unsentMessages', { count: unsentMessageCount }),
         t(`settings.${mode}.confirmMessage`),
       ]).join('\n\n'),
       confirmLabel: t(`settings.${mode}.confirm`),

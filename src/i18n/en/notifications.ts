@@ -23,7 +23,7 @@ export const notifications = {
   banner: { label: 'Notification: {{title}}. {{body}}', hide: 'Hide notification' },
   permission: {
     requestTitle: 'Turn on notifications',
-    requestForCalls: 'Without them, calls ring only while the app is open, and you miss new chats and leads.',
+    requestForCalls: 'Get calls, chats and leads while you’re in another app.',
     requestForReminders: 'Ahize needs them to sound alerts and to remind you of follow-ups.',
     allow: 'Turn on',
     deniedTitle: 'Notifications are off',

@@ -31,5 +31,7 @@ export const settings = {
   },
   unsentEdits_one: '1 change hasn’t been sent yet and will be lost.',
   unsentEdits_other: '{{count}} changes haven’t been sent yet and will be lost.',
+  unsentMessages_one: '1 message hasn’t been sent yet and will be lost.',
+  unsentMessages_other: '{{count}} messages haven’t been sent yet and will be lost.',
   version: 'Ahize · Version {{version}}',
 } as const;

@@ -26,8 +26,7 @@ export const notifications: Translation<typeof english> = {
   banner: { label: 'Notification\u00a0: {{title}}. {{body}}', hide: 'Masquer la notification' },
   permission: {
     requestTitle: 'Activez les notifications',
-    requestForCalls:
-      'Sans elles, les appels ne sonnent que si l’application est ouverte, et vous manquez les nouveaux chats et prospects.',
+    requestForCalls: 'Recevez appels, chats et prospects même hors de l’application.',
     requestForReminders: 'Ahize en a besoin pour les alertes sonores et les rappels de relance.',
     allow: 'Activer',
     deniedTitle: 'Notifications désactivées',

@@ -34,5 +34,7 @@ export const settings: Translation<typeof english> = {
   },
   unsentEdits_one: '1 modification n’a pas encore été envoyée et sera perdue.',
   unsentEdits_other: '{{count}} modifications n’ont pas encore été envoyées et seront perdues.',
+  unsentMessages_one: '1 message n’a pas encore été envoyé et sera perdu.',
+  unsentMessages_other: '{{count}} messages n’ont pas encore été envoyés et seront perdus.',
   version: 'Ahize · Version {{version}}',
 };

@@ -26,8 +26,7 @@ export const notifications: Translation<typeof english> = {
   banner: { label: 'Bildirim: {{title}}. {{body}}', hide: 'Bildirimi gizle' },
   permission: {
     requestTitle: 'Bildirimleri açın',
-    requestForCalls:
-      'Bildirimler olmadan çağrılar yalnızca uygulama açıkken çalar; yeni sohbet ve adayları kaçırırsınız.',
+    requestForCalls: 'Başka uygulamadayken de çağrı, sohbet ve adaylardan haberdar olun.',
     requestForReminders: 'Ahize, sesli uyarılar ve takip hatırlatmaları için bildirimleri kullanır.',
     allow: 'İzin ver',
     deniedTitle: 'Bildirimler kapalı',

@@ -34,5 +34,7 @@ export const settings: Translation<typeof english> = {
   },
   unsentEdits_one: 'Henüz gönderilmemiş 1 değişiklik kaybolacak.',
   unsentEdits_other: 'Henüz gönderilmemiş {{count}} değişiklik kaybolacak.',
+  unsentMessages_one: 'Henüz gönderilmemiş 1 mesaj kaybolacak.',
+  unsentMessages_other: 'Henüz gönderilmemiş {{count}} mesaj kaybolacak.',
   version: 'Ahize · Sürüm {{version}}',
 };
