@@ -28,4 +28,3 @@ export * from './analysis/triggers';
 export * from './chats/triggers';
 export * from './leads/triggers';
 export * from './team/triggers';
-export * from './widgets/triggers';

@@ -10,7 +10,6 @@ import { pbxModule } from './pbx/module';
 import { siteModule } from './site/module';
 import { teamModule } from './team/module';
 import { trafficModule } from './traffic/module';
-import { widgetsModule } from './widgets/module';
 import type { ServerModule } from './core/serverModule';
 
 export const SUBJECT_MODULES: ServerModule[] = [
@@ -26,5 +25,4 @@ export const SUBJECT_MODULES: ServerModule[] = [
   trafficModule,
   teamModule,
   mailModule,
-  widgetsModule,
 ];

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
+import { getInitials } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { applyAlpha, getIdentityColor } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
@@ -14,11 +15,6 @@ interface AvatarProps {
   imageUrl?: string | null;
   /** Replaces the initials. */
   icon?: IconName;
-}
-
-function getInitials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
-  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
 }
 
 export function Avatar({ name, size = 44, imageUrl, icon }: AvatarProps) {

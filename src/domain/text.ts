@@ -23,3 +23,8 @@ export function toPreview(text: string): string {
 export function getFirstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? '';
 }
+
+export function getInitials(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
+  return letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('');
+}

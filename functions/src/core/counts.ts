@@ -2,10 +2,21 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { BoundQuery } from '@/domain/query';
 import { buildQuery, firestore, getDocumentRef } from './firestore';
 
-/**
- * Counts each query in one consistent snapshot and stores the results, by key, in the document at `path`.
- * Triggers run out of order, so a result never replaces one from a later snapshot.
- */
+/** Stores `fields`, which were read at `countedAt`. Triggers run out of order, so they never replace later ones. */
+export async function saveSummary(
+  companyId: string,
+  path: string,
+  fields: object,
+  countedAt: Timestamp,
+): Promise<void> {
+  const ref = getDocumentRef(companyId, path);
+  await firestore.runTransaction(async (transaction) => {
+    const storedAt: Timestamp | undefined = (await transaction.get(ref)).get('countedAt');
+    if (!storedAt || storedAt <= countedAt) transaction.set(ref, { ...fields, countedAt });
+  });
+}
+
+/** Counts each query in one consistent snapshot and stores the results, by key, in the document at `path`. */
 export async function saveCounts(
   companyId: string,
   path: string,
@@ -22,12 +33,6 @@ export async function saveCounts(
     { readOnly: true },
   );
   const countedAt = results[0]?.readTime;
-  if (!countedAt) return;
-
-  const ref = getDocumentRef(companyId, path);
-  await firestore.runTransaction(async (transaction) => {
-    const storedAt: Timestamp | undefined = (await transaction.get(ref)).get('countedAt');
-    if (storedAt && storedAt > countedAt) return;
-    transaction.set(ref, { ...Object.fromEntries(results.map(({ key, count }) => [key, count])), countedAt });
-  });
+  const counts = Object.fromEntries(results.map(({ key, count }) => [key, count]));
+  if (countedAt) await saveSummary(companyId, path, counts, countedAt);
 }

@@ -8,11 +8,11 @@ import { useOwnUser } from '@/session/sessionStore';
 import { useIsOffline } from '@/sync/connectivity';
 import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
+import { PRESENCE_COLORS } from '@/theme/presenceColors';
 import { CardRow, Divider, FloatingCard } from '../Card';
 import { Column, Row } from '../Flex';
 import { Icon } from '../Icon';
 import { StatusDot } from '../Indicators';
-import { PRESENCE_COLORS } from '../people/PresenceLabel';
 import { Text } from '../Text';
 import { ExtensionStatusTag } from './ExtensionStatusTag';
 

@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Presence } from '@/domain/directory/presence';
-import type { ColorName } from '@/theme/palette';
+import { PRESENCE_COLORS } from '@/theme/presenceColors';
 import { Row } from '../Flex';
 import { StatusDot } from '../Indicators';
 import { Text } from '../Text';
-
-export const PRESENCE_COLORS: Record<Presence, ColorName> = {
-  available: 'positive',
-  break: 'warning',
-  on_call: 'negative',
-  off_shift: 'textSupporting',
-  offline: 'textSupporting',
-};
 
 export function PresenceLabel({ presence }: { presence: Presence }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { getPresence } from '@/domain/directory/presence';
 import type { User } from '@/domain/directory/user';
 import { usePresenceTime } from '@/team/usePresence';
 import type { ThreadIdentity } from '@/team/useThreadText';
-import { PRESENCE_COLORS } from '../people/PresenceLabel';
+import { PRESENCE_COLORS } from '@/theme/presenceColors';
 import { Text } from '../Text';
 import { ThreadHeader } from '../thread/ThreadHeader';
 import { CallTeammateButton } from './CallTeammateButton';

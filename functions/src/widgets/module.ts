@@ -1,3 +1,0 @@
-import type { ServerModule } from '../core/serverModule';
-
-export const widgetsModule: ServerModule = {};

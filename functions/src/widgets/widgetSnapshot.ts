@@ -1,0 +1,15 @@
+import { queryLatestNewLeads } from '@/domain/leads/queries';
+import { WIDGET_SNAPSHOTS_PATH, widgetLeadSchema } from '@/domain/widgets/widgetSnapshot';
+import { saveSummary } from '../core/counts';
+import { buildQuery, firestore, readQuery } from '../core/firestore';
+
+export async function saveWidgetSnapshot(companyId: string, departmentId: string): Promise<void> {
+  const query = queryLatestNewLeads({ departmentIds: [departmentId] });
+  const [leads, count] = await firestore.runTransaction(
+    (transaction) =>
+      Promise.all([readQuery(companyId, query, transaction), transaction.get(buildQuery(companyId, query).count())]),
+    { readOnly: true },
+  );
+  const snapshot = { newLeadCount: count.data().count, latestLeads: leads.map((lead) => widgetLeadSchema.parse(lead)) };
+  await saveSummary(companyId, `${WIDGET_SNAPSHOTS_PATH}/${departmentId}`, snapshot, count.readTime);
+}

@@ -1,0 +1,5 @@
+      // Widgets
+
+      match /widgetSnapshots/{departmentId} {
+        allow get: if isInDepartment(departmentId);
+      }

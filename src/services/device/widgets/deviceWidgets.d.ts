@@ -1,0 +1,2 @@
+// Metro picks the .android or the .ios file. Both export this signature.
+export { createDeviceWidgets } from './deviceWidgets.android';

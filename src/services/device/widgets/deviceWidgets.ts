@@ -1,5 +1,0 @@
-import type { WidgetServices } from '@/services/widgets';
-
-export function createDeviceWidgets(): WidgetServices {
-  return {};
-}
