@@ -13,6 +13,7 @@ import { useOwnUser } from '@/session/sessionStore';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 import { Column, Row } from '../Flex';
 import { IconButton } from '../IconButton';
+import { closeSheet } from '../overlays/sheet';
 import { Text } from '../Text';
 import { CallButton } from './CallButton';
 import { CallControls, EndingButtons } from './CallControls';
@@ -124,10 +125,11 @@ function ActiveCall({ call }: { call: LiveCall }) {
 
 export function InCallScreen() {
   const call = usePhoneStore((state) => state.call);
-  // Both would cover the call's controls.
+  // Each would cover the call's controls.
   useEffect(() => {
     Keyboard.dismiss();
     closeDialog(false);
+    closeSheet();
   }, []);
   if (!call) return null;
   return call.failure ? <FailedCall leg={call.leg} failure={call.failure} /> : <ActiveCall call={call} />;
