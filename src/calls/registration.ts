@@ -7,6 +7,7 @@ import type { SipEvent } from '@/services/sip/sipClient';
 import { getSession } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
 import { updateDocument } from '@/sync/companyDatabase';
+import { useConnectivityStore } from '@/sync/connectivity';
 import { watchDocument } from '@/sync/watchDocument';
 import { parseDialTarget } from './dialTarget';
 import { dispatchCallEvent } from './dispatchCallEvent';
@@ -59,7 +60,11 @@ function connectToPbx(): Unsubscribe {
 /** Stays registered with the current SIP account. A change of account waits for the end of the call in progress. */
 export function startRegistration(): Unsubscribe {
   let accountVersion = '';
-  return observePhone(
+  // An outage that broke the server's connection may have left the SIP socket open but dead.
+  const stopWatchingOutages = useConnectivityStore.subscribe(({ phase }, previousState) => {
+    if (phase === 'online' && previousState.phase === 'offline') retryRegistration();
+  });
+  const stopObserving = observePhone(
     ({ call, isSuspended, retryCount }, { company, user }) => {
       if (!isLineBusy(call)) accountVersion = `${company.sipUpdatedAt}/${user.extensionNumber}/${retryCount}`;
       return { accountVersion, isSuspended };
@@ -69,6 +74,7 @@ export function startRegistration(): Unsubscribe {
       return isSuspended ? setRegistration('suspended') : connectToPbx();
     },
   );
+  return combineCleanups(stopWatchingOutages, stopObserving);
 }
 
 export function retryRegistration(): void {

@@ -6,6 +6,8 @@ import type { SipRegistration } from './sipClient';
 const REGISTRATION_EXPIRY_SEC = 60;
 /** Longer than a department's longest ring timeout, so that the PBX's timer decides. */
 const NO_ANSWER_TIMEOUT_SEC = 130;
+/** Covers opening the socket, for which JsSIP has no timeout, and the first REGISTER. */
+const CONNECTION_TIMEOUT_MS = 15_000;
 /** A PBX bans an address that repeats refused credentials quickly. */
 const RETRY_DELAYS_MS = { unreachable: 3_000, refused: 60_000 };
 
@@ -27,11 +29,17 @@ export function createUserAgent(account: SipAccount, onRegistration: (registrati
 
   /** After a change of network the socket still looks open, and closing it waits for a reply that never comes. */
   function reopenSocket(): void {
-    if (!userAgent.isConnected()) return;
+    if (!socket.isConnected() && !socket.isConnecting()) return;
     socket.disconnect();
     socket.ondisconnect(true);
   }
 
+  function scheduleReopen(delayMs: number): void {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(reopenSocket, delayMs);
+  }
+
+  userAgent.on('connecting', () => scheduleReopen(CONNECTION_TIMEOUT_MS));
   userAgent.on('registered', () => {
     clearTimeout(retryTimer);
     onRegistration('registered');
@@ -39,8 +47,7 @@ export function createUserAgent(account: SipAccount, onRegistration: (registrati
   userAgent.on('disconnected', () => onRegistration('unreachable'));
   userAgent.on('registrationFailed', ({ cause }) => {
     const failure = cause === C.causes.AUTHENTICATION_ERROR || cause === C.causes.REJECTED ? 'refused' : 'unreachable';
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(reopenSocket, RETRY_DELAYS_MS[failure]);
+    scheduleReopen(RETRY_DELAYS_MS[failure]);
     onRegistration(failure);
   });
 
