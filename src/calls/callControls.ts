@@ -41,6 +41,7 @@ export function findPrivateRoute(available: readonly AudioRoute[]): AudioRoute |
   return PRIVATE_ROUTES_BY_PREFERENCE.find((route) => available.includes(route));
 }
 
-export function requestUnlock(): void {
-  getServices().phone.lockScreen?.requestUnlock().catch(showErrorToast);
+export async function requestUnlock(): Promise<void> {
+  const isUnlocked = await getServices().phone.lockScreen?.requestUnlock().catch(showErrorToast);
+  if (isUnlocked) usePhoneStore.setState({ isOverLockScreen: false });
 }

@@ -1,7 +1,9 @@
 import { getCallView } from '@/domain/calls/callView';
 import type { Contact } from '@/domain/calls/contact';
+import { queryCustomersByPhone } from '@/domain/customers/queries';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
+import { useLiveList } from '@/sync/useLiveList';
 import type { Leg } from './machine/liveCall';
 import { usePhoneStore } from './phoneStore';
 
@@ -26,15 +28,20 @@ export function useCallParty({ name, number }: Leg): CallParty {
   const teammateId = callLog && getCallView(callLog, userId).teammateId;
   const teammate = useUserIdentity(teammateId);
   const { contact = null, customerId = null, leadId = null, heldCall = null } = callLog ?? {};
+  // The log is matched once, so a customer added during the call is looked up here.
+  const isUnmatched = callLog !== null && !contact && number.startsWith('+');
+  const [addedCustomer] = useLiveList(isUnmatched ? queryCustomersByPhone({ phone: number }) : null, {
+    isMirrored: false,
+  }).items;
   return {
-    name: name ?? teammate?.name ?? null,
+    name: addedCustomer?.name ?? name ?? teammate?.name ?? null,
     number,
     avatarUrl: teammate?.avatarUrl ?? null,
     teammateId,
     contact,
-    customerId,
+    customerId: addedCustomer?.id ?? customerId,
     leadId,
     waitingCaller: heldCall && { number: heldCall.remoteNumber, contact: heldCall.contact },
-    canAddCustomer: callLog !== null && !contact && number.startsWith('+'),
+    canAddCustomer: isUnmatched && !addedCustomer,
   };
 }

@@ -63,7 +63,7 @@ export interface SystemCallUi {
 }
 
 export interface LockScreen {
-  /** Reports whether the app is drawn over the lock screen, where it shows the call and no CRM data. */
+  /** Reports, at once and on each change, whether the app is over the lock screen, where it hides all CRM data. */
   watchLock(onChange: (isLocked: boolean) => void): Unsubscribe;
   /** Shows the system's unlock prompt. Resolves to true once the device is unlocked. */
   requestUnlock(): Promise<boolean>;

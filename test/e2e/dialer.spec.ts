@@ -127,3 +127,18 @@ test('a denied microphone blocks calling with an explanation, until it is allowe
   await setAppState(page, 'active');
   await expect.poll(() => company.readDocument('users/deniz')).toMatchObject({ hasMicrophone: true });
 });
+
+test('the first call explains the microphone before the system asks for it', async ({ company, openPhone }) => {
+  const page = await openPhone('deniz');
+  // Playwright can grant or deny a permission, but cannot leave it unanswered.
+  await page.evaluate(() => void (navigator.permissions.query = async () => ({ state: 'prompt' })));
+  await openDialer(page);
+
+  await dialNumber(page, CUSTOMER_NUMBER);
+  const explanation = page.getByRole('alertdialog', { name: 'Calls need the microphone' });
+  await expect(explanation).toBeVisible();
+  expect(await listPbxCalls(company)).toEqual([]);
+  await explanation.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(getCallScreen(page)).toContainText('Connected');
+});

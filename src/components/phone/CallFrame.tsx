@@ -12,12 +12,12 @@ import { useCallLayout } from './useCallLayout';
 const COLUMN_MAX_WIDTH = 480;
 
 function Glow({ color }: { color: ColorName }) {
-  const { colors, tintAlpha } = useTheme();
+  const { colors, avatarAlpha } = useTheme();
   return (
     <Svg aria-hidden width="100%" height="45%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id="glow" x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors[color]} stopOpacity={tintAlpha * 1.5} />
+          <Stop offset={0} stopColor={colors[color]} stopOpacity={avatarAlpha} />
           <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -50,7 +50,7 @@ interface CallFrameProps {
   glowColor: ColorName;
   header?: ReactNode;
   controls: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The full-screen frame of a call. It has no entrance animation, so the caller's name is in the first frame. */

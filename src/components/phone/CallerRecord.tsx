@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { requestUnlock } from '@/calls/callControls';
-import { usePhoneStore } from '@/calls/phoneStore';
+import { useIsOverLockScreen } from '@/calls/useCallOverlay';
 import type { CallParty } from '@/calls/useCallParty';
 import type { Contact } from '@/domain/calls/contact';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
@@ -110,6 +110,6 @@ export function WaitingCaller({ caller: { number, contact } }: { caller: NonNull
 
 export function UnlockButton() {
   const { t } = useTranslation();
-  if (!usePhoneStore(({ isOverLockScreen }) => isOverLockScreen)) return null;
+  if (!useIsOverLockScreen()) return null;
   return <Button variant="plain" icon="lock-closed-outline" label={t('phone.record.unlock')} onPress={requestUnlock} />;
 }

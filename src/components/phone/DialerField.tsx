@@ -1,3 +1,4 @@
+import { isValidPhoneNumber } from 'libphonenumber-js';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { parseDialTarget } from '@/calls/dialTarget';
@@ -23,11 +24,11 @@ export function DialerField({ dialString, onChangeText, onSubmit }: DialerFieldP
   const styles = useStyles();
   const { colors } = useTheme();
   const { kind = 'code', number = '' } = parseDialTarget(dialString, useCompany().defaultCountry) ?? {};
+  // A number that is still being typed gets a blank line, which keeps the matches below it in place.
   const captions = {
     emergency: t('phone.dialer.emergency'),
-    // A trunk prefix starts a number that is still being typed.
     extension: number.startsWith('0') ? ' ' : t('phone.extension', { number }),
-    phone: formatPhoneNumber(number),
+    phone: isValidPhoneNumber(number) ? formatPhoneNumber(number) : ' ',
     code: ' ',
   };
   return (

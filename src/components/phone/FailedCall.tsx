@@ -5,8 +5,8 @@ import { placeCall } from '@/calls/placeCall';
 import { useCallParty } from '@/calls/useCallParty';
 import { useHardwareBack } from '@/lib/useHardwareBack';
 import { SPACE } from '@/theme/metrics';
-import { Banner } from '../Banner';
 import { Row } from '../Flex';
+import { Text } from '../Text';
 import { CallButton } from './CallButton';
 import { CallFrame } from './CallFrame';
 import { PartyIdentity } from './PartyIdentity';
@@ -17,6 +17,7 @@ export function FailedCall({ leg, failure }: { leg: Leg; failure: DialFailure })
   const party = useCallParty(leg);
   // The number has been through the PBX once, so it is not an emergency number.
   const callAgain = () => placeCall({ number: leg.number, name: party.name ?? undefined, isExtension: true });
+  const title = t(`phone.failures.${failure}.title`);
   useHardwareBack(endCall);
 
   return (
@@ -30,13 +31,15 @@ export function FailedCall({ leg, failure }: { leg: Leg; failure: DialFailure })
         </Row>
       }
     >
-      <PartyIdentity party={party} title={party.name ?? t('phone.callFailed')} />
-      <Banner
-        icon="volume-medium-outline"
-        color="negative"
-        title={t(`phone.failures.${failure}.title`)}
-        message={t(`phone.failures.${failure}.spoken`)}
-      />
+      <PartyIdentity party={party} title={party.name ?? title} />
+      {party.name ? (
+        <Text variant="heading" color="negative" align="center">
+          {title}
+        </Text>
+      ) : null}
+      <Text role="alert" variant="input" color="textSupporting" align="center" style={{ paddingHorizontal: SPACE.xl }}>
+        {t(`phone.failures.${failure}.spoken`)}
+      </Text>
     </CallFrame>
   );
 }

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { minimizeCall, requestUnlock, sendTones } from '@/calls/callControls';
 import { getForegroundLeg, type LiveCall } from '@/calls/machine/liveCall';
 import { usePhoneStore } from '@/calls/phoneStore';
+import { useIsOverLockScreen } from '@/calls/useCallOverlay';
 import { useCallParty } from '@/calls/useCallParty';
 import { closeDialog } from '@/lib/dialog';
 import { useHardwareBack } from '@/lib/useHardwareBack';
@@ -34,7 +35,7 @@ function CallHeader({ departmentId }: { departmentId: string | null }) {
   const { t } = useTranslation();
   const department = useDepartment(departmentId);
   const { extensionNumber } = useOwnUser();
-  const isOverLockScreen = usePhoneStore((state) => state.isOverLockScreen);
+  const isOverLockScreen = useIsOverLockScreen();
   useHardwareBack(isOverLockScreen ? requestUnlock : minimizeCall);
   return (
     <>
@@ -124,14 +125,18 @@ function ActiveCall({ call }: { call: LiveCall }) {
 }
 
 export function InCallScreen() {
+  const { t } = useTranslation();
   const call = usePhoneStore((state) => state.call);
-  // Each would cover the call's controls.
+  const isOverLockScreen = useIsOverLockScreen();
+  // Each would cover the call's controls, or show CRM data over the lock screen.
   useEffect(() => {
     Keyboard.dismiss();
     closeDialog(false);
     closeSheet();
-  }, []);
-  if (!call) return null;
+  }, [isOverLockScreen]);
+
+  // Android leaves the lock screen only some frames after the call has ended.
+  if (!call) return <CallFrame label={t('phone.inCall.title')} glowColor="accent" controls={<UnlockButton />} />;
   return call.failure ? <FailedCall leg={call.leg} failure={call.failure} /> : <ActiveCall call={call} />;
 }
 

@@ -16,9 +16,7 @@ import { Touchable } from '../Touchable';
 import { LeadSummaryRow } from './CallerRecord';
 import { showNoteSheet } from './noteSheet';
 import { PartyNumber } from './PartyIdentity';
-
-/** More would push Add note off a phone's screen. The customer's card lists them all. */
-const MAX_PROPOSAL_COUNT = 2;
+import { useCallLayout } from './useCallLayout';
 
 function getRecordHref({ customerId, leadId }: CallParty): Href | null {
   if (customerId) return `/customer/${customerId}`;
@@ -58,11 +56,13 @@ function PartyHeader({ party }: { party: CallParty }) {
 /** The other party during a call, with their record and a note at hand. */
 export function PartyCard({ party }: { party: CallParty }) {
   const { t } = useTranslation();
+  // More would push Add note off the screen. The customer's card lists them all.
+  const maxProposalCount = useCallLayout().isCompact ? 1 : 2;
   return (
     <CardList>
       <PartyHeader party={party} />
       {party.contact?.lead && <LeadSummaryRow lead={party.contact.lead} />}
-      {party.contact?.openProposals.slice(0, MAX_PROPOSAL_COUNT).map((proposal) => (
+      {party.contact?.openProposals.slice(0, maxProposalCount).map((proposal) => (
         <ProposalRow key={proposal.id} proposal={proposal} />
       ))}
       {getRecordHref(party) !== null && (

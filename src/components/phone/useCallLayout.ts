@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The height at which the in-call screen fits with full-size controls. */
 const ROOMY_MIN_HEIGHT = 720;
 
 export function useCallLayout() {
   const { width, height } = useWindowDimensions();
-  const isCompact = height < ROOMY_MIN_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  const isCompact = height - top - bottom < ROOMY_MIN_HEIGHT;
   return { isCompact, isSideBySide: isCompact && width > height };
 }

@@ -3,7 +3,6 @@ export const phone = {
   withheldNumber: 'Number withheld',
   extension: 'Extension {{number}}',
   lead: 'Lead',
-  callFailed: 'Not connected',
   connectingToPbx: 'Connecting to the phone system…',
   incoming: {
     title: 'Incoming call',

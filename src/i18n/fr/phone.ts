@@ -6,7 +6,6 @@ export const phone: Translation<typeof english> = {
   withheldNumber: 'Numéro masqué',
   extension: 'Poste {{number}}',
   lead: 'Prospect',
-  callFailed: 'Appel non abouti',
   connectingToPbx: 'Connexion au standard…',
   incoming: {
     title: 'Appel entrant',
@@ -53,7 +52,7 @@ export const phone: Translation<typeof english> = {
     keypad: 'Clavier',
     hideKeypad: 'Masquer',
     speaker: 'Haut-parleur',
-    speakerOn: 'Haut-parleur activé',
+    speakerOn: 'HP activé',
     audioRoute: 'Sortie audio',
     mute: 'Silence',
     muted: 'Micro coupé',
@@ -71,7 +70,10 @@ export const phone: Translation<typeof english> = {
   failures: {
     busy: { title: 'Ligne occupée', spoken: 'Le numéro demandé est occupé. Veuillez rappeler plus tard.' },
     unreachable: { title: 'Injoignable', spoken: 'Le numéro demandé est injoignable. Veuillez rappeler plus tard.' },
-    not_found: { title: 'Numéro introuvable', spoken: 'Numéro introuvable. Veuillez le vérifier et réessayer.' },
+    not_found: {
+      title: 'Numéro introuvable',
+      spoken: 'Le numéro demandé est introuvable. Veuillez le vérifier et réessayer.',
+    },
     no_answer: { title: 'Pas de réponse', spoken: 'Votre correspondant ne répond pas. Veuillez rappeler plus tard.' },
   },
   notices: {

@@ -6,7 +6,6 @@ export const phone: Translation<typeof english> = {
   withheldNumber: 'Gizli numara',
   extension: 'Dahili {{number}}',
   lead: 'Aday',
-  callFailed: 'Bağlanamadı',
   connectingToPbx: 'Santrale bağlanılıyor…',
   incoming: {
     title: 'Gelen çağrı',
