@@ -132,9 +132,11 @@ describe('batch import', () => {
 describe('change feed', () => {
   test('pages through changes of the same time without a gap or a repeat', async () => {
     const { cursor } = await readFeed('customers');
-    const ids = range(250).map((index) => `feed_${index}`);
+    const ids = range(250).map((index) => `feed_${100 + index}`);
+    // One earlier change moves the page boundary into the middle of a transaction's rows.
+    await sendRequest('PUT', 'customers/earlier', CUSTOMER);
     await importCustomers(ids.map((id) => ({ id, name: 'F', email: 'f@c.example' })));
-    expect((await readFeed('customers', cursor)).items.map(({ id }) => id)).toEqual(ids.toSorted());
+    expect((await readFeed('customers', cursor)).items.map(({ id }) => id)).toEqual(['earlier', ...ids]);
   });
 
   test('keeps its cursor when nothing changed', async () => {

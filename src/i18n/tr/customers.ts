@@ -23,7 +23,7 @@ export const customers: Translation<typeof english> = {
   },
   card: {
     title: 'Müşteri',
-    since: '{{date}} tarihinden beri müşteri',
+    since: 'İlk kayıt: {{date}}',
     missingTitle: 'Bu müşteri artık yok',
     missingMessage: 'Kayıt silinmiş veya bağlantı hatalı. Adı müşteri listesinde arayın.',
     menu: 'Diğer işlemler',
