@@ -32,6 +32,8 @@ interface PartyRowProps {
 
 /** Ionicons has no diagonal arrows. */
 const DIAGONAL = { transform: [{ rotate: '45deg' }] };
+/** Fits a whole mobile number beside the call button on a 320-point screen. */
+const CONDENSED = { letterSpacing: -0.4 };
 
 function StatusIcon({ direction, status }: Pick<PartyRowProps, 'direction' | 'status'>) {
   if (status === 'transferred') return <Icon name="swap-horizontal" size={13} />;
@@ -56,6 +58,7 @@ export function PartyRow({
 }: PartyRowProps) {
   const { t } = useTranslation();
   const title = getPartyTitle(t, party);
+  const isNumber = party.name === null && party.number !== '';
   return (
     <SwipeActions
       left={
@@ -72,7 +75,7 @@ export function PartyRow({
           </Text>
         ))}
       >
-        <Text variant={party.name === null && party.number ? 'figureLarge' : 'rowTitle'} numberOfLines={1}>
+        <Text variant={isNumber ? 'figureLarge' : 'rowTitle'} numberOfLines={1} style={isNumber && CONDENSED}>
           {title}
         </Text>
         <Row gap={SPACE.xs}>

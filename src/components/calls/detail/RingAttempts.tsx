@@ -44,7 +44,7 @@ function AttemptRow({ attempt, position }: { attempt: RingAttempt; position: num
           color={RESULT_COLORS[result]}
         />
       </Row>
-      <Text variant="figure" align="right" style={{ minWidth: 24 }}>
+      <Text variant="figure" align="right" style={{ minWidth: 30 }}>
         {ringMs === null ? '–' : formatDuration(ringMs)}
       </Text>
     </Row>
