@@ -1,16 +1,12 @@
 import { getLiveTraffic, type LiveTraffic } from '@/domain/traffic/liveTraffic';
-import {
-  queryDepartmentsByIds,
-  queryDepartmentTraffic,
-  queryLatestTraffic,
-  queryTraffic,
-} from '@/domain/traffic/queries';
+import { queryDepartmentTraffic, queryLatestTraffic, queryTraffic } from '@/domain/traffic/queries';
 import { getDateInZone } from '@/domain/traffic/trafficDates';
 import type { TrafficSnapshot } from '@/domain/traffic/trafficSnapshot';
 import type { Department } from '@/domain/directory/department';
 import type { BoundQuery } from '@/domain/query';
 import { useNow } from '@/lib/useNow';
 import { useAccess, useCompany } from '@/session/sessionStore';
+import { useOwnDepartments } from '@/session/useOwnDepartments';
 import { useLiveList } from '@/sync/useLiveList';
 
 /** How often the company's date and the age of the live count are evaluated. */
@@ -35,6 +31,6 @@ export function useLiveTraffic(): { live: LiveTraffic | null; now: number } {
 
 /** Returns the departments whose own traffic the user may see. */
 export function useTrafficDepartments(): Department[] {
-  const { role, departmentIds } = useAccess();
-  return useLiveList(role === 'manager' ? queryDepartmentsByIds({ departmentIds }) : null).items;
+  const departments = useOwnDepartments();
+  return useAccess().role === 'manager' ? departments : [];
 }

@@ -1,4 +1,3 @@
-import { departmentSchema } from '../directory/department';
 import { defineQuery } from '../query';
 import { trafficSnapshotSchema } from './trafficSnapshot';
 
@@ -16,11 +15,4 @@ export const queryLatestTraffic = defineQuery({ ...queryTraffic.declaration, pag
 export const queryDepartmentTraffic = defineQuery({
   ...queryTraffic.declaration,
   path: 'departments/{departmentId}/traffic',
-});
-
-export const queryDepartmentsByIds = defineQuery({
-  path: 'departments',
-  schema: departmentSchema,
-  parameters: { departmentIds: ['__name__', 'in'] },
-  pageSize: 10,
 });
