@@ -1,9 +1,12 @@
-import { disconnectServer, expect, getVisibleText, reconnectServer, VIEWPORTS } from '@test/support/browserTest';
+import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, VIEWPORTS } from '@test/support/browserTest';
 import { COMMIT_URL_PATTERN, getButton, getComposer, getThread, sendText } from '@test/support/chatScreens';
 import { getAlertBanner } from '@test/support/notifications';
 import { getIncomingCall, test } from '@test/support/phoneTest';
 import { refuseReads } from '@test/support/refuseReads';
 import { addMembers, DENIZ_RECIPIENT, getRow, openHubCard, postTeamMessage, SALES_RECIPIENT } from '@test/support/team';
+
+/** Longer than the time for which a listener outlives its screen. */
+const LISTENER_RELEASE_DELAY_MS = 21_000;
 
 const getMoreTab = (page) => page.getByRole('tab', { name: 'More' });
 
@@ -78,6 +81,26 @@ test('quick dial shows live presence and rings the teammate', async ({ company, 
   await getButton(deniz, 'Call Emre Koç, Available').click();
 
   await expect(getIncomingCall(emre)).toContainText('Deniz Aksoy');
+});
+
+test('presence is followed only while the screen is focused', async ({ company, openApp }) => {
+  const page = await openApp('deniz');
+  await page.clock.install();
+  await page.goto('/more/team?view=members');
+  const row = page.getByLabel(/^Emre Koç, .*102$/);
+  await expect(row).toContainText('Offline');
+
+  await openTab(page, 'Calls');
+  await expect(getRow(page, 'Emre Koç')).toBeHidden();
+  await page.clock.fastForward(LISTENER_RELEASE_DELAY_MS);
+  await company.getRef('users/emre').update({ isOnline: true });
+  // Snapshots arrive in commit order, so the badge proves that a presence listener would have fired.
+  await postTeamMessage(company, 'selin', SALES_RECIPIENT, 'Samples are here');
+  await expect(getMoreTab(page)).toHaveAccessibleName('More, 1');
+  await expect(row).toContainText('Offline');
+
+  await openTab(page, 'More');
+  await expect(row).toContainText('Available');
 });
 
 test('a team of 200 mounts few rows, and search reaches past the loaded page', async ({ company, openApp }) => {

@@ -2,7 +2,7 @@ import { getVisibleText, openTab, test } from '@test/support/browserTest';
 import { getRow } from '@test/support/team';
 import { captureInEveryVariant } from './variants';
 
-test.use({ sampleSets: 'team,mail,traffic' });
+test.use({ sampleSets: 'team,traffic' });
 
 captureInEveryVariant('More and Team', async ({ openApp, captureScreen, t }) => {
   const page = await openApp('deniz');

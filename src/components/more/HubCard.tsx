@@ -44,7 +44,7 @@ export function HubCard({ path, icon, title, caption, detail, unreadCount = 0 }:
             <Text variant="rowTitle" weight="semibold">
               {title}
             </Text>
-            <Text variant="label" weight="regular" numberOfLines={1}>
+            <Text variant="label" weight="regular" numberOfLines={detail ? 1 : 2}>
               {caption}
             </Text>
             {detail ? <Text variant="caption">{detail}</Text> : null}

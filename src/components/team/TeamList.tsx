@@ -58,6 +58,8 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
   const { favorites, toggleFavorite } = useFavorites();
   const now = usePresenceTime();
   const openThread = useCallback((recipient: Recipient) => onSelect(prepareThread(recipient)), [onSelect]);
+  // With the keyboard open, search results need the card's space.
+  const hasQuickDial = view === 'threads' || searchText === '';
 
   function chooseFavorite(): void {
     showView('members');
@@ -91,7 +93,7 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
       empty={emptyState}
       controls={
         <>
-          <QuickDial favorites={favorites} now={now} onChoose={chooseFavorite} />
+          {hasQuickDial && <QuickDial favorites={favorites} now={now} onChoose={chooseFavorite} />}
           <Column gap={SPACE.md} style={{ paddingHorizontal: GUTTER }}>
             <Segments<TeamView>
               label={t('team.views.label')}
