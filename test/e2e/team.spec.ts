@@ -1,4 +1,11 @@
-import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, VIEWPORTS } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getVisibleText,
+  openTab,
+  reconnectServer,
+  VIEWPORTS,
+} from '@test/support/browserTest';
 import { COMMIT_URL_PATTERN, getButton, getComposer, getThread, sendText } from '@test/support/chatScreens';
 import { getAlertBanner } from '@test/support/notifications';
 import { getIncomingCall, test } from '@test/support/phoneTest';

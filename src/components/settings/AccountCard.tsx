@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { departmentSchema } from '@/domain/directory/department';
 import { showErrorToast } from '@/lib/toast';
 import { saveDevicePreferences, useDevicePreferences } from '@/session/devicePreferences';
 import { useOwnUser } from '@/session/sessionStore';
-import { useLiveDocuments } from '@/sync/useLiveDocuments';
+import { useOwnDepartments } from '@/session/useOwnDepartments';
 import { CardList, CardRow } from '../Card';
 import { ExtensionStatusTag } from '../availability/ExtensionStatusTag';
 import { showMenuSheet } from '../overlays/menuSheet';
@@ -27,8 +26,8 @@ export function AccountCard() {
   const { t } = useTranslation();
   const { extensionNumber, departmentIds } = useOwnUser();
   const { appearance } = useDevicePreferences();
-  const departments = useLiveDocuments('departments', departmentIds, departmentSchema);
-  const departmentNames = departments.items.map(({ name }) => name).join(', ');
+  const departments = useOwnDepartments();
+  const departmentNames = departments.map(({ name }) => name).join(', ');
 
   function chooseAppearance(): void {
     showMenuSheet(
