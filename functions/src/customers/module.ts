@@ -1,5 +1,7 @@
 import { reconcileCustomerAction } from '@/domain/customers/actions';
+import { AppError } from '@/domain/errors';
 import { handleAction } from '../core/callable';
+import { getDocumentRef } from '../core/firestore';
 import type { ServerModule } from '../core/serverModule';
 import { activityRoutes } from './activityRoutes';
 import { customerRoutes } from './customerRoutes';
@@ -12,6 +14,8 @@ export const customersModule: ServerModule = {
   actions: [
     reassignCustomer,
     handleAction(reconcileCustomerAction, async ({ customerId }, { companyId }) => {
+      const { exists } = await getDocumentRef(companyId, `customers/${customerId}`).get();
+      if (!exists) throw new AppError('not_found', `customerId: customers/${customerId} does not exist`);
       await reconcileCustomer(companyId, customerId);
       return null;
     }),
