@@ -62,7 +62,7 @@ describe('PUT and DELETE', () => {
     ['customers', 'ownerId', { ...CUSTOMER, ownerId: 'absent' }],
     ['customers', 'updatedAt', { ...CUSTOMER, updatedAt: 'yesterday' }],
     ['proposals', 'amount', { ...PROPOSAL, amount: '-1' }],
-    ['proposals', 'amount', { ...PROPOSAL, amount: 12.5 }],
+    ['proposals', 'amount', { ...PROPOSAL, amount: 0.1 + 0.2 }],
     ['proposals', 'customerId', { ...PROPOSAL, customerId: 'absent' }],
     ['activities', 'text', { ...ACTIVITY, text: ' ' }],
     ['activities', 'userId', { ...ACTIVITY, userId: 'absent' }],
