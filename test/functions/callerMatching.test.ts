@@ -44,9 +44,12 @@ test.each(['+905551112233', '905551112233', '05551112233', '00905551112233'])(
   },
 );
 
-test.each(['', 'anonymous', 'Restricted', '0000000000'])('the withheld number %j matches nobody', async (from) => {
-  expect(await receiveCall(from)).toMatchObject({ callerName: '', contact: null, remoteNumber: '' });
-});
+test.each(['', null, 'anonymous', 'Restricted', '0000000000'])(
+  'the withheld number %j matches nobody',
+  async (from) => {
+    expect(await receiveCall(from)).toMatchObject({ callerName: '', contact: null, remoteNumber: '' });
+  },
+);
 
 test('the call holds the company, last activity and open proposals of the customer', async () => {
   const number = createCallerNumber();

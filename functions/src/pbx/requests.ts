@@ -14,7 +14,8 @@ const causeSchema = z.preprocess(parseDialPlanInteger, z.int().min(0).max(127).o
 
 export const nextRequestSchema = z.object({
   callId: idSchema,
-  from: z.string().trim().max(MAX_PHONE_LENGTH),
+  /** Empty, null or absent for a withheld number. */
+  from: z.preprocess((from) => from ?? '', z.string().trim().max(MAX_PHONE_LENGTH)),
   to: phoneInputSchema,
   step: z.preprocess(parseDialPlanInteger, z.int().min(0).max(1000)),
   /** The final response of the phone that rang in the previous step. */
