@@ -1,4 +1,4 @@
-import { FieldPath, Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldPath, Timestamp, type DocumentData, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { buildQuery } from '../core/firestore';
 import { defineRoute, type Route } from '../core/route';
@@ -20,17 +20,21 @@ function encodeCursor(snapshot: QueryDocumentSnapshot): string {
   return `${seconds}_${nanoseconds}_${snapshot.id}`;
 }
 
-function toFeedItem(snapshot: QueryDocumentSnapshot, fields: readonly string[]): unknown {
-  const deleted = snapshot.get('deleted') === true;
-  const entries = [...(deleted ? [] : fields), 'updatedAt'].map((field) => [field, snapshot.get(field)]);
-  return toJsonValue({ ...Object.fromEntries(entries), id: snapshot.id, deleted });
+function toFeedItem(id: string, values: DocumentData, fields: readonly string[]): unknown {
+  const deleted = values.deleted === true;
+  const entries = [...(deleted ? [] : fields), 'updatedAt'].map((field) => [field, values[field]]);
+  return toJsonValue({ ...Object.fromEntries(entries), id, deleted });
 }
 
 /**
  * Declares `GET /v1/<collection>?after=`, which lists documents in the order of their `updatedAt`, a server timestamp.
- * An item holds `id`, `updatedAt`, `deleted` and, unless it is a tombstone, `fields`.
+ * An item holds `id`, `updatedAt`, `deleted` and, unless it is a tombstone, `fields` from the result of `readValues`.
  */
-export function defineChangeFeed(collection: string, fields: readonly string[]): Route {
+export function defineChangeFeed(
+  collection: string,
+  fields: readonly string[],
+  readValues = (snapshot: QueryDocumentSnapshot) => snapshot.data(),
+): Route {
   return defineRoute({
     method: 'GET',
     path: `/v1/${collection}`,
@@ -43,7 +47,7 @@ export function defineChangeFeed(collection: string, fields: readonly string[]):
       const { docs } = await page.get();
       const lastSnapshot = docs.at(-1);
       return {
-        items: docs.map((snapshot) => toFeedItem(snapshot, fields)),
+        items: docs.map((snapshot) => toFeedItem(snapshot.id, readValues(snapshot), fields)),
         cursor: lastSnapshot ? encodeCursor(lastSnapshot) : after,
         hasMore: docs.length === changes.pageSize,
       };

@@ -1,34 +1,14 @@
 import type { ServerModule } from '../core/serverModule';
-import { defineChangeFeed } from '../panel/changeFeed';
+import { FILE_STORE_SECRETS } from '../files/fileStore';
 import { callActions } from './callActions';
+import { callLogRoutes } from './callLogRoutes';
 import { callRoutes } from './callRoutes';
 import { credentialRoutes } from './credentialRoutes';
 import { expireCalls } from './expireCalls';
 
-const callFeed = defineChangeFeed('calls', [
-  'direction',
-  'fromNumber',
-  'toNumber',
-  'userId',
-  'calleeId',
-  'transferredToId',
-  'departmentId',
-  'customerId',
-  'leadId',
-  'attempts',
-  'startedAt',
-  'answeredAt',
-  'endedAt',
-  'outcome',
-  'recordingKey',
-  'recordingDurationSec',
-  'summary',
-  'sentiment',
-  'analysisState',
-]);
-
 export const pbxModule: ServerModule = {
-  routes: { pbx: [...callRoutes, ...credentialRoutes], panel: [callFeed] },
+  routes: { pbx: [...callRoutes, ...credentialRoutes], panel: callLogRoutes },
   actions: callActions,
+  secrets: { panel: FILE_STORE_SECRETS },
   sweep: expireCalls,
 };
