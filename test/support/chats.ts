@@ -3,8 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { buildAgentMessageFields, buildTakeOverFields, buildTextContent } from '@/domain/chats/writes';
 
 /** Opens a sales chat through the site API, and returns the operations that tests perform on it. */
-export async function createTestChat(company, fields = {}) {
-  const id = randomUUID();
+export async function createTestChat(company, { id = randomUUID(), ...fields } = {}) {
   const path = `chats/${id}`;
   const defaults = { departmentId: 'sales', visitorName: 'Elif Kaya', visitorPage: '/pricing' };
   await company.callApi('site', 'PUT', `/v1/${path}`, { ...defaults, ...fields });

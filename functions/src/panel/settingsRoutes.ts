@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { companySchema, mailboxSettingsSchema, sipSettingsSchema, timeZoneSchema } from '@/domain/directory/company';
 import { firestore, getCompanyRef, getDocumentRef, readCompany } from '../core/firestore';
@@ -26,7 +27,7 @@ export const settingsRoutes = [
       if (sip) batch.set(getDocumentRef(companyId, 'secrets/sip'), sip);
       if (mailbox) batch.set(getDocumentRef(companyId, 'secrets/mailbox'), mailbox);
       await batch.commit();
-      return readCompany(companyId);
+      return omit(await readCompany(companyId), ['sipUpdatedAt']);
     },
   }),
 ];
