@@ -13,7 +13,7 @@ import { runSweep } from './stack/sweep';
 const SWEEP_INTERVAL_MS = 30_000;
 
 async function startBackend(): Promise<void> {
-  await runStep('Firebase emulators', () => startEmulators({ shouldInspect: process.argv.includes('--inspect') }));
+  await runStep('Firebase emulators', startEmulators);
   await runStep('Functions', warmUpFunctions);
   await runStep('Stand-ins and dev panel', startStandInServers);
   await runStep('Sample company', () => createSampleCompany(SAMPLE_COMPANY_ID, 'all'));
