@@ -18,6 +18,18 @@ test.each(['101', 'anonymous', ''])('does not parse %j as a phone number', (text
   expect(parsePhoneNumber(text, 'TR')).toBeNull();
 });
 
+test.each(['0555111', '555 111 2', '0555 111 22 3', '+90 555 111 2'])('does not parse the incomplete %j', (text) => {
+  expect(parsePhoneNumber(text, 'TR')).toBeNull();
+});
+
+test.each([
+  ['444 1 234', '+904441234'],
+  ['0555 000 04 86', '+905550000486'],
+  ['+33 1 99 00 12 34', '+33199001234'],
+])('parses %j, which is short or in an unassigned block', (text, expected) => {
+  expect(parsePhoneNumber(text, 'TR')).toBe(expected);
+});
+
 test('keeps a number that does not parse as typed', () => {
   expect(normalizePhoneNumber(' ask reception ', 'TR')).toBe('ask reception');
 });

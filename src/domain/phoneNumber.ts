@@ -15,7 +15,8 @@ const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Returns the E.164 form of `text`, or null when it is not a complete phone number. */
 export function parsePhoneNumber(text: string, defaultCountry: CountryCode): string | null {
   const parsed = parsePhoneNumberFromString(text.normalize('NFKC').replace(INVISIBLE_MARKS, ''), defaultCountry);
-  return parsed?.isPossible() ? parsed.number : null;
+  // `isPossible` checks only the length, and Turkey's 7-digit service numbers make `0555111` a possible one.
+  return parsed?.isValid() ? parsed.number : null;
 }
 
 /** Returns the form to store: E.164, or the trimmed `text` when it does not parse. */

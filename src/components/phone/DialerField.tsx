@@ -1,4 +1,3 @@
-import { isValidPhoneNumber } from 'libphonenumber-js';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { parseDialTarget } from '@/calls/dialTarget';
@@ -28,7 +27,7 @@ export function DialerField({ dialString, onChangeText, onSubmit }: DialerFieldP
   const captions = {
     emergency: t('phone.dialer.emergency'),
     extension: number.startsWith('0') ? ' ' : t('phone.extension', { number }),
-    phone: isValidPhoneNumber(number) ? formatPhoneNumber(number) : ' ',
+    phone: formatPhoneNumber(number),
     code: ' ',
   };
   return (
