@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { getContrastRatio } from '@test/support/contrast';
-import { applyAlpha, THEMES } from './palette';
+import { applyAlpha, getIdentityColor, THEMES } from './palette';
 
 const MIN_CONTRAST = 4.5;
 const STATUS_COLORS = ['accentText', 'textSupporting', 'positive', 'warning', 'negative', 'bot', 'info'];
@@ -35,4 +35,9 @@ describe.each(Object.values(THEMES))('the $scheme theme', ({ colors, tintAlpha, 
   ])('%s is readable on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], [colors[background]])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
+});
+
+test('each sample person has a different identity color', () => {
+  const names = ['Deniz Aksoy', 'Emre Koç', 'Selin Yurt', 'Burak Şahin', 'Zeynep Öztürk', 'Mina Arı'];
+  expect(new Set(names.map((name) => getIdentityColor(THEMES.dark, name))).size).toBe(names.length);
 });

@@ -92,8 +92,14 @@ export function applyAlpha(hexColor: string, alpha: number): string {
   );
 }
 
+const HASH_MULTIPLIER = 601;
+const HASH_MODULUS = 9973;
+
 /** Returns the color that identifies `name` in avatars and calendar events. */
 export function getIdentityColor({ identityColors, colors }: Theme, name: string): string {
-  const hash = Array.from(name).reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973, 0);
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
   return identityColors[hash % identityColors.length] ?? colors.accentText;
 }
