@@ -38,3 +38,15 @@ test('a single-field collection group query needs a field override', () => {
     queryScope: 'COLLECTION_GROUP',
   });
 });
+
+const TOKEN_QUERY = { path: 'customers', parameters: { token: ['searchTokens', 'array-contains'] } };
+const TOKEN_EXEMPTION = { collectionGroup: 'customers', fieldPath: 'searchTokens', indexes: [] };
+
+test('a large field that only composite indexes use is exempt from automatic indexing', () => {
+  const declaration = { ...TOKEN_QUERY, orderBy: [['sortKey', 'asc']] };
+  expect(deriveIndexes([declaration]).fieldOverrides).toContainEqual(TOKEN_EXEMPTION);
+});
+
+test('a large field keeps its automatic indexes when an unordered query filters on it', () => {
+  expect(deriveIndexes([TOKEN_QUERY]).fieldOverrides).not.toContainEqual(TOKEN_EXEMPTION);
+});

@@ -14,6 +14,21 @@ const AUTOMATIC_FIELD_INDEXES = [
   { arrayConfig: 'CONTAINS', queryScope: 'COLLECTION' },
 ];
 
+/** Token arrays and long texts. Their automatic index entries slow every write and outweigh the document itself. */
+const LARGE_FIELDS_BY_COLLECTION = {
+  activities: ['text'],
+  calls: ['attempts', 'contact', 'heldCall', 'summary'],
+  chats: ['preview', 'searchTokens', 'visitorPage'],
+  customers: ['searchTokens'],
+  departments: ['savedReplies'],
+  leads: ['message', 'searchTokens'],
+  messages: ['body', 'text'],
+  notes: ['text'],
+  products: ['searchTokens'],
+  traffic: ['topPages'],
+  users: ['searchTokens'],
+};
+
 function describeIndex({ path, filters = [], parameters = {}, orderBy = [], isCollectionGroup }: QueryDeclaration) {
   const allFilters = [...filters, ...Object.values(parameters)];
   const listFields = (operators: FilterOperator[]) =>
@@ -49,15 +64,28 @@ function sortUnique<Item extends object>(items: Item[]): Item[] {
   return sortBy(uniqBy(items, serialize), [serialize]);
 }
 
+/** Exempts each large field from automatic indexing, unless a query without a composite index needs it. */
+function listExemptions(descriptions: ReturnType<typeof describeIndex>[]) {
+  const automaticIndexKeys = descriptions
+    .filter(({ hasSortFields, index }) => !hasSortFields || index.fields.length === 1)
+    .flatMap(({ index }) => index.fields.map(({ fieldPath }) => `${index.collectionGroup}/${fieldPath.split('.')[0]}`));
+
+  return Object.entries(LARGE_FIELDS_BY_COLLECTION).flatMap(([collectionGroup, fieldPaths]) =>
+    fieldPaths
+      .filter((fieldPath) => !automaticIndexKeys.includes(`${collectionGroup}/${fieldPath}`))
+      .map((fieldPath) => ({ collectionGroup, fieldPath, indexes: [] })),
+  );
+}
+
 /** Returns the content of firestore.indexes.json. The emulator enforces no indexes, so they are derived instead. */
 export function deriveIndexes(declarations: readonly QueryDeclaration[]) {
+  const descriptions = declarations.map(describeIndex);
   // Within a collection, Firestore answers equality-only queries by merging its automatic indexes.
-  const indexes = declarations
-    .map(describeIndex)
+  const indexes = descriptions
     .filter(({ hasSortFields, index }) => hasSortFields || index.queryScope === 'COLLECTION_GROUP')
     .map(({ index }) => index);
 
-  const fieldOverrides = indexes
+  const collectionGroupOverrides = indexes
     .filter(({ queryScope, fields }) => queryScope === 'COLLECTION_GROUP' && fields.length === 1)
     .flatMap(({ collectionGroup, queryScope, fields }) =>
       fields.map(({ fieldPath, ...mode }) => ({
@@ -69,6 +97,6 @@ export function deriveIndexes(declarations: readonly QueryDeclaration[]) {
 
   return {
     indexes: sortUnique(indexes.filter(({ fields }) => fields.length > 1)),
-    fieldOverrides: sortUnique(fieldOverrides),
+    fieldOverrides: [...sortUnique(collectionGroupOverrides), ...listExemptions(descriptions)],
   };
 }

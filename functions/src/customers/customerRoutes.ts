@@ -13,7 +13,7 @@ import { deriveCustomerFields, updateCustomerCounts } from './customerIndex';
 import { assertUserExists } from './userReference';
 
 const MAX_BATCH_SIZE = 500;
-/** Firestore's 10 MiB transaction limit counts index entries, and each search token makes two. */
+/** Firestore's 10 MiB transaction limit counts index entries, and each search token is one. */
 const ROWS_PER_TRANSACTION = 50;
 
 const customerBodySchema = customerInputSchema.safeExtend({
