@@ -1,9 +1,8 @@
+import { useCustomersByPhone } from '@/customers/useCustomersByPhone';
 import { getCallView } from '@/domain/calls/callView';
 import type { Contact } from '@/domain/calls/contact';
-import { queryCustomersByPhone } from '@/domain/customers/queries';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
-import { useLiveList } from '@/sync/useLiveList';
 import type { Leg } from './machine/liveCall';
 import { usePhoneStore } from './phoneStore';
 
@@ -22,26 +21,25 @@ export interface CallParty {
 }
 
 /** Joins the call's main `leg` with the server's log. Over the lock screen it holds the name and number only. */
-export function useCallParty({ name, number }: Leg): CallParty {
+export function useCallParty({ name, number, hasStaleLog }: Leg): CallParty {
   const { userId } = useAccess();
-  const callLog = usePhoneStore((state) => (state.isOverLockScreen ? null : state.callLog));
+  const loadedLog = usePhoneStore((state) => (state.isOverLockScreen ? null : state.callLog));
+  const callLog = hasStaleLog ? null : loadedLog;
   const teammateId = callLog && getCallView(callLog, userId).teammateId;
   const teammate = useUserIdentity(teammateId);
   const { contact = null, customerId = null, leadId = null, heldCall = null } = callLog ?? {};
-  // The log is matched once, so a customer added during the call is looked up here.
-  const isUnmatched = callLog !== null && !contact && number.startsWith('+');
-  const [addedCustomer] = useLiveList(isUnmatched ? queryCustomersByPhone({ phone: number }) : null, {
-    isMirrored: false,
-  }).items;
+  // The log is matched once, so a customer who is added or transferred in during the call is looked up here.
+  const isUnmatched = loadedLog !== null && !contact && number.startsWith('+');
+  const [currentCustomer] = useCustomersByPhone(isUnmatched ? number : null).items;
   return {
-    name: addedCustomer?.name ?? name ?? teammate?.name ?? null,
+    name: currentCustomer?.name ?? name ?? teammate?.name ?? null,
     number,
     avatarUrl: teammate?.avatarUrl ?? null,
     teammateId,
     contact,
-    customerId: addedCustomer?.id ?? customerId,
+    customerId: currentCustomer?.id ?? customerId,
     leadId,
     waitingCaller: heldCall && { number: heldCall.remoteNumber, contact: heldCall.contact },
-    canAddCustomer: isUnmatched && !addedCustomer,
+    canAddCustomer: isUnmatched && !currentCustomer,
   };
 }

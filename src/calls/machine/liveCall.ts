@@ -11,6 +11,8 @@ export interface Leg extends SipParty {
   connectedAt: number | null;
   isRecorded: boolean;
   isInterrupted: boolean;
+  /** True while the log of `callId` describes a party whom an INVITE with Replaces has taken off this leg. */
+  hasStaleLog: boolean;
 }
 
 export type DialFailure = Exclude<FailureOutcome, 'cancelled'>;
@@ -54,7 +56,7 @@ export interface Transition {
 }
 
 export function createLeg(id: string, phase: LegPhase, party: SipParty): Leg {
-  return { ...party, id, phase, connectedAt: null, isRecorded: false, isInterrupted: false };
+  return { ...party, id, phase, connectedAt: null, isRecorded: false, isInterrupted: false, hasStaleLog: false };
 }
 
 export function createOutgoingLeg({ legId, number, name }: { legId: string } & Pick<Leg, 'number' | 'name'>): Leg {

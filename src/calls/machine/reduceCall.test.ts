@@ -56,6 +56,26 @@ describe('an incoming call', () => {
     expect(effects[0]).toMatchObject({ type: 'notify', notice: 'dropped' });
   });
 
+  describe('after an INVITE with Replaces', () => {
+    const party = { callId: null, departmentId: null, number: '+905559998877', name: 'Mert' };
+    const replaced = { type: 'replaced', legId: 'caller', party };
+    const buildIdentified = (loggedParty) => ({ type: 'identified', legId: 'caller', party: loggedParty });
+
+    test('marks the log of the previous party as stale', () => {
+      expect(applyEvents(...TALKING, replaced).call.leg.hasStaleLog).toBe(true);
+    });
+
+    test('ignores an update of the stale log', () => {
+      const { call } = applyEvents(...TALKING, replaced, buildIdentified({ number: '102', name: 'Emre' }));
+      expect(call.leg).toMatchObject({ number: party.number, name: 'Mert' });
+    });
+
+    test('follows the log that the server names for the new party', () => {
+      const { call } = applyEvents(...TALKING, replaced, buildIdentified({ callId: 'held' }));
+      expect(call.leg).toMatchObject({ callId: 'held', hasStaleLog: false });
+    });
+  });
+
   test('takes the new party without ringing when it is replaced', () => {
     const party = { ...PARTY, callId: null, number: '+905552223344', name: 'Mert' };
     const { call } = applyEvents(...TALKING, { type: 'replaced', legId: 'caller', party });

@@ -66,11 +66,15 @@ function handleLegEvent(call: LiveCall, event: LegEvent, now: number): Transitio
     case 'connected':
       if (leg.phase === 'connected') return moveTo(call);
       return changeLeg({ phase: 'connected', connectedAt: now, isRecorded: event.isRecorded });
-    case 'replaced':
+    case 'replaced': {
       // The new party's log is not readable until the server records the transfer, which `identified` then reports.
-      return changeLeg({ number: event.party.number, name: event.party.name });
+      // Only this app reports transfers, so after one from a desk phone the log stays stale.
+      const { number, name } = event.party;
+      return changeLeg({ number, name, hasStaleLog: leg.hasStaleLog || number !== leg.number });
+    }
     case 'identified':
-      return changeLeg(event.party);
+      if (leg.hasStaleLog && !event.party.callId) return moveTo(call);
+      return changeLeg({ ...event.party, hasStaleLog: false });
     case 'mediaChanged':
       return event.isInterrupted === leg.isInterrupted
         ? moveTo(call)

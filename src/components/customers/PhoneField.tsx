@@ -1,10 +1,9 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CustomerForm } from '@/customers/customerForm';
-import { queryCustomersByPhone } from '@/domain/customers/queries';
+import { useCustomersByPhone } from '@/customers/useCustomersByPhone';
 import { parsePhoneNumber } from '@/domain/phoneNumber';
 import { useCompany } from '@/session/sessionStore';
-import { useLiveList } from '@/sync/useLiveList';
 import { FormTextField } from '../FormTextField';
 import { IconButton } from '../IconButton';
 
@@ -22,7 +21,7 @@ export function PhoneField({ control, index, customerId, onRemove }: PhoneFieldP
   const number = useWatch({ control, name });
   const isTouched = useFormState({ control, name }).touchedFields.phones?.[index]?.number;
   const phone = parsePhoneNumber(number, defaultCountry);
-  const matches = useLiveList(customerId && phone ? queryCustomersByPhone({ phone }) : null, { isMirrored: false });
+  const matches = useCustomersByPhone(customerId ? phone : null);
   const duplicate = matches.items.find(({ id }) => id !== customerId);
   const position = index + 1;
 
