@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { ASSIGNEE_OFF_SHIFT_REASON, assignChatAction, moveChatAction } from '@/domain/chats/actions';
 import { canTakeOverChat } from '@/domain/chats/chat';
+import { queryUnansweredChats } from '@/domain/chats/queries';
 import { buildCloseFields, buildHandBackFields, buildMarkReadFields, buildTakeOverFields } from '@/domain/chats/writes';
 import { runSweep } from '@dev/stack/sweep';
-import { releaseUserChats } from '@functions/chats/releaseChats';
+import { releaseStrandedChats, releaseUserChats } from '@functions/chats/releaseChats';
 import { createTestChat } from '@test/support/chats';
 import { createTestCompany } from '@test/support/company';
 import { linkPhoneClient } from '@test/support/phoneClient';
@@ -205,4 +206,16 @@ test('the sweep leaves the chat of an online owner', async () => {
   const chat = await createUnansweredChat(selin, 600);
   await runSweep();
   expect((await chat.readChat()).status).toBe('mine');
+});
+
+test('the sweep reaches a stranded chat beyond a full page of chats with online owners', async () => {
+  await selin.updateDocument('users/selin', { isOnline: true });
+  await createUnansweredChat(selin, 900);
+  await createUnansweredChat(selin, 200);
+  const chat = await createUnansweredChat(deniz, 400);
+  vi.spyOn(queryUnansweredChats.declaration, 'pageSize', 'get').mockReturnValueOnce(1);
+
+  await releaseStrandedChats(Date.now());
+
+  expect((await chat.readChat()).status).toBe('waiting');
 });

@@ -3,14 +3,14 @@ import { ASSIGNEE_OFF_SHIFT_REASON, assignChatAction, moveChatAction } from '@/d
 import { canAssignChat, chatSchema, isChatOwner, type Chat } from '@/domain/chats/chat';
 import { buildStatusFields } from '@/domain/chats/writes';
 import { queryDepartmentMembers } from '@/domain/directory/queries';
-import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { handleAction } from '../core/callable';
-import { firestore, getDocumentRef, readDocument, readQuery, requireDocument } from '../core/firestore';
+import { firestore, readQuery, requireDocument } from '../core/firestore';
+import { readUser } from '../core/users';
 import { buildQueueFields, getChatRef } from './chatDocuments';
 
 async function assertCanOwnChat(companyId: string, userId: string, chat: Chat, transaction: Transaction) {
-  const user = await readDocument(getDocumentRef(companyId, `users/${userId}`), userSchema, transaction);
+  const user = await readUser(companyId, userId, transaction);
   if (!user?.departmentIds.includes(chat.departmentId)) {
     throw new AppError('invalid_argument', `assigneeId: ${userId} is not in department ${chat.departmentId}`);
   }

@@ -1,9 +1,9 @@
 import { isChatOwner, type Chat } from '@/domain/chats/chat';
 import { queryAssignedChats, queryUnansweredChats } from '@/domain/chats/queries';
 import { getPresence } from '@/domain/directory/presence';
-import { userSchema } from '@/domain/directory/user';
 import { toTimeValue } from '@/domain/timeValue';
-import { getDocumentRef, readAllPages, readCollectionGroup, readDocument } from '../core/firestore';
+import { readAllCollectionGroupPages, readAllPages } from '../core/firestore';
+import { readUser } from '../core/users';
 import { queueChatIf } from './chatDocuments';
 
 const MAX_UNANSWERED_MS = 3 * 60_000;
@@ -16,10 +16,14 @@ export async function releaseUserChats(companyId: string, userId: string, depart
   await Promise.all(chats.filter(shouldRelease).map((chat) => queueChatIf(companyId, chat.id, shouldRelease)));
 }
 
-async function releaseIfOwnerAbsent(companyId: string, chat: Chat, now: number): Promise<void> {
-  const owner = await readDocument(getDocumentRef(companyId, `users/${chat.assigneeId}`), userSchema);
-  if (owner && !['offline', 'off_shift'].includes(getPresence(owner, now))) return;
-  await queueChatIf(
+async function isOwnerAbsent(companyId: string, { assigneeId }: Chat, now: number): Promise<boolean> {
+  const owner = await readUser(companyId, assigneeId);
+  return !owner || ['offline', 'off_shift'].includes(getPresence(owner, now));
+}
+
+/** The owner may have replied or passed the chat on since it was read. */
+function queueChatIfUnchanged(companyId: string, chat: Chat) {
+  return queueChatIf(
     companyId,
     chat.id,
     (current) => current.statusChangedAt === chat.statusChangedAt && current.unansweredSince === chat.unansweredSince,
@@ -28,6 +32,11 @@ async function releaseIfOwnerAbsent(companyId: string, chat: Chat, now: number):
 
 /** Returns to the queue each chat whose owner is absent while its visitor has waited `MAX_UNANSWERED_MS`. */
 export async function releaseStrandedChats(now: number): Promise<void> {
-  const chats = await readCollectionGroup(queryUnansweredChats({ before: toTimeValue(now - MAX_UNANSWERED_MS) }));
-  await Promise.all(chats.map(({ companyId, item }) => releaseIfOwnerAbsent(companyId, item, now)));
+  const query = queryUnansweredChats({ before: toTimeValue(now - MAX_UNANSWERED_MS) });
+  const chats = await readAllCollectionGroupPages(query);
+  await Promise.all(
+    chats.map(async ({ companyId, item: chat }) => {
+      if (await isOwnerAbsent(companyId, chat, now)) await queueChatIfUnchanged(companyId, chat);
+    }),
+  );
 }

@@ -1,7 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import {
   getFirestore,
+  GrpcStatus,
   Timestamp,
+  type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
@@ -14,6 +16,7 @@ import { companySchema, type Company } from '@/domain/directory/company';
 import { AppError } from '@/domain/errors';
 import { hasEmptyListFilter, type BoundQuery } from '@/domain/query';
 import { isTimeValue } from '@/domain/timeValue';
+import { hasGrpcStatus } from './grpcStatus';
 
 export const firestore = getFirestore(initializeApp());
 firestore.settings({ ignoreUndefinedProperties: true });
@@ -69,6 +72,15 @@ export async function assertReferenceExists(
   }
 }
 
+/** Leaves an existing document unchanged, so a repeated request is harmless. */
+export async function createDocumentIfAbsent(ref: DocumentReference, fields: DocumentData): Promise<void> {
+  try {
+    await ref.create(fields);
+  } catch (error) {
+    if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+  }
+}
+
 export function readCompany(companyId: string): Promise<Company> {
   return requireDocument(getCompanyRef(companyId), companySchema);
 }
@@ -99,26 +111,43 @@ export async function readQuery<Item>(
   return docs.flatMap((snapshot) => parseSnapshot(snapshot, query.schema) ?? []);
 }
 
-/** Reads every page of `query`. For results that are small by nature, such as a department's members. */
-export async function readAllPages<Item>(companyId: string, query: BoundQuery<Item>): Promise<Item[]> {
-  if (hasEmptyListFilter(query)) return [];
-  const firstPage = buildQuery(companyId, query).limit(query.pageSize);
-  const snapshots: QueryDocumentSnapshot[] = [];
+async function readAllSnapshots(query: Query, pageSize: number): Promise<QueryDocumentSnapshot[]> {
+  const firstPage = query.limit(pageSize);
   let page = await firstPage.get();
-  snapshots.push(...page.docs);
-  while (page.size === query.pageSize) {
+  const snapshots = [...page.docs];
+  while (page.size === pageSize) {
     page = await firstPage.startAfter(snapshots.at(-1)).get();
     snapshots.push(...page.docs);
   }
+  return snapshots;
+}
+
+/** Reads every page of `query`. For results that are small by nature, such as a department's members. */
+export async function readAllPages<Item>(companyId: string, query: BoundQuery<Item>): Promise<Item[]> {
+  if (hasEmptyListFilter(query)) return [];
+  const snapshots = await readAllSnapshots(buildQuery(companyId, query), query.pageSize);
   return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, query.schema) ?? []);
 }
 
-/** Reads the first page of a query declared with `isCollectionGroup`, across all companies. */
-export async function readCollectionGroup<Item>(query: BoundQuery<Item>): Promise<{ companyId: string; item: Item }[]> {
-  const { docs } = await applyConstraints(firestore.collectionGroup(query.path), query).limit(query.pageSize).get();
-  return docs.flatMap((snapshot) => {
+function buildCollectionGroupQuery(query: BoundQuery<unknown>): Query {
+  return applyConstraints(firestore.collectionGroup(query.path), query);
+}
+
+function parseCompanyItems<Item>(snapshots: QueryDocumentSnapshot[], schema: z.ZodType<Item>) {
+  return snapshots.flatMap((snapshot) => {
     const [, companyId] = snapshot.ref.path.split('/');
-    const item = parseSnapshot(snapshot, query.schema);
+    const item = parseSnapshot(snapshot, schema);
     return companyId && item ? [{ companyId, item }] : [];
   });
+}
+
+/** Reads the first page of a query declared with `isCollectionGroup`, across all companies. */
+export async function readCollectionGroup<Item>(query: BoundQuery<Item>) {
+  const { docs } = await buildCollectionGroupQuery(query).limit(query.pageSize).get();
+  return parseCompanyItems(docs, query.schema);
+}
+
+/** Like `readCollectionGroup`, for a sweep whose items may still match afterwards and so would fill its first page. */
+export async function readAllCollectionGroupPages<Item>(query: BoundQuery<Item>) {
+  return parseCompanyItems(await readAllSnapshots(buildCollectionGroupQuery(query), query.pageSize), query.schema);
 }

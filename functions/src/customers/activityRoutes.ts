@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { activityTextSchema, activityTypeSchema } from '@/domain/customers/activity';
 import { idSchema, isoTimeSchema } from '@/domain/fields';
 import { assertReferenceExists, getDocumentRef } from '../core/firestore';
+import { assertUserExists } from '../core/users';
 import { defineChangeFeed } from '../panel/changeFeed';
 import { defineRecordRoutes } from '../panel/recordRoutes';
-import { assertUserExists } from './userReference';
 
 export const activityRoutes = [
   ...defineRecordRoutes({

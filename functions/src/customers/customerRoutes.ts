@@ -6,11 +6,11 @@ import { customerContactSchema, customerInputSchema, normalizeContact } from '@/
 import { idSchema, isoTimeSchema } from '@/domain/fields';
 import { readCompany } from '../core/firestore';
 import { defineRoute } from '../core/route';
+import { assertUserExists } from '../core/users';
 import { defineChangeFeed } from '../panel/changeFeed';
 import { defineRecordRoutes, recordVersionSchema } from '../panel/recordRoutes';
 import { saveRecords, type RecordStore } from '../panel/recordStore';
 import { deriveCustomerFields, updateCustomerCounts } from './customerIndex';
-import { assertUserExists } from './userReference';
 
 const MAX_BATCH_SIZE = 500;
 /** Firestore's 10 MiB transaction limit counts index entries, and each search token is one. */

@@ -5,19 +5,19 @@ import { canReassignFrom, isManagerOf } from '@/domain/customers/record';
 import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { handleAction } from '../core/callable';
-import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
+import { firestore, getDocumentRef, requireDocument } from '../core/firestore';
 import type { MembershipLoss } from '../core/serverModule';
+import { getUserRef, readUser } from '../core/users';
 import { releaseRecords } from '../panel/recordStore';
 import { queryOwnedRecords } from './queries';
 
 export const reassignCustomer = handleAction(reassignCustomerAction, ({ customerId, ownerId }, caller) => {
   const customerRef = getDocumentRef(caller.companyId, `customers/${customerId}`);
-  const getUserRef = (userId: string) => getDocumentRef(caller.companyId, `users/${userId}`);
 
   return firestore.runTransaction(async (transaction) => {
     const customer = await requireDocument(customerRef, customerSchema, transaction);
-    const newOwner = await requireDocument(getUserRef(ownerId), userSchema, transaction);
-    const owner = customer.ownerId ? await readDocument(getUserRef(customer.ownerId), userSchema, transaction) : null;
+    const newOwner = await requireDocument(getUserRef(caller.companyId, ownerId), userSchema, transaction);
+    const owner = await readUser(caller.companyId, customer.ownerId, transaction);
     if (!canReassignFrom(caller, owner) || !isManagerOf(caller, newOwner)) {
       throw new AppError('forbidden', 'The caller must manage both the current owner and the new owner');
     }

@@ -2,10 +2,10 @@ import { compact, uniq } from 'es-toolkit';
 import { proposalInputSchema } from '@/domain/customers/proposal';
 import { idSchema } from '@/domain/fields';
 import { assertReferenceExists, getDocumentRef } from '../core/firestore';
+import { assertUserExists } from '../core/users';
 import { defineChangeFeed } from '../panel/changeFeed';
 import { defineRecordRoutes } from '../panel/recordRoutes';
 import { reconcileCustomer } from './reconcile';
-import { assertUserExists } from './userReference';
 
 export const proposalRoutes = [
   ...defineRecordRoutes({

@@ -1,9 +1,9 @@
 import { compact, uniq } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { userSchema } from '@/domain/directory/user';
 import { leadSchema, type Lead, type LeadCall } from '@/domain/leads/lead';
 import { queryLeadsByPhone } from '@/domain/leads/queries';
-import { firestore, getDocumentRef, readDocument, readQuery } from '../core/firestore';
+import { firestore, readDocument, readQuery } from '../core/firestore';
+import { readUser } from '../core/users';
 import { saveCallActivity } from '../customers/callerRecord';
 import { getLeadRef } from './leadRef';
 
@@ -39,7 +39,7 @@ export async function recordLeadCall(
 ): Promise<void> {
   const leads = await readQuery(companyId, queryLeadsByPhone({ phone }));
   if (leads.length === 0) return;
-  const user = await readDocument(getDocumentRef(companyId, `users/${userId}`), userSchema);
+  const user = await readUser(companyId, userId);
   const departmentLeads = leads.filter((lead) => user?.departmentIds.includes(lead.departmentId));
   const customerIds = uniq(compact(leads.map((lead) => lead.customerId)));
   await Promise.all([

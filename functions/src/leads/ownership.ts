@@ -1,13 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { reassignLeadAction, reopenLeadAction } from '@/domain/leads/actions';
 import { leadSchema } from '@/domain/leads/lead';
 import { queryOwnedLeads } from '@/domain/leads/queries';
 import { assertDepartmentManager } from '../core/access';
 import { handleAction } from '../core/callable';
-import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
+import { firestore, requireDocument } from '../core/firestore';
 import type { MembershipLoss } from '../core/serverModule';
+import { readUser } from '../core/users';
 import { releaseRecords } from '../panel/recordStore';
 import { sendLeadAlert } from './leadAlerts';
 import { getLeadRef } from './leadRef';
@@ -18,7 +18,7 @@ export const reassignLead = handleAction(reassignLeadAction, async ({ leadId, as
   const previous = await firestore.runTransaction(async (transaction) => {
     const lead = await requireDocument(ref, leadSchema, transaction);
     assertDepartmentManager(caller, lead.departmentId);
-    const assignee = await readDocument(getDocumentRef(companyId, `users/${assigneeId}`), userSchema, transaction);
+    const assignee = await readUser(companyId, assigneeId, transaction);
     if (!assignee?.departmentIds.includes(lead.departmentId))
       throw new AppError('invalid_argument', `assigneeId: ${assigneeId} is not in the lead's department`);
     if (lead.assigneeId !== assigneeId)

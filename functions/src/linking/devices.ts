@@ -8,6 +8,7 @@ import type { Access } from '@/domain/linking/access';
 import type { SipAccount } from '@/domain/linking/actions';
 import { deriveUid, getAccessRef } from '../core/access';
 import { getDocumentRef, readDocument } from '../core/firestore';
+import { getUserRef } from '../core/users';
 
 function getSipPasswordRef(companyId: string, extensionId: string): DocumentReference {
   return getDocumentRef(companyId, `sipPasswords/${extensionId}`);
@@ -45,7 +46,7 @@ export function revokeDeviceAccess(
   transaction.delete(getAccessRef(companyId, extension.userId));
   transaction.delete(getSipPasswordRef(companyId, extension.id));
   transaction.delete(getDocumentRef(companyId, `heartbeats/${extension.userId}`));
-  transaction.update(getDocumentRef(companyId, `users/${extension.userId}`), { isOnline: false });
+  transaction.update(getUserRef(companyId, extension.userId), { isOnline: false });
   transaction.update(getDocumentRef(companyId, `extensions/${extension.id}`), {
     deviceId: null,
     linkedAt: null,

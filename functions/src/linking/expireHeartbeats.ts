@@ -3,10 +3,11 @@ import { queryStaleHeartbeats } from '@/domain/directory/queries';
 import { userSchema } from '@/domain/directory/user';
 import { toTimeValue } from '@/domain/timeValue';
 import { firestore, getDocumentRef, readCollectionGroup, readDocument } from '../core/firestore';
+import { getUserRef } from '../core/users';
 
 async function markUserOffline(companyId: string, userId: string, staleBefore: number): Promise<void> {
   const heartbeatRef = getDocumentRef(companyId, `heartbeats/${userId}`);
-  const userRef = getDocumentRef(companyId, `users/${userId}`);
+  const userRef = getUserRef(companyId, userId);
   await firestore.runTransaction(async (transaction) => {
     const heartbeat = await readDocument(heartbeatRef, heartbeatSchema, transaction);
     if (!heartbeat || heartbeat.at >= staleBefore) return;

@@ -2,7 +2,6 @@ import { randomInt } from 'node:crypto';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { extensionSchema } from '@/domain/directory/extension';
-import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { makeNullable, timestampSchema } from '@/domain/fields';
 import type { LinkRefusal } from '@/domain/linking/actions';
@@ -15,6 +14,7 @@ import {
 } from '@/domain/linking/linkCode';
 import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
 import { hashSecret } from '../core/hash';
+import { readUser } from '../core/users';
 
 const linkCodeSchema = z.object({
   companyId: z.string(),
@@ -56,7 +56,7 @@ export async function readLinkTarget(code: string, transaction?: Transaction) {
       extensionSchema,
       transaction,
     ),
-    readDocument(getDocumentRef(linkCode.companyId, `users/${linkCode.userId}`), userSchema, transaction),
+    readUser(linkCode.companyId, linkCode.userId, transaction),
   ]);
   if (!user || user.deleted || extension?.userId !== user.id) throw createRefusal('unknown');
   return { linkCode, extension, user };

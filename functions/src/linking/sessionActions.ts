@@ -11,11 +11,12 @@ import {
 } from '@/domain/linking/actions';
 import { handleAction, type ActionHandler } from '../core/callable';
 import { firestore, getDocumentRef, requireDocument } from '../core/firestore';
+import { getUserRef } from '../core/users';
 import { createCustomToken, readSipAccount, revokeDeviceAccess } from './devices';
 
 /** Checks the device again inside `transaction`, so that a concurrent relink cannot be read or undone. */
 async function readOwnExtension({ companyId, userId, deviceId }: Access, transaction: Transaction): Promise<Extension> {
-  const user = await requireDocument(getDocumentRef(companyId, `users/${userId}`), userSchema, transaction);
+  const user = await requireDocument(getUserRef(companyId, userId), userSchema, transaction);
   const extensionRef = getDocumentRef(companyId, `extensions/${user.extensionId}`);
   const extension = await requireDocument(extensionRef, extensionSchema, transaction);
   if (extension.deviceId !== deviceId) throw new AppError('unauthenticated', 'This device is not linked');

@@ -5,7 +5,7 @@ import {
   sendMailReplyAction,
 } from '@/domain/mail/actions';
 import { handleAction } from '../core/callable';
-import { readCollectionGroup } from '../core/firestore';
+import { readAllCollectionGroupPages } from '../core/firestore';
 import type { ServerModule } from '../core/serverModule';
 import { FILE_STORE_SECRETS } from '../files/fileStore';
 import { queryCompaniesWithMail } from './queries';
@@ -25,7 +25,7 @@ export const mailModule: ServerModule = {
   secrets: { mail: FILE_STORE_SECRETS },
 
   async sweep() {
-    const companies = await readCollectionGroup(queryCompaniesWithMail({}));
+    const companies = await readAllCollectionGroupPages(queryCompaniesWithMail({}));
     // One company's unreachable mailbox is logged by its session and does not fail the sweep.
     await Promise.allSettled(companies.map(async ({ companyId }) => (await loadOperations()).pollMailbox(companyId)));
   },

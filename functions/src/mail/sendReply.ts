@@ -6,7 +6,8 @@ import type { z } from 'zod';
 import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { RECIPIENT_REFUSED_REASON, type sendMailReplyAction } from '@/domain/mail/actions';
-import { getDocumentRef, requireDocument } from '../core/firestore';
+import { requireDocument } from '../core/firestore';
+import { getUserRef } from '../core/users';
 import { openMailbox, type ImapSession } from './imapSession';
 import { readMailServer, type MailAccount } from './mailAccount';
 import { fetchMessage, getThreadId, listReferences, listReplyRecipients } from './parseMessage';
@@ -58,7 +59,7 @@ export async function sendReply(
   { replyId, threadId, parentUid, text }: ReplyInput,
 ): Promise<void> {
   const { account, client } = session;
-  const user = await requireDocument(getDocumentRef(account.companyId, `users/${userId}`), userSchema);
+  const user = await requireDocument(getUserRef(account.companyId, userId), userSchema);
   await openMailbox(session, 'inbox');
   const parent = await fetchMessage(session, parentUid);
   // A server that renumbers its mailbox would otherwise send the reply to a stranger.

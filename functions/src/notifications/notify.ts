@@ -1,10 +1,11 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { queryDepartmentMembers } from '@/domain/directory/queries';
-import { userSchema, type User } from '@/domain/directory/user';
+import type { User } from '@/domain/directory/user';
 import { acceptsAlertType, NOTIFICATION_TYPE_BY_KIND, type Notification } from '@/domain/notifications/notification';
 import { querySubjectNotifications } from '@/domain/notifications/queries';
-import { getDocumentRef, readAllPages, readDocument } from '../core/firestore';
+import { createDocumentIfAbsent, getDocumentRef, readAllPages } from '../core/firestore';
 import { deriveId } from '../core/hash';
+import { readUser } from '../core/users';
 
 export interface Alert extends Pick<Notification, 'kind' | 'subjectPath' | 'departmentId' | 'name' | 'preview'> {
   /** Identifies the event within its kind and subject. A repeated key alerts nobody again. */
@@ -23,12 +24,12 @@ async function createNotification(companyId: string, user: User, alert: Alert): 
   if (!acceptsAlert(user, alert)) return;
   const { eventKey, ...content } = alert;
   const ref = getDocumentRef(companyId, `notifications/${deriveId(user.id, alert.kind, alert.subjectPath, eventKey)}`);
-  try {
-    await ref.create({ ...content, userId: user.id, isCleared: false, createdAt: FieldValue.serverTimestamp() });
-  } catch (error) {
-    const isRepeatedEvent = error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
-    if (!isRepeatedEvent) throw error;
-  }
+  await createDocumentIfAbsent(ref, {
+    ...content,
+    userId: user.id,
+    isCleared: false,
+    createdAt: FieldValue.serverTimestamp(),
+  });
 }
 
 export async function notifyDepartment(
@@ -42,7 +43,7 @@ export async function notifyDepartment(
 }
 
 export async function notifyUser(companyId: string, userId: string, alert: Alert): Promise<void> {
-  const user = await readDocument(getDocumentRef(companyId, `users/${userId}`), userSchema);
+  const user = await readUser(companyId, userId);
   if (user) await createNotification(companyId, user, alert);
 }
 

@@ -5,6 +5,7 @@ import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { firestore, getDocumentRef, readDocument, readQuery, requireDocument } from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
+import { getUserRef } from '../core/users';
 import { revokeDeviceAccess } from '../linking/devices';
 import { createLinkCode } from '../linking/linkCodes';
 
@@ -12,7 +13,7 @@ const NO_EXTENSION = { extensionId: null, extensionNumber: null };
 
 async function saveExtension(companyId: string, id: string, { userId, number }: z.infer<typeof extensionInputSchema>) {
   const extensionRef = getDocumentRef(companyId, `extensions/${id}`);
-  const userRef = getDocumentRef(companyId, `users/${userId}`);
+  const userRef = getUserRef(companyId, userId);
   await firestore.runTransaction(async (transaction) => {
     const user = await readDocument(userRef, userSchema, transaction);
     if (!user || user.deleted) throw new AppError('invalid_argument', `userId: users/${userId} does not exist`);
@@ -27,7 +28,7 @@ async function saveExtension(companyId: string, id: string, { userId, number }: 
     const stored = await readDocument(extensionRef, extensionSchema, transaction);
     if (stored && stored.userId !== userId) {
       revokeDeviceAccess(transaction, companyId, stored, 'unlinked');
-      transaction.update(getDocumentRef(companyId, `users/${stored.userId}`), NO_EXTENSION);
+      transaction.update(getUserRef(companyId, stored.userId), NO_EXTENSION);
     }
     if (stored) transaction.update(extensionRef, { userId, number });
     else transaction.set(extensionRef, { userId, number, deviceId: null, linkedAt: null, status: 'unlinked' });
@@ -41,7 +42,7 @@ async function deleteExtension(companyId: string, id: string) {
     const stored = await readDocument(extensionRef, extensionSchema, transaction);
     if (!stored) return;
     revokeDeviceAccess(transaction, companyId, stored, 'unlinked');
-    transaction.update(getDocumentRef(companyId, `users/${stored.userId}`), NO_EXTENSION);
+    transaction.update(getUserRef(companyId, stored.userId), NO_EXTENSION);
     transaction.delete(extensionRef);
   });
 }

@@ -9,6 +9,7 @@ import { getAccessRef } from '../core/access';
 import { firestore, getDocumentRef, readDocument } from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
 import type { MembershipLoss } from '../core/serverModule';
+import { getUserRef } from '../core/users';
 import { revokeDeviceAccess } from '../linking/devices';
 import { SUBJECT_MODULES } from '../modules';
 
@@ -34,12 +35,12 @@ const NEW_USER_FIELDS = {
 async function releaseOwnership(loss: MembershipLoss): Promise<void> {
   if (loss.departmentIds.length === 0 && !loss.isRemoved) return;
   await Promise.all(SUBJECT_MODULES.map((module) => module.releaseOwnership?.(loss)));
-  await getDocumentRef(loss.companyId, `users/${loss.userId}`).update({ unreleasedDepartmentIds: FieldValue.delete() });
+  await getUserRef(loss.companyId, loss.userId).update({ unreleasedDepartmentIds: FieldValue.delete() });
 }
 
 /** Creates or updates a user. Returns the departments that the user has left. */
 function saveUser(companyId: string, userId: string, input: z.infer<typeof userInputSchema>): Promise<string[]> {
-  const userRef = getDocumentRef(companyId, `users/${userId}`);
+  const userRef = getUserRef(companyId, userId);
   const departmentIds = uniq(input.departmentIds);
   const fields = {
     ...input,
@@ -69,7 +70,7 @@ function saveUser(companyId: string, userId: string, input: z.infer<typeof userI
 
 /** Leaves a tombstone that keeps the name on past notes. Returns the user's departments, or null for an unknown id. */
 function removeUser(companyId: string, userId: string): Promise<string[] | null> {
-  const userRef = getDocumentRef(companyId, `users/${userId}`);
+  const userRef = getUserRef(companyId, userId);
   return firestore.runTransaction(async (transaction) => {
     const stored = await readDocument(userRef, storedUserSchema, transaction);
     if (!stored) return null;

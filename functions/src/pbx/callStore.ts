@@ -5,15 +5,12 @@ import { getReservation, listReservedUserIds } from '@/domain/calls/reservation'
 import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { getDocumentRef } from '../core/firestore';
+import { getUserRef } from '../core/users';
 import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 import { toStoredCall } from './storedCall';
 
 export function getCallRef(companyId: string, callId: string): DocumentReference {
   return getDocumentRef(companyId, `calls/${callId}`);
-}
-
-export function getUserRef(companyId: string, userId: string): DocumentReference {
-  return getDocumentRef(companyId, `users/${userId}`);
 }
 
 /** Writes a changed call together with the `activeCall` of every user whom it reserves or releases. */

@@ -7,7 +7,7 @@ import { userSchema } from '@/domain/directory/user';
 import { accessSchema } from '@/domain/linking/access';
 import { getAccessRef } from '../core/access';
 import { getDocumentRef, readQuery } from '../core/firestore';
-import { getUserRef } from './callStore';
+import { getUserRef } from '../core/users';
 import type { OptimisticTransaction } from './optimisticTransaction';
 
 /** How long a call to one extension rings. A department sets its own time. */

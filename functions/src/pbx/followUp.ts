@@ -1,11 +1,11 @@
 import { callSchema, isInternalCall, type Call } from '@/domain/calls/call';
-import { userSchema } from '@/domain/directory/user';
 import { readDocument } from '../core/firestore';
+import { readUser } from '../core/users';
 import { saveCallActivity } from '../customers/callerRecord';
 import { recordLeadCall } from '../leads/leadCalls';
 import { clearNotifications, notifyDepartment, notifyUser, type Alert } from '../notifications/notify';
 import { addMissedCall, claimCallBack, clearCallBacks, deriveCallBackId, releaseCallBack } from './callBacks';
-import { getCallRef, getUserRef } from './callStore';
+import { getCallRef } from './callStore';
 
 /** The alert's `name` is the caller's name or else their number, and is empty for a withheld number. */
 async function alertMissedCall(companyId: string, call: Call, callerName: string | undefined): Promise<void> {
@@ -31,7 +31,7 @@ async function followUpAnsweredCall(companyId: string, call: Call): Promise<void
 }
 
 async function followUpMissedCall(companyId: string, call: Call): Promise<void> {
-  const teammate = call.userId ? await readDocument(getUserRef(companyId, call.userId), userSchema) : null;
+  const teammate = await readUser(companyId, call.userId);
   await Promise.all([
     addMissedCall(companyId, call),
     alertMissedCall(companyId, call, (teammate ?? call.contact)?.name),

@@ -1,4 +1,4 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { queryChatTranscript } from '@/domain/chats/queries';
 import { buildStatusFields } from '@/domain/chats/writes';
@@ -6,8 +6,13 @@ import { AppError } from '@/domain/errors';
 import { idSchema, MAX_NAME_LENGTH } from '@/domain/fields';
 import { buildSearchTokens } from '@/domain/search';
 import { getChatRef, getMessageRef, queueChatIf, readChat } from '../chats/chatDocuments';
-import { assertReferenceExists, buildQuery, getDocumentRef, parseSnapshot } from '../core/firestore';
-import { hasGrpcStatus } from '../core/grpcStatus';
+import {
+  assertReferenceExists,
+  buildQuery,
+  createDocumentIfAbsent,
+  getDocumentRef,
+  parseSnapshot,
+} from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
 import { readSiteStatus, toSiteMessage } from './siteViews';
 
@@ -25,20 +30,16 @@ const chatInputSchema = z.object({
 async function createChat(companyId: string, chatId: string, input: z.infer<typeof chatInputSchema>): Promise<void> {
   await assertReferenceExists('departmentId', getDocumentRef(companyId, `departments/${input.departmentId}`));
   const now = FieldValue.serverTimestamp();
-  try {
-    await getChatRef(companyId, chatId).create({
-      ...input,
-      ...buildStatusFields({ status: input.status, assigneeId: null, actorId: null }, now),
-      unansweredSince: input.status === 'waiting' ? now : null,
-      searchTokens: buildSearchTokens({ texts: [input.visitorName] }),
-      isBotStopped: false,
-      unread: 0,
-      preview: null,
-      lastMessageAt: now,
-    });
-  } catch (error) {
-    if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
-  }
+  await createDocumentIfAbsent(getChatRef(companyId, chatId), {
+    ...input,
+    ...buildStatusFields({ status: input.status, assigneeId: null, actorId: null }, now),
+    unansweredSince: input.status === 'waiting' ? now : null,
+    searchTokens: buildSearchTokens({ texts: [input.visitorName] }),
+    isBotStopped: false,
+    unread: 0,
+    preview: null,
+    lastMessageAt: now,
+  });
 }
 
 /** The cursor is the id of the last message read. System lines are internal to the team and are left out. */

@@ -1,8 +1,7 @@
 import { omit } from 'es-toolkit';
 import type { Chat } from '@/domain/chats/chat';
 import type { ChatMessage } from '@/domain/chats/message';
-import { userSchema } from '@/domain/directory/user';
-import { getDocumentRef, readDocument } from '../core/firestore';
+import { readUser } from '../core/users';
 import { createDownloadLink } from '../files/fileStore';
 
 /** Returns a message as the website sees it: with an ISO time and, for a file, a short-lived link. */
@@ -16,6 +15,6 @@ export async function toSiteMessage(message: ChatMessage) {
 }
 
 export async function readSiteStatus(companyId: string, { status, assigneeId }: Chat) {
-  const agent = assigneeId ? await readDocument(getDocumentRef(companyId, `users/${assigneeId}`), userSchema) : null;
+  const agent = await readUser(companyId, assigneeId);
   return { status, agentName: agent?.name ?? null };
 }

@@ -54,13 +54,12 @@ export const queryUnreadAssignedChats = defineQuery({
   ],
 });
 
-/** Newest first, so that old chats which online owners leave open cannot fill the page. */
 export const queryUnansweredChats = defineQuery({
   path: 'chats',
   schema: chatSchema,
   filters: [['status', '==', 'mine']],
   parameters: { before: ['unansweredSince', '<='] },
-  orderBy: [['unansweredSince', 'desc']],
+  orderBy: [['unansweredSince', 'asc']],
   pageSize: 500,
   isCollectionGroup: true,
 });
