@@ -40,3 +40,8 @@ export const isoTimeSchema = z.iso
 export function makeNullable<Schema extends z.ZodType>(schema: Schema) {
   return schema.nullable().default(null);
 }
+
+/** A field that is read as `defaultValue` when absent or null. Many back ends serialize an unset field as null. */
+export function applyDefault<Schema extends z.ZodType>(schema: Schema, defaultValue: NonNullable<z.output<Schema>>) {
+  return schema.nullish().transform((value) => value ?? defaultValue);
+}

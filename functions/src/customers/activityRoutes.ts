@@ -14,7 +14,7 @@ export const activityRoutes = [
       customerId: idSchema,
       type: activityTypeSchema,
       text: activityTextSchema,
-      at: isoTimeSchema.optional(),
+      at: isoTimeSchema.nullish(),
       userId: idSchema.nullish(),
       /** An activity's owner is its author, so this is another name for `userId`. */
       ownerId: idSchema.nullish(),
@@ -23,7 +23,7 @@ export const activityRoutes = [
     async toFields({ ownerId, userId = ownerId, ...fields }, companyId) {
       await assertReferenceExists('customerId', getDocumentRef(companyId, `customers/${fields.customerId}`));
       await assertUserExists(companyId, 'userId', userId);
-      return { ...fields, userId };
+      return { ...fields, at: fields.at ?? undefined, userId };
     },
   }),
   defineChangeFeed('activities', ['customerId', 'type', 'text', 'at', 'userId', 'callId']),

@@ -18,7 +18,7 @@ const ROWS_PER_TRANSACTION = 50;
 
 const customerBodySchema = customerInputSchema.safeExtend({
   ownerId: idSchema.nullish(),
-  createdAt: isoTimeSchema.optional(),
+  createdAt: isoTimeSchema.nullish(),
 });
 
 const batchBodySchema = z.object({
@@ -42,7 +42,7 @@ const customerStore: RecordStore = {
 };
 
 function toCustomerFields(body: z.infer<typeof customerBodySchema>, defaultCountry: CountryCode) {
-  return { ...normalizeContact(body, defaultCountry), ownerId: body.ownerId, createdAt: body.createdAt };
+  return { ...normalizeContact(body, defaultCountry), ownerId: body.ownerId, createdAt: body.createdAt ?? undefined };
 }
 
 export const customerRoutes = [

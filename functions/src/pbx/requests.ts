@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { extensionNumberSchema } from '@/domain/directory/extension';
-import { idSchema } from '@/domain/fields';
+import { applyDefault, idSchema } from '@/domain/fields';
 import { MAX_PHONE_LENGTH, phoneInputSchema } from '@/domain/phoneNumber';
 
 /** A dial plan builds its JSON from text, so an integer may come quoted, and an unset one as `""`. */
@@ -15,7 +15,7 @@ const causeSchema = z.preprocess(parseDialPlanInteger, z.int().min(0).max(127).o
 export const nextRequestSchema = z.object({
   callId: idSchema,
   /** Empty, null or absent for a withheld number. */
-  from: z.preprocess((from) => from ?? '', z.string().trim().max(MAX_PHONE_LENGTH)),
+  from: applyDefault(z.string().trim().max(MAX_PHONE_LENGTH), ''),
   to: phoneInputSchema,
   step: z.preprocess(parseDialPlanInteger, z.int().min(0).max(1000)),
   /** The final response of the phone that rang in the previous step. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { queryChatTranscript } from '@/domain/chats/queries';
 import { buildStatusFields } from '@/domain/chats/writes';
 import { AppError } from '@/domain/errors';
-import { idSchema, MAX_NAME_LENGTH } from '@/domain/fields';
+import { applyDefault, idSchema, MAX_NAME_LENGTH } from '@/domain/fields';
 import { buildSearchTokens } from '@/domain/search';
 import { getChatRef, getMessageRef, queueChatIf, readChat } from '../chats/chatDocuments';
 import {
@@ -17,14 +17,14 @@ import { defineRoute, idParamsSchema } from '../core/route';
 import { readSiteStatus, toSiteMessage } from './siteViews';
 
 function createOptionalTextSchema(maxLength: number) {
-  return z.preprocess((value) => value ?? '', z.string().trim().normalize().max(maxLength));
+  return applyDefault(z.string().trim().normalize().max(maxLength), '');
 }
 
 const chatInputSchema = z.object({
   departmentId: idSchema,
   visitorName: createOptionalTextSchema(MAX_NAME_LENGTH),
   visitorPage: createOptionalTextSchema(2000),
-  status: z.enum(['bot', 'waiting']).default('bot'),
+  status: applyDefault(z.enum(['bot', 'waiting']), 'bot'),
 });
 
 async function createChat(companyId: string, chatId: string, input: z.infer<typeof chatInputSchema>): Promise<void> {

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
-import { emailSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
+import { applyDefault, emailSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
 import { normalizePhoneNumber, phoneInputSchema } from '../phoneNumber';
 import { buildSearchTokens, type SearchFields } from '../search';
 import { recordSchema } from './record';
@@ -46,7 +46,7 @@ export const customerInputSchema = z
   .object({
     name: nameSchema,
     companyName: makeOptionalText(nameSchema),
-    phones: z.array(phoneInputSchema.regex(/^.*$/, 'must be one line')).max(MAX_PHONE_COUNT).default([]),
+    phones: applyDefault(z.array(phoneInputSchema.regex(/^.*$/, 'must be one line')).max(MAX_PHONE_COUNT), []),
     email: makeOptionalText(emailSchema),
   })
   .refine(isReachable, {

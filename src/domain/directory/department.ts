@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from '../fields';
+import { applyDefault, idSchema, nameSchema } from '../fields';
 import { phoneInputSchema } from '../phoneNumber';
 
 export const departmentInputSchema = z.object({
   name: nameSchema,
   ringOrder: z.array(idSchema).max(200),
-  ringTimeoutSec: z.int().min(1).max(120).default(20),
+  ringTimeoutSec: applyDefault(z.int().min(1).max(120), 20),
   /** The public numbers that reach this department. */
-  numbers: z.array(phoneInputSchema).max(20).default([]),
-  savedReplies: z.array(z.string().trim().min(1).max(2000)).max(100).default([]),
+  numbers: applyDefault(z.array(phoneInputSchema).max(20), []),
+  savedReplies: applyDefault(z.array(z.string().trim().min(1).max(2000)).max(100), []),
 });
 
 export const departmentSchema = departmentInputSchema.extend({ id: z.string(), deleted: z.boolean() });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
+import { applyDefault, idSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
 import type { SearchFields } from '../search';
 
 export const leadSourceSchema = z.enum(['web_form', 'chatbot']);
@@ -21,7 +21,7 @@ export const leadInputSchema = z.object({
   /** The format of `phone` and `email` is not checked, because a visitor's typo must not cost a lead. */
   phone: optionalTextSchema,
   email: optionalTextSchema,
-  message: z.string().trim().max(MAX_LEAD_MESSAGE_LENGTH).default(''),
+  message: applyDefault(z.string().trim().max(MAX_LEAD_MESSAGE_LENGTH), ''),
   chatId: optionalTextSchema.pipe(idSchema.nullable()),
 });
 export type LeadInput = z.infer<typeof leadInputSchema>;
