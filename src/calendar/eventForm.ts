@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { createTextField } from '@/customers/formFields';
 import { endsAfterStart, type EventValues } from '@/domain/calendar/event';
 import { idSchema, isoTimeSchema, nameSchema } from '@/domain/fields';
 import { translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
+import { createTextField } from '@/lib/formFields';
 import { getSession } from '@/session/sessionStore';
 import { getDayRange, getDefaultEventStart } from './calendarTime';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { openLink } from '@/lib/openLink';
+import { splitTextSegments } from '@/lib/textSegments';
 import { Text, type TextProps } from './Text';
-import { splitTextSegments } from './thread/textSegments';
 
 /** Shows `text` as typed, with its web addresses tappable. */
 export function LinkedText({

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { activityTextSchema, activityTypeSchema, type Activity } from '@/domain/customers/activity';
 import { translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
-import { createTextField } from './formFields';
+import { createTextField } from '@/lib/formFields';
 
 export function useActivityForm(original: Activity | null) {
   const text = createTextField(activityTextSchema, translate('customers.errors.text'));

@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { customerInputSchema, isReachable, normalizeContact, type CustomerContact } from '@/domain/customers/customer';
 import { MAX_PHONE_LENGTH, formatPhoneNumber } from '@/domain/phoneNumber';
 import { translate } from '@/i18n/i18n';
+import { createTextField } from '@/lib/formFields';
 import { useCompany } from '@/session/sessionStore';
-import { createTextField } from './formFields';
 
 /** Empty, or at least three digits. An incomplete number is kept as typed, and the field warns about it. */
 const typedPhoneSchema = z

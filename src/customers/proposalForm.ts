@@ -7,8 +7,8 @@ import { formatTypedAmount, parseTypedAmount } from '@/domain/customers/typedAmo
 import type { Language } from '@/domain/fields';
 import { translate } from '@/i18n/i18n';
 import { useFormatters } from '@/i18n/useFormatters';
+import { createTextField } from '@/lib/formFields';
 import { useCompany } from '@/session/sessionStore';
-import { createTextField } from './formFields';
 
 const CURRENCY_BY_COUNTRY: Partial<Record<CountryCode, string>> = {
   TR: 'TRY',

@@ -1,6 +1,4 @@
 import { orderBy } from 'es-toolkit';
-import { useMemo } from 'react';
-import type { z } from 'zod';
 import type { Activity } from '@/domain/customers/activity';
 import { customerSchema, type Customer } from '@/domain/customers/customer';
 import type { Proposal } from '@/domain/customers/proposal';
@@ -8,21 +6,10 @@ import { queryActivities, queryProposals } from '@/domain/customers/queries';
 import type { BoundQuery, Entity } from '@/domain/query';
 import { splitDocumentPath } from '@/sync/documentPath';
 import { useEditQueueStore } from '@/sync/editQueue';
-import { useLiveDocument, type LiveDocument } from '@/sync/useLiveDocument';
+import { useEditedRecord } from '@/sync/useEditedRecord';
+import type { LiveDocument } from '@/sync/useLiveDocument';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
 import { useEditedItems, useSyncState } from '@/sync/useQueuedEdits';
-
-/** Returns a document with its queued edits applied as `item`, and as the server has it as `storedItem`. */
-export function useEditedRecord<Item extends Entity>(
-  collectionPath: string,
-  id: string | null,
-  schema: z.ZodType<Item>,
-): LiveDocument<Item> & { storedItem: Item | null } {
-  const { item: storedItem, ...loadState } = useLiveDocument(id && `${collectionPath}/${id}`, schema);
-  const storedItems = useMemo(() => (storedItem ? [storedItem] : []), [storedItem]);
-  const item = useEditedItems(collectionPath, storedItems, schema).find((candidate) => candidate.id === id) ?? null;
-  return { ...loadState, status: item ? 'ready' : loadState.status, item, storedItem };
-}
 
 /** Returns a customer with its queued edits applied. A deleted customer is absent. */
 export function useCustomer(customerId: string | null): LiveDocument<Customer> {

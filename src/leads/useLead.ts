@@ -1,5 +1,4 @@
 import { orderBy, uniq } from 'es-toolkit';
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getLeadPath, leadSchema } from '@/domain/leads/lead';
 import { noteSchema, type Note } from '@/domain/leads/note';
@@ -8,7 +7,7 @@ import { canEditLead } from '@/domain/leads/workflow';
 import { useAccess } from '@/session/sessionStore';
 import { splitDocumentPath } from '@/sync/documentPath';
 import { useEditQueueStore } from '@/sync/editQueue';
-import { useLiveDocument } from '@/sync/useLiveDocument';
+import { useEditedRecord } from '@/sync/useEditedRecord';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
 import { useEditedItems, useUnsentEdits } from '@/sync/useQueuedEdits';
 
@@ -16,9 +15,7 @@ import { useEditedItems, useUnsentEdits } from '@/sync/useQueuedEdits';
 export function useLead(leadId: string) {
   const path = getLeadPath(leadId);
   const { userId } = useAccess();
-  const { item: serverLead, ...loadState } = useLiveDocument(path, leadSchema);
-  const serverLeads = useMemo(() => (serverLead ? [serverLead] : []), [serverLead]);
-  const [editedLead = null] = useEditedItems('leads', serverLeads, leadSchema);
+  const { item: editedLead, storedItem: serverLead, ...loadState } = useEditedRecord('leads', leadId, leadSchema);
   const unsentEdits = useUnsentEdits(path);
   const refusedEdits = unsentEdits.filter((edit) => edit.conflict);
   const hasConflict = refusedEdits.some((edit) => edit.path === path);

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomerSearch } from '@/customers/useCustomerSearch';
 import { Avatar } from '../Avatar';
-import { Button } from '../Button';
-import { CardList, CardRow } from '../Card';
+import { CardRow } from '../Card';
 import { closeSheet, showSheet } from '../overlays/sheet';
-import { LoadStateView } from '../States';
+import { SheetList } from '../overlays/SheetList';
 import { SearchField } from '../TextField';
 
 function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {
@@ -19,27 +18,22 @@ function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {
   return (
     <>
       <SearchField label={t('calendar.customerPicker.search')} value={searchText} onChangeText={setSearchText} />
-      {customers.items.length === 0 ? (
-        <LoadStateView state={customers} empty={{ icon: 'people-outline', ...emptyText }} />
-      ) : (
-        <CardList>
-          {customers.items.map(({ id, name, companyName }) => (
-            <CardRow
-              key={id}
-              title={name}
-              subtitle={companyName ?? undefined}
-              leading={<Avatar name={name} size={36} />}
-              onPress={() => {
-                closeSheet();
-                onPick(id);
-              }}
-            />
-          ))}
-        </CardList>
-      )}
-      {customers.hasMore && (
-        <Button variant="plain" label={t('common.actions.showMore')} onPress={customers.loadMore} />
-      )}
+      <SheetList
+        list={customers}
+        empty={{ icon: 'people-outline', ...emptyText }}
+        renderRow={({ id, name, companyName }) => (
+          <CardRow
+            key={id}
+            title={name}
+            subtitle={companyName ?? undefined}
+            leading={<Avatar name={name} size={36} />}
+            onPress={() => {
+              closeSheet();
+              onPick(id);
+            }}
+          />
+        )}
+      />
     </>
   );
 }

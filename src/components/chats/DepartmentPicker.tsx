@@ -8,7 +8,7 @@ import { useLiveList } from '@/sync/useLiveList';
 import { CardRow } from '../Card';
 import { IconTile } from '../Indicators';
 import { closeSheet } from '../overlays/sheet';
-import { SheetList } from './SheetList';
+import { SheetList } from '../overlays/SheetList';
 
 export function DepartmentPicker({ chat }: { chat: Chat }) {
   const { t } = useTranslation();

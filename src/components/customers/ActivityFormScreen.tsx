@@ -2,13 +2,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useActivityForm } from '@/customers/activityForm';
 import { deleteActivity, saveActivity } from '@/customers/customerEdits';
-import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
+import { useCustomer } from '@/customers/useCustomerRecords';
 import { activitySchema, activityTypeSchema, canEditActivity, type Activity } from '@/domain/customers/activity';
+import { useEditedRecord } from '@/sync/useEditedRecord';
 import { DateTimeField } from '../DateTimeField';
 import { FormTextField } from '../FormTextField';
+import { RecordLoader, type FormTarget } from '../screen/RecordLoader';
 import { ChoiceField } from './ChoiceField';
 import { RecordFormScreen } from './RecordFormScreen';
-import { RecordLoader, type FormTarget } from './RecordLoader';
 
 function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { customerId: string }) {
   const { t } = useTranslation();
@@ -46,9 +47,15 @@ function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { c
 }
 
 export function ActivityFormScreen({ id, customerId }: { id?: string; customerId: string }) {
+  const { t } = useTranslation();
   const activity = useEditedRecord('activities', id ?? null, activitySchema);
   return (
-    <RecordLoader kind="activity" record={id ? activity : null} canEdit={canEditActivity}>
+    <RecordLoader
+      title={t('customers.activity.edit')}
+      namespace="customers"
+      record={id ? activity : null}
+      canEdit={canEditActivity}
+    >
       {(target) => <ActivityEditor {...target} customerId={customerId} />}
     </RecordLoader>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useConflictedCustomerId, useEditedRecord } from '@/customers/useCustomerRecords';
+import { useConflictedCustomerId } from '@/customers/useCustomerRecords';
 import { customerSchema } from '@/domain/customers/customer';
+import { useEditedRecord } from '@/sync/useEditedRecord';
 import { Banner } from '../Banner';
 
 /** Leads to a refused edit whose customer may have no row on screen. */

@@ -1,24 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { placeCall } from '@/calls/placeCall';
 import type { Customer } from '@/domain/customers/customer';
 import { canEditRecord } from '@/domain/customers/record';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
-import { translate } from '@/i18n/i18n';
-import { showToast } from '@/lib/toast';
+import { composeMail } from '@/lib/composeMail';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
 import { SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { CardList, CardRow } from '../Card';
 import { Row } from '../Flex';
-
-function composeMail(address: string): void {
-  // An address may contain `?` or `&`, which would otherwise add headers to the message.
-  const url = `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
-  Linking.openURL(url).catch(() => showToast(translate('customers.card.noMailApp'), 'negative'));
-}
 
 export function CustomerContacts({ customer }: { customer: Customer }) {
   const { t } = useTranslation();

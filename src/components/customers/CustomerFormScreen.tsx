@@ -1,14 +1,15 @@
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { saveCustomer } from '@/customers/customerEdits';
 import { useCustomerForm } from '@/customers/customerForm';
 import type { CustomerFormParams } from '@/customers/formParams';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import type { Customer, CustomerContact } from '@/domain/customers/customer';
 import { canEditRecord } from '@/domain/customers/record';
+import { RecordLoader, type FormTarget } from '../screen/RecordLoader';
 import { CustomerFields } from './CustomerFields';
 import { RecordFormScreen } from './RecordFormScreen';
-import { RecordLoader, type FormTarget } from './RecordLoader';
 
 function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { prefill: Partial<CustomerContact> }) {
   const form = useCustomerForm(original ?? prefill);
@@ -26,9 +27,15 @@ function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { pref
 }
 
 export function CustomerFormScreen({ id, name, phone, email }: CustomerFormParams) {
+  const { t } = useTranslation();
   const customer = useCustomer(id || null);
   return (
-    <RecordLoader kind="customer" record={id ? customer : null} canEdit={canEditRecord}>
+    <RecordLoader
+      title={t('customers.customer.edit')}
+      namespace="customers"
+      record={id ? customer : null}
+      canEdit={canEditRecord}
+    >
       {(target) => <CustomerEditor {...target} prefill={{ name, email, phones: compact([phone]) }} />}
     </RecordLoader>
   );

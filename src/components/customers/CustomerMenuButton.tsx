@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { deleteCustomer } from '@/customers/customerEdits';
@@ -7,7 +6,8 @@ import { reassignCustomer, useCanReassign } from '@/customers/reassignCustomer';
 import type { Customer } from '@/domain/customers/customer';
 import { canEditRecord, isManagerOf } from '@/domain/customers/record';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { copyText } from '@/lib/copyText';
+import { showErrorToast } from '@/lib/toast';
 import { useAccess } from '@/session/sessionStore';
 import { IconButton } from '../IconButton';
 import { showMenuSheet, type MenuItem } from '../overlays/menuSheet';
@@ -21,7 +21,7 @@ export function CustomerMenuButton({ customer, onDeleted }: { customer: Customer
 
   function copyDetails(): void {
     const lines = [customer.name, customer.companyName, ...customer.phones.map(formatPhoneNumber), customer.email];
-    setStringAsync(compact(lines).join('\n')).then(() => showToast(t('common.copied')), showErrorToast);
+    copyText(compact(lines).join('\n'));
   }
 
   function pickNewOwner(): void {

@@ -2,14 +2,15 @@ import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { deleteProposal, saveProposal } from '@/customers/customerEdits';
 import { useProposalForm } from '@/customers/proposalForm';
-import { useCustomer, useEditedRecord } from '@/customers/useCustomerRecords';
+import { useCustomer } from '@/customers/useCustomerRecords';
 import { proposalSchema, proposalStatusSchema, type Proposal } from '@/domain/customers/proposal';
 import { canEditRecord } from '@/domain/customers/record';
 import { COMMON_CURRENCIES } from '@/domain/customers/typedAmount';
+import { useEditedRecord } from '@/sync/useEditedRecord';
 import { FormTextField } from '../FormTextField';
+import { RecordLoader, type FormTarget } from '../screen/RecordLoader';
 import { ChoiceField } from './ChoiceField';
 import { RecordFormScreen } from './RecordFormScreen';
-import { RecordLoader, type FormTarget } from './RecordLoader';
 
 function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { customerId: string }) {
   const { t } = useTranslation();
@@ -60,9 +61,15 @@ function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { c
 }
 
 export function ProposalFormScreen({ id, customerId }: { id?: string; customerId: string }) {
+  const { t } = useTranslation();
   const proposal = useEditedRecord('proposals', id ?? null, proposalSchema);
   return (
-    <RecordLoader kind="proposal" record={id ? proposal : null} canEdit={canEditRecord}>
+    <RecordLoader
+      title={t('customers.proposal.edit')}
+      namespace="customers"
+      record={id ? proposal : null}
+      canEdit={canEditRecord}
+    >
       {(target) => <ProposalEditor {...target} customerId={customerId} />}
     </RecordLoader>
   );

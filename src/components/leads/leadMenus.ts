@@ -4,11 +4,11 @@ import { canReopenLead, listNextStatuses, type NextLeadStatus } from '@/domain/l
 import { isDepartmentManager } from '@/domain/linking/access';
 import { translate } from '@/i18n/i18n';
 import { changeLeadStatus, claimLead, reassignLead, reopenLead } from '@/leads/leadCommands';
+import { copyText } from '@/lib/copyText';
 import { getSession } from '@/session/sessionStore';
 import type { IconName } from '../Icon';
 import { showMenuSheet, type MenuItem } from '../overlays/menuSheet';
 import { showTeammatePicker } from '../people/teammatePicker';
-import { copyText } from '../thread/messageMenu';
 
 const STATUS_ICONS: Record<NextLeadStatus, IconName> = {
   contacted: 'arrow-forward-circle-outline',

@@ -8,10 +8,9 @@ import { matchesSearch } from '@/domain/text';
 import { getNow } from '@/lib/clock';
 import { useLiveList } from '@/sync/useLiveList';
 import { Avatar } from '../Avatar';
-import { Button } from '../Button';
-import { CardList, CardRow } from '../Card';
+import { CardRow } from '../Card';
 import { closeSheet, showSheet } from '../overlays/sheet';
-import { LoadStateView } from '../States';
+import { SheetList } from '../overlays/SheetList';
 import { SearchField } from '../TextField';
 import { PresenceLabel } from './PresenceLabel';
 
@@ -43,35 +42,25 @@ function TeammatePicker({ departmentId, excludedUserIds = [], isSelectable, onPi
   return (
     <>
       <SearchField label={t('common.teammates.search')} value={searchText} onChangeText={setSearchText} />
-      {matches.length === 0 ? (
-        <LoadStateView
-          state={users}
-          empty={{
-            icon: 'people-outline',
-            title: t('common.states.noMatchTitle'),
-            message: t('common.teammates.none'),
-          }}
-        />
-      ) : (
-        <CardList>
-          {sortBy(matches, [({ presence }) => presence !== 'available']).map(({ user, presence }) => (
-            <CardRow
-              key={user.id}
-              title={user.name}
-              subtitle={user.extensionNumber ?? undefined}
-              label={`${user.name}, ${t(`common.presence.${presence}`)}`}
-              leading={<Avatar name={user.name} imageUrl={user.avatarUrl} size={36} />}
-              trailing={<PresenceLabel presence={presence} />}
-              disabled={isSelectable?.(user, presence) === false}
-              onPress={() => {
-                closeSheet();
-                onPick(user);
-              }}
-            />
-          ))}
-        </CardList>
-      )}
-      {hasMore && <Button variant="plain" label={t('common.actions.showMore')} onPress={loadMore} />}
+      <SheetList
+        list={{ ...users, items: sortBy(matches, [({ presence }) => presence !== 'available']) }}
+        empty={{ icon: 'people-outline', title: t('common.states.noMatchTitle'), message: t('common.teammates.none') }}
+        renderRow={({ user, presence }) => (
+          <CardRow
+            key={user.id}
+            title={user.name}
+            subtitle={user.extensionNumber ?? undefined}
+            label={`${user.name}, ${t(`common.presence.${presence}`)}`}
+            leading={<Avatar name={user.name} imageUrl={user.avatarUrl} size={36} />}
+            trailing={<PresenceLabel presence={presence} />}
+            disabled={isSelectable?.(user, presence) === false}
+            onPress={() => {
+              closeSheet();
+              onPick(user);
+            }}
+          />
+        )}
+      />
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { copyText } from '@/lib/copyText';
 import { SPACE } from '@/theme/metrics';
 import { applyAlpha } from '@/theme/palette';
 import { defineStyles } from '@/theme/theme';
 import { LinkedText } from '../LinkedText';
 import { getBubbleShape, type BubblePlacement } from './bubbleShape';
-import { copyText, showMessageMenu } from './messageMenu';
+import { showMessageMenu } from './messageMenu';
 
 interface TextBubbleProps extends BubblePlacement {
   text: string;

@@ -1,15 +1,10 @@
 import { uniq } from 'es-toolkit';
-import { setStringAsync } from 'expo-clipboard';
 import { translate } from '@/i18n/i18n';
+import { copyText } from '@/lib/copyText';
 import { triggerHaptic } from '@/lib/haptics';
 import { openLink } from '@/lib/openLink';
-import { showErrorToast, showToast } from '@/lib/toast';
+import { splitTextSegments } from '@/lib/textSegments';
 import { showMenuSheet, type MenuItem } from '../overlays/menuSheet';
-import { splitTextSegments } from './textSegments';
-
-export function copyText(text: string): void {
-  setStringAsync(text).then(() => showToast(translate('common.copied')), showErrorToast);
-}
 
 function createLinkItem(url: string): MenuItem {
   return {

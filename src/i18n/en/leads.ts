@@ -34,7 +34,6 @@ export const leads = {
     outcomeTitle: 'How did it end?',
     noPhone: 'No phone number',
     sendEmail: 'Email {{email}}',
-    noMailApp: 'No mail app is set up on this phone.',
     openChat: 'Open the chat',
     openChatHint: 'Where this lead came from',
     missing: { title: 'Lead not found', message: 'The link may be wrong. Go back and choose a lead from the list.' },

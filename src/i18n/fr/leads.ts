@@ -43,7 +43,6 @@ export const leads: Translation<typeof english> = {
     outcomeTitle: 'Quel est le résultat\u00a0?',
     noPhone: 'Aucun numéro de téléphone',
     sendEmail: 'Écrire à {{email}}',
-    noMailApp: 'Aucune application de messagerie n’est configurée sur ce téléphone.',
     openChat: 'Ouvrir le chat',
     openChatHint: 'À l’origine de ce prospect',
     missing: {

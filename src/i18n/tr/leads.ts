@@ -40,7 +40,6 @@ export const leads: Translation<typeof english> = {
     outcomeTitle: 'Nasıl sonuçlandı?',
     noPhone: 'Telefon numarası yok',
     sendEmail: 'E-posta gönder: {{email}}',
-    noMailApp: 'Bu telefonda kurulu bir e-posta uygulaması yok.',
     openChat: 'Sohbeti aç',
     openChatHint: 'Bu adayın geldiği konuşma',
     missing: { title: 'Aday bulunamadı', message: 'Bağlantı hatalı olabilir. Geri dönüp listeden bir aday seçin.' },

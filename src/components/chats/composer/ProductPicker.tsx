@@ -8,10 +8,10 @@ import { buildProductContent } from '@/domain/chats/writes';
 import { useFormatters } from '@/i18n/useFormatters';
 import { CardRow } from '../../Card';
 import { closeSheet } from '../../overlays/sheet';
+import { SheetList } from '../../overlays/SheetList';
 import { Text } from '../../Text';
 import { SearchField } from '../../TextField';
 import { ProductImage } from '../messages/ProductBubble';
-import { SheetList } from '../SheetList';
 
 export function ProductPicker({ chatId }: { chatId: string }) {
   const { t } = useTranslation();

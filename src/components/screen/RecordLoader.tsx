@@ -4,9 +4,8 @@ import { goBack } from '@/navigation/goBack';
 import { createId } from '@/services/ids';
 import { useAccess } from '@/session/sessionStore';
 import type { LiveDocument } from '@/sync/useLiveDocument';
-import { ScrollScreen } from '../screen/ScrollScreen';
 import { LoadStateView } from '../States';
-import type { RecordKind } from './confirmDeletion';
+import { ScrollScreen } from './ScrollScreen';
 
 /** What a form edits. A new record has its `id` from the start, so saving twice creates it once. */
 export interface FormTarget<Item> {
@@ -15,7 +14,9 @@ export interface FormTarget<Item> {
 }
 
 interface RecordLoaderProps<Item> {
-  kind: RecordKind;
+  title: string;
+  /** The translations that explain a record which cannot be edited. */
+  namespace: 'customers' | 'calendar';
   /** Null for a new record. */
   record: LiveDocument<Item> | null;
   canEdit(item: NoInfer<Item>, userId: string): boolean;
@@ -24,7 +25,8 @@ interface RecordLoaderProps<Item> {
 
 /** Gives a form its record as first loaded. Later changes leave typed text alone, and surface as a conflict on save. */
 export function RecordLoader<Item extends { id: string; deleted: boolean }>({
-  kind,
+  title,
+  namespace,
   record,
   canEdit,
   children,
@@ -37,13 +39,13 @@ export function RecordLoader<Item extends { id: string; deleted: boolean }>({
   if (record.item && !record.item.deleted && canEdit(record.item, userId)) setOriginal(record.item);
 
   return (
-    <ScrollScreen title={t(`customers.${kind}.edit`)}>
+    <ScrollScreen title={title}>
       <LoadStateView
         state={record}
         empty={{
           icon: 'lock-closed-outline',
-          title: t('customers.form.lockedTitle'),
-          message: t('customers.form.lockedMessage'),
+          title: t(`${namespace}.form.lockedTitle`),
+          message: t(`${namespace}.form.lockedMessage`),
           action: { label: t('common.actions.close'), onPress: goBack },
         }}
       />
