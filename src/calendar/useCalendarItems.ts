@@ -5,8 +5,7 @@ import { queryOwnFollowUps } from '@/domain/leads/queries';
 import type { BoundQuery, Entity } from '@/domain/query';
 import { toTimeValue } from '@/domain/timeValue';
 import { useAccess } from '@/session/sessionStore';
-import { findCachedItem } from '@/sync/cachedItems';
-import { splitDocumentPath } from '@/sync/documentPath';
+import { findEditTargets } from '@/sync/editOverlay';
 import { useEditQueueStore } from '@/sync/editQueue';
 import type { LoadState } from '@/sync/liveData';
 import type { QueuedEdit } from '@/sync/queuedEdit';
@@ -25,15 +24,11 @@ function useEditedList<Item extends Entity>(query: BoundQuery<Item>) {
     if (hasMore) loadMore();
   }, [hasMore, loadMore]);
 
-  // An edit can move an item into the query's range from another one.
   const edits = useEditQueueStore((state) => state.edits);
-  const candidates = useMemo(() => {
-    const editedItems = edits
-      .map((edit) => splitDocumentPath(edit.path))
-      .filter(({ collectionPath }) => collectionPath === path)
-      .flatMap(({ id }) => findCachedItem(path, id, schema) ?? []);
-    return [...editedItems, ...list.items];
-  }, [edits, path, schema, list.items]);
+  const candidates = useMemo(
+    () => [...findEditTargets(path, schema, edits), ...list.items],
+    [edits, path, schema, list.items],
+  );
 
   return { ...list, items: useEditedItems(path, candidates, schema) };
 }

@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
 import { translate } from '@/i18n/i18n';
 import { requestConfirmation } from '@/lib/dialog';
+import { watchForeground } from '@/lib/watchForeground';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import type { MicrophonePermission } from '@/services/phone';
@@ -38,10 +38,9 @@ export async function ensureMicrophoneAccess(): Promise<boolean> {
 /** Keeps the user's `hasMicrophone`, which routing reads, equal to the permission. */
 export function startMicrophoneSync(): Unsubscribe {
   const checkPermission = () => void refreshPermission().catch(reportUnexpectedError);
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && checkPermission());
   checkPermission();
   return combineCleanups(
-    () => subscription.remove(),
+    watchForeground(checkPermission),
     observePhone(
       ({ microphone }, { user }) => ({ microphone, storedValue: user.hasMicrophone }),
       ({ microphone, storedValue }) => {

@@ -4,9 +4,7 @@ import { toPreview } from '@/domain/text';
 import { setLocalReminders, type LocalReminder } from '@/notifications/localReminders';
 import type { Unsubscribe } from '@/services/backend';
 import { getSession, useSessionStore } from '@/session/sessionStore';
-import { findCachedItem } from '@/sync/cachedItems';
-import { splitDocumentPath } from '@/sync/documentPath';
-import { applyEdits } from '@/sync/editOverlay';
+import { applyEdits, findEditTargets } from '@/sync/editOverlay';
 import { useEditQueueStore } from '@/sync/editQueue';
 import { watchList, type ListSubscription } from '@/sync/watchList';
 
@@ -14,10 +12,7 @@ import { watchList, type ListSubscription } from '@/sync/watchList';
 function listReminders(serverLeads: readonly Lead[]): LocalReminder[] {
   const { sentEdits, edits } = useEditQueueStore.getState();
   const acceptedEdits = [...sentEdits, ...edits].filter((edit) => !edit.conflict);
-  const editedLeads = acceptedEdits
-    .map((edit) => splitDocumentPath(edit.path))
-    .filter(({ collectionPath }) => collectionPath === 'leads')
-    .flatMap(({ id }) => findCachedItem('leads', id, leadSchema) ?? []);
+  const editedLeads = findEditTargets('leads', leadSchema, acceptedEdits);
 
   return applyEdits('leads', [...editedLeads, ...serverLeads], leadSchema, acceptedEdits).flatMap(
     ({ id, name, message, assigneeId, followUpAt }) =>

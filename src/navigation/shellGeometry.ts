@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 export const RAIL_WIDTH = 88;
 /** Material's boundary between phones and tablets. */
 const TABLET_MIN_SIDE = 600;
@@ -26,6 +28,6 @@ export function computeShellGeometry(
   return {
     navigation,
     isSplit: contentWidth >= SPLIT_MIN_CONTENT_WIDTH,
-    listPaneWidth: Math.min(Math.max(preferredPaneWidth, LIST_PANE_WIDTH.min), LIST_PANE_WIDTH.max),
+    listPaneWidth: clamp(preferredPaneWidth, LIST_PANE_WIDTH.min, LIST_PANE_WIDTH.max),
   };
 }

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
-import { AppState } from 'react-native';
 import { translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
+import { watchForeground } from '@/lib/watchForeground';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -50,12 +50,10 @@ function startChannelNaming(): Unsubscribe {
 /** The user may have changed the permission in the system's settings, and alerts may have arrived for the open screen. */
 function startForegroundRefresh(): Unsubscribe {
   refreshNotificationPermission().catch(reportUnexpectedError);
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+  return watchForeground(() => {
     refreshNotificationPermission().catch(reportUnexpectedError);
     clearVisibleAlerts();
   });
-  return () => subscription.remove();
 }
 
 export function startNotifications(): Unsubscribe {

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Entity } from '@/domain/query';
 import { isTimeValue } from '@/domain/timeValue';
+import { findCachedItem } from './cachedItems';
 import { splitDocumentPath } from './documentPath';
 import type { QueuedEdit } from './queuedEdit';
 
@@ -36,4 +37,16 @@ export function applyEdits<Item extends Entity>(
     if (editedItem) itemsById.set(target.id, editedItem);
   }
   return [...itemsById.values()];
+}
+
+/** Returns the cached items that `edits` write. An edit can move an item into a query that the server's copy is not in. */
+export function findEditTargets<Item extends Entity>(
+  collectionPath: string,
+  schema: z.ZodType<Item>,
+  edits: readonly QueuedEdit[],
+): Item[] {
+  return edits
+    .map((edit) => splitDocumentPath(edit.path))
+    .filter((target) => target.collectionPath === collectionPath)
+    .flatMap(({ id }) => findCachedItem(collectionPath, id, schema) ?? []);
 }

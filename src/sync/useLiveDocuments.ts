@@ -3,7 +3,7 @@ import type { Entity } from '@/domain/query';
 import { getDocumentKey } from './cachedItems';
 import { useLiveData, type LiveSource, type LoadState } from './liveData';
 import { readMirror } from './mirror';
-import { watchDocument } from './watchDocument';
+import { watchDocuments } from './watchDocument';
 
 function createDocumentsSource<Item extends Entity>(
   collectionPath: string,
@@ -15,18 +15,9 @@ function createDocumentsSource<Item extends Entity>(
     key,
     mirrorLimit: ids.length,
     readCached: () => readMirror(key, schema),
-    subscribe(onResult, onError) {
-      const itemsById = new Map<string, Item | null>();
-      function handleItem(itemId: string, item: Item | null): void {
-        itemsById.set(itemId, item);
-        if (!ids.every((id) => itemsById.has(id))) return;
-        onResult({ items: ids.flatMap((id) => itemsById.get(id) ?? []), hasMore: false });
-      }
-      const unsubscribes = ids.map((id) =>
-        watchDocument(`${collectionPath}/${id}`, schema, (item) => handleItem(id, item), onError),
-      );
-      return { unsubscribe: () => unsubscribes.forEach((unsubscribe) => unsubscribe()) };
-    },
+    subscribe: (onResult, onError) => ({
+      unsubscribe: watchDocuments(collectionPath, ids, schema, (items) => onResult({ items, hasMore: false }), onError),
+    }),
   };
 }
 

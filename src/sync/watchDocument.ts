@@ -32,3 +32,24 @@ export function watchDocument<Item>(
     createConfirmedListener((document) => onItem(parseDocument(document, schema)), onError),
   );
 }
+
+/** Listens to a few documents. Once all have loaded, `onItems` receives those that exist, in the order of `ids`. */
+export function watchDocuments<Item>(
+  collectionPath: string,
+  ids: readonly string[],
+  schema: z.ZodType<Item>,
+  onItems: (items: Item[]) => void,
+  onError?: (error: unknown) => void,
+): Unsubscribe {
+  const itemsById = new Map<string, Item | null>();
+  function handleItem(itemId: string, item: Item | null): void {
+    itemsById.set(itemId, item);
+    if (ids.every((id) => itemsById.has(id))) onItems(ids.flatMap((id) => itemsById.get(id) ?? []));
+  }
+
+  if (ids.length === 0) onItems([]);
+  const unsubscribes = ids.map((id) =>
+    watchDocument(`${collectionPath}/${id}`, schema, (item) => handleItem(id, item), onError),
+  );
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}

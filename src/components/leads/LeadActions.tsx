@@ -12,7 +12,7 @@ import { SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { Row } from '../Flex';
 
-const GROWING = { flexGrow: 1 };
+const BUTTON_STYLE = { flexGrow: 1 };
 
 export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: boolean }) {
   const { t } = useTranslation();
@@ -27,13 +27,13 @@ export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: bool
 
   return (
     <Row gap={SPACE.sm} style={{ flexWrap: 'wrap' }}>
-      <Button icon="call" label={t('common.actions.call')} style={GROWING} onPress={() => callLead(lead)} />
+      <Button icon="call" label={t('common.actions.call')} style={BUTTON_STYLE} onPress={() => callLead(lead)} />
       {customerId ? (
         <Button
           variant="outlined"
           icon="person-outline"
           label={t('leads.convert.openCustomer')}
-          style={GROWING}
+          style={BUTTON_STYLE}
           onPress={() => router.navigate(`/customer/${encodeURIComponent(customerId)}`)}
         />
       ) : null}
@@ -42,7 +42,7 @@ export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: bool
           variant="outlined"
           icon="person-add-outline"
           label={t('leads.convert.action')}
-          style={GROWING}
+          style={BUTTON_STYLE}
           onPress={openConversion}
         />
       )}
@@ -51,7 +51,7 @@ export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: bool
           variant="outlined"
           icon="refresh"
           label={t('leads.reopen')}
-          style={GROWING}
+          style={BUTTON_STYLE}
           onPress={() => reopenLead(lead.id)}
         />
       )}

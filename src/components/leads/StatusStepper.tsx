@@ -17,14 +17,15 @@ const MARKER_SIZE = 24;
 
 type StepState = 'done' | 'current' | 'next' | 'upcoming' | 'won' | 'lost';
 
-const STEP_LOOKS: Record<StepState, { color: ColorName; textColor: ColorName; icon?: IconName; isFilled?: boolean }> = {
-  done: { color: 'accent', textColor: 'textSupporting', icon: 'checkmark', isFilled: true },
-  current: { color: 'accent', textColor: 'accentText' },
-  next: { color: 'accent', textColor: 'textSupporting', icon: 'arrow-forward' },
-  upcoming: { color: 'rim', textColor: 'textFaint' },
-  won: { color: 'positive', textColor: 'positive', icon: 'trophy', isFilled: true },
-  lost: { color: 'textSupporting', textColor: 'text', icon: 'close', isFilled: true },
-};
+const STEP_STYLES: Record<StepState, { color: ColorName; textColor: ColorName; icon?: IconName; isFilled?: boolean }> =
+  {
+    done: { color: 'accent', textColor: 'textSupporting', icon: 'checkmark', isFilled: true },
+    current: { color: 'accent', textColor: 'accentText' },
+    next: { color: 'accent', textColor: 'textSupporting', icon: 'arrow-forward' },
+    upcoming: { color: 'rim', textColor: 'textFaint' },
+    won: { color: 'positive', textColor: 'positive', icon: 'trophy', isFilled: true },
+    lost: { color: 'textSupporting', textColor: 'text', icon: 'close', isFilled: true },
+  };
 
 function getStepState(stepOffset: number, status: LeadStatus, isEditable: boolean): StepState {
   if (stepOffset < 0) return 'done';
@@ -35,7 +36,7 @@ function getStepState(stepOffset: number, status: LeadStatus, isEditable: boolea
 function StepMarker({ state }: { state: StepState }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { color, icon, isFilled } = STEP_LOOKS[state];
+  const { color, icon, isFilled } = STEP_STYLES[state];
   return (
     <View
       style={[
@@ -85,7 +86,7 @@ export function StatusStepper({ lead, isEditable }: { lead: Lead; isEditable: bo
               align="center"
               isChrome
               weight={isCurrent ? 'semibold' : 'medium'}
-              color={STEP_LOOKS[state].textColor}
+              color={STEP_STYLES[state].textColor}
             >
               {t(`leads.statuses.${isCurrent ? lead.status : step}`)}
             </Text>

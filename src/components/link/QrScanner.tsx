@@ -1,9 +1,10 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { showErrorToast } from '@/lib/toast';
+import { watchForeground } from '@/lib/watchForeground';
 import { getServices } from '@/services/services';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { THEMES } from '@/theme/palette';
@@ -35,11 +36,8 @@ function ScannerContent({ onScan }: { onScan(text: string): void }) {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const lastScannedText = useRef<string | null>(null);
 
-  useEffect(() => {
-    // The user may have granted access in the system settings.
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refreshPermission());
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  // The user may have granted access in the system settings.
+  useEffect(() => watchForeground(() => void refreshPermission()), [refreshPermission]);
 
   if (!permission) return null;
   if (hasCameraFailed) return <CameraNotice message={t('link.cameraFailed')} />;

@@ -99,7 +99,7 @@ function ActiveCall({ call }: { call: LiveCall }) {
         </>
       }
     >
-      <Column align="center" gap={SPACE.xs} style={!isCompact && styles.roomyStatus}>
+      <Column align="center" gap={SPACE.xs} style={!isCompact && styles.fullSizeStatus}>
         <Row gap={SPACE.lg}>
           <StatusLabel label={label} color={color} />
           {foregroundLeg.isRecorded && (
@@ -143,7 +143,7 @@ export function InCallScreen() {
 const styles = StyleSheet.create({
   minimize: { position: 'absolute', left: SPACE.md },
   lineName: { marginHorizontal: MIN_TOUCH_SIZE },
-  roomyStatus: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+  fullSizeStatus: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
   timer: { fontSize: 44, lineHeight: 54, letterSpacing: -1 },
   largeFigure: { fontSize: 26, lineHeight: 32 },
 });

@@ -24,7 +24,7 @@ export function PartyIdentity({ party, title }: { party: CallParty; title: strin
   const styles = useStyles();
   const { isCompact, isSideBySide } = useCallLayout();
   return (
-    <Column align="center" gap={2} style={!isCompact && styles.roomy}>
+    <Column align="center" gap={2} style={!isCompact && styles.fullSize}>
       {!isSideBySide && (
         <View style={isCompact ? styles.compactAvatar : [styles.ring, styles.outerRing]}>
           <View style={!isCompact && styles.ring}>
@@ -46,7 +46,7 @@ export function PartyIdentity({ party, title }: { party: CallParty; title: strin
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  roomy: { paddingTop: SPACE.xl, paddingBottom: SPACE.md },
+  fullSize: { paddingTop: SPACE.xl, paddingBottom: SPACE.md },
   ring: { padding: 10, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: colors.rim },
   outerRing: { marginBottom: SPACE.md, borderColor: colors.hairline },
   compactAvatar: { marginVertical: SPACE.xs },

@@ -1,18 +1,7 @@
 import { z } from 'zod';
 import { makeNullable, timestampSchema } from '../fields';
 import { contactSchema } from './contact';
-
-const outcomeSchema = z.enum([
-  'answered',
-  'missed',
-  'busy',
-  'unreachable',
-  'not_found',
-  'transferred',
-  'no_answer',
-  'cancelled',
-]);
-export type CallOutcome = z.infer<typeof outcomeSchema>;
+import { callOutcomeSchema } from './outcome';
 
 export const sentimentSchema = z.enum(['positive', 'neutral', 'negative']);
 export type Sentiment = z.infer<typeof sentimentSchema>;
@@ -84,7 +73,7 @@ export const callSchema = z.object({
   answeredAt: makeNullable(timestampSchema),
   endedAt: makeNullable(timestampSchema),
   /** Null until the call is answered or ends. */
-  outcome: makeNullable(outcomeSchema),
+  outcome: makeNullable(callOutcomeSchema),
   /** While the call is live: when its reservations lapse and the sweep ends it. */
   expiresAt: makeNullable(timestampSchema),
   /** False while `endedAt` is the server's estimate, which the PBX's report replaces. */

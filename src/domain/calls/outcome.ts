@@ -1,4 +1,16 @@
-import type { CallOutcome } from './call';
+import { z } from 'zod';
+
+export const callOutcomeSchema = z.enum([
+  'answered',
+  'missed',
+  'busy',
+  'unreachable',
+  'not_found',
+  'transferred',
+  'no_answer',
+  'cancelled',
+]);
+export type CallOutcome = z.infer<typeof callOutcomeSchema>;
 
 /** Why a call ended, as the PBX reports it: a final SIP status, a Q.850 cause, or neither. */
 export interface EndCause {

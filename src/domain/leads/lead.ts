@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { callOutcomeSchema } from '../calls/outcome';
 import { applyDefault, idSchema, makeNullable, nameSchema, timestampSchema } from '../fields';
 import type { SearchFields } from '../search';
 
@@ -29,8 +30,7 @@ export type LeadInput = z.infer<typeof leadInputSchema>;
 const leadCallSchema = z.object({
   callId: z.string(),
   userId: z.string(),
-  /** Repeats `CallOutcome`, whose module imports this one. */
-  outcome: z.enum(['answered', 'missed', 'busy', 'unreachable', 'not_found', 'transferred', 'no_answer', 'cancelled']),
+  outcome: callOutcomeSchema,
   startedAt: timestampSchema,
 });
 export type LeadCall = z.infer<typeof leadCallSchema>;
