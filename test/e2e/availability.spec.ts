@@ -1,7 +1,8 @@
 import { PORTS } from '@dev/ports';
 import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
-import { getButton, startChat, takeOverChat } from '@test/support/chatScreens';
+import { startChat, takeOverChat } from '@test/support/chatScreens';
 import { getAlertBanner, getTrayAlerts, setAppState } from '@test/support/notifications';
+import { getButton } from '../support/browserTest';
 
 const getStatusPill = (page) => page.getByRole('button', { name: /^Status:/ });
 

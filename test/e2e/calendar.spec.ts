@@ -3,12 +3,12 @@ import moment from 'moment';
 import { firestore } from '@functions/core/firestore';
 import { disconnectServer, expect, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
 import { refuseReads } from '@test/support/refuseReads';
+import { getButton } from '../support/browserTest';
 
 /** In the test devices' default zone, Europe/Istanbul. */
 const getToday = () => moment().utcOffset('+03:00').startOf('day');
 const getTodayAt = (hour: number) => getToday().add(hour, 'hours').toDate();
 
-const getButton = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const selectOption = (page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
 
 function putEvent(company, id: string, changes = {}) {

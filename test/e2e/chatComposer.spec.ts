@@ -5,7 +5,6 @@ import { MAX_FILE_BYTES } from '@/domain/files/fileRules';
 import { expect, getVisibleText, test } from '@test/support/browserTest';
 import {
   chooseMenuItem,
-  getButton,
   getComposer,
   getThread,
   openOwnChat,
@@ -13,6 +12,7 @@ import {
   readAgentMessages,
   sendText,
 } from '@test/support/chatScreens';
+import { getButton } from '../support/browserTest';
 
 const FILE_STORE_URL_PATTERN = new RegExp(`:${PORTS.fileStore}/`);
 const PRICE_LIST = {

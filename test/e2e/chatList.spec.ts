@@ -9,7 +9,6 @@ import {
 } from '@test/support/browserTest';
 import {
   chooseMenuItem,
-  getButton,
   getChatRow,
   getComposer,
   getThread,
@@ -19,6 +18,7 @@ import {
   takeOverChat,
 } from '@test/support/chatScreens';
 import { refuseReads } from '@test/support/refuseReads';
+import { getButton, waitUntilStored } from '../support/browserTest';
 
 /** Lists the rows from top to bottom. A recycling list's document order is not its visual order. */
 function listVisitorNames(rows) {
@@ -81,9 +81,7 @@ test('after a restart offline, the chat and its draft are back and sending waits
   await startChat(company, 'Elif Kaya');
   const page = await openOwnChat({ company, openApp });
   await getComposer(page).fill('Half a reply');
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(sessionStorage).join()))
-    .toContain('mirror/chats/oliver/messages');
+  await waitUntilStored(page, 'mirror/chats/oliver/messages');
   await disconnectServer(page);
   await page.reload();
 

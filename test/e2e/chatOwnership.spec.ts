@@ -2,7 +2,6 @@ import { expect, getVisibleText, openTab, test } from '@test/support/browserTest
 import {
   chooseMenuItem,
   COMMIT_URL_PATTERN,
-  getButton,
   getChatRow,
   getComposer,
   getThread,
@@ -14,6 +13,7 @@ import {
   startChat,
 } from '@test/support/chatScreens';
 import { getTrayAlerts, setAppState } from '@test/support/notifications';
+import { getButton } from '../support/browserTest';
 
 test('taking over from the bot makes the chat mine, stops the bot and shows teammates who has it', async ({
   company,

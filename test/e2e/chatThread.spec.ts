@@ -4,7 +4,6 @@ import { expect, test, VIEWPORTS } from '@test/support/browserTest';
 import {
   chooseMenuItem,
   COMMIT_URL_PATTERN,
-  getButton,
   getChatRow,
   getComposer,
   getThread,
@@ -16,6 +15,7 @@ import {
   startChat,
   takeOverChat,
 } from '@test/support/chatScreens';
+import { getButton } from '../support/browserTest';
 
 async function addHistory(company, chatId, messageCount) {
   const batch = company.getRef(`chats/${chatId}`).firestore.batch();

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { disconnectServer, expect, getVisibleText, openTab, test } from '@test/support/browserTest';
-import { getButton, hoverRailLetter, putCustomer } from '@test/support/customers';
+import { hoverRailLetter, putCustomer } from '@test/support/customers';
 import { refuseReads } from '@test/support/refuseReads';
+import { getButton, waitUntilStored } from '../support/browserTest';
 
 const importNames = (company, names: string[]) =>
   company.callApi('panel', 'POST', '/v1/customers/batch', {
@@ -87,9 +88,7 @@ test('search finds customers beyond the loaded page as people type them', async 
 test('an offline cold start lists and searches the cached customers', async ({ company, openApp }) => {
   await importNames(company, ['İpek Işık', 'Oya']);
   const page = await openDirectory(openApp);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify({ ...sessionStorage, ...localStorage })))
-    .toContain('İpek Işık');
+  await waitUntilStored(page, 'İpek Işık');
   await disconnectServer(page);
   await page.reload();
   await expect(getVisibleText(page, /Changes send when you reconnect/)).toBeVisible();

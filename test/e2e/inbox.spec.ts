@@ -1,6 +1,7 @@
 import { runSweep } from '@dev/stack/sweep';
 import { disconnectServer, expect, getVisibleText, test, VIEWPORTS } from '@test/support/browserTest';
 import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
+import { dropReply, waitUntilStored } from '../support/browserTest';
 
 const MAIL_FUNCTION_URL = '**/europe-west1/mail';
 
@@ -77,13 +78,7 @@ test.describe('with mail', () => {
     await expect(page.getByText('Reply to Elif Kaya <elif@customer.example>')).toBeVisible();
     await page.route(MAIL_FUNCTION_URL, async (route) => {
       if (route.request().postDataJSON().data.action !== 'sendMailReply') return route.continue();
-      await route.fetch({
-        url: route
-          .request()
-          .url()
-          .replace(/tab-\w+\.localhost/, '127.0.0.1'),
-      });
-      await route.abort();
+      await dropReply(route);
     });
     await sendReply(page, 'Yüzde on indirim yapabiliriz.');
     await expect(page.getByText('Your draft is kept.')).toBeVisible();
@@ -124,7 +119,7 @@ test.describe('with mail', () => {
 
   test('offline, the list opens from the cache', async ({ openApp }) => {
     const page = await openInbox(openApp);
-    await expect.poll(() => page.evaluate(() => JSON.stringify(sessionStorage))).toContain('Fatura bilgileri');
+    await waitUntilStored(page, 'Fatura bilgileri');
     await disconnectServer(page);
 
     await page.reload();

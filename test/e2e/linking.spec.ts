@@ -3,6 +3,7 @@ import { getLinkCodeRef } from '@functions/linking/linkCodes';
 import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
 import { buildLaunchOptions } from '@test/support/chromium';
 import { writeQrVideo } from '@test/support/qrVideo';
+import { dropReply } from '../support/browserTest';
 
 const CONFIRM_LABEL = 'Continue as Deniz Aksoy, extension 101';
 
@@ -112,15 +113,7 @@ test('Retry links the phone after the reply to its redemption was lost', async (
   const page = await openDevice();
   await page.goto(`/link?code=${(await company.createLinkCode('deniz')).code}`);
   await expect(page.getByRole('button', { name: CONFIRM_LABEL })).toBeVisible();
-  const dropReply = async (route) => {
-    await route.fetch({
-      url: route
-        .request()
-        .url()
-        .replace(/tab-\w+\.localhost/, '127.0.0.1'),
-    });
-    await route.abort();
-  };
+
   await page.route('**/europe-west1/link', dropReply, { times: 1 });
 
   await page.getByRole('button', { name: CONFIRM_LABEL }).click();

@@ -1,6 +1,5 @@
 import { disconnectServer, expect, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
-
-const getButton = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/browserTest';
 
 async function openSettings(openApp, userId = 'deniz') {
   const page = await openApp(userId);

@@ -6,11 +6,12 @@ import {
   reconnectServer,
   VIEWPORTS,
 } from '@test/support/browserTest';
-import { COMMIT_URL_PATTERN, getButton, getComposer, getThread, sendText } from '@test/support/chatScreens';
+import { COMMIT_URL_PATTERN, getComposer, getThread, sendText } from '@test/support/chatScreens';
 import { getAlertBanner } from '@test/support/notifications';
 import { getIncomingCall, test } from '@test/support/phoneTest';
 import { refuseReads } from '@test/support/refuseReads';
 import { addMembers, DENIZ_RECIPIENT, getRow, openHubCard, postTeamMessage, SALES_RECIPIENT } from '@test/support/team';
+import { getButton } from '../support/browserTest';
 
 /** Longer than the time for which a listener outlives its screen. */
 const LISTENER_RELEASE_DELAY_MS = 21_000;

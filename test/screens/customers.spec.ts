@@ -1,6 +1,7 @@
 import { disconnectServer, openTab, reconnectServer } from '@test/support/browserTest';
-import { getButton, hoverRailLetter, putCustomer, submitForm } from '@test/support/customers';
+import { hoverRailLetter, putCustomer, submitForm } from '@test/support/customers';
 import { loadSampleCustomers } from '@dev/sample/customers';
+import { getButton } from '../support/browserTest';
 import { captureInEveryVariant } from './variants';
 
 captureInEveryVariant('Customers', async ({ company, openApp, captureScreen, t }) => {

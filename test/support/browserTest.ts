@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Page, type Route } from '@playwright/test';
 import { PORTS } from '@dev/ports';
 import { createTestCompany } from './company';
 
@@ -74,6 +74,10 @@ export async function openTab(page: Page, title: string) {
   await page.getByRole('tab', { name: title }).click();
 }
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Finds text on the screen that is showing. The navigator keeps covered screens in the page. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -89,4 +93,18 @@ export async function disconnectServer(page: Page) {
 export async function reconnectServer(page: Page) {
   await page.context().unroute(FIREBASE_URL_PATTERN);
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
+}
+
+/** Lets the request reach the server, then fails it as if the reply were lost. */
+export async function dropReply(route: Route) {
+  // Only the browser resolves a tab's own loopback name.
+  const url = new URL(route.request().url());
+  url.hostname = '127.0.0.1';
+  await route.fetch({ url: url.href });
+  await route.abort();
+}
+
+/** Waits until a key or a value in the device's storage holds `text`, so that a restart can find it. */
+export async function waitUntilStored(page: Page, text: string) {
+  await expect.poll(() => page.evaluate(() => Object.entries(sessionStorage).join())).toContain(text);
 }

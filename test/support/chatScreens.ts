@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, openTab } from './browserTest';
+import { expect, getButton, openTab } from './browserTest';
 
 /** The request that commits a Firestore transaction. */
 export const COMMIT_URL_PATTERN = /documents:commit/;
@@ -22,7 +22,6 @@ export async function readAgentMessages(company, chatId: string) {
   return messages.filter(({ sender }) => sender === 'agent').sort((first, second) => first.sentAt - second.sentAt);
 }
 
-export const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const getChatRow = (page: Page, visitorName: string) =>
   page.getByRole('button', { name: new RegExp(`^${visitorName},`) });
 export const getThread = (page: Page) => page.getByRole('region', { name: 'Messages' });

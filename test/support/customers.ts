@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { getLetterOffset } from '@/components/customers/letterRailLayout';
+import { getButton } from './browserTest';
 
 /** Creates or updates the customer `ayse`, owned by Deniz unless `changes` says otherwise. */
 export function putCustomer(company, changes = {}, id = 'ayse') {
   const customer = { name: 'Ayşe Demir', companyName: 'Marmara Hukuk', phones: ['+905551112233'], ownerId: 'deniz' };
   return company.callApi('panel', 'PUT', `/v1/customers/${id}`, { ...customer, ...changes });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getField(page: Page, name: string) {

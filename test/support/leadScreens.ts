@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openTab } from '@test/support/browserTest';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './browserTest';
 
 /** A row's accessible name starts with the lead's name and status. */
 export function getLeadRows(page: Page, name = '[^,]+') {
@@ -31,9 +28,4 @@ export async function openLead(page: Page, name = 'Gökhan Arslan') {
 export async function addNote(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Add a note' }).fill(text);
   await getButton(page, 'Save note').click();
-}
-
-/** Waits until the device's storage holds `text`, so that a restart can find it. */
-export async function waitUntilStored(page: Page, text: string) {
-  await page.waitForFunction((expected) => Object.values(sessionStorage).join().includes(expected), text);
 }

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
+import { SAMPLE_DEPARTMENTS } from '@dev/sample/directory';
 import { test as browserTest, expect } from './browserTest';
 import { installMediaProbe, TONES_HZ } from './callAudio';
 
 export { expect };
 
-export const SALES_NUMBER = '+902125550100';
+export const [SALES_NUMBER] = SAMPLE_DEPARTMENTS.sales.numbers;
 export const CUSTOMER_NUMBER = '+905551112233';
 export const UNKNOWN_NUMBER = '+905329990011';
 
