@@ -6,5 +6,5 @@ import { showToast } from './toast';
 export function composeMail(address: string): void {
   // An address may contain `?` or `&`, which would otherwise add headers to the message.
   const url = `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;
-  Linking.openURL(url).catch(() => showToast(translate('customers.card.noMailApp'), 'negative'));
+  Linking.openURL(url).catch(() => showToast(translate('common.noMailApp'), 'negative'));
 }

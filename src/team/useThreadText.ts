@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useTeammateName } from '@/chats/useTeammateName';
 import { getRecipient, type TeamThread } from '@/domain/team/thread';
-import { getFirstName } from '@/domain/text';
 import { useDepartment, useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 
 /** Returns whom the user writes to in `thread`, with their name and picture. */
 export function useThreadIdentity(thread: TeamThread) {
@@ -23,7 +22,6 @@ export type ThreadIdentity = ReturnType<typeof useThreadIdentity>;
 /** Returns the last message after its author's first name, or null when there is none. */
 export function useAttributedPreview(preview: TeamThread['preview']): string | null {
   const { t } = useTranslation();
-  const { name, isViewer } = useTeammateName(preview?.authorId ?? null);
-  const author = isViewer ? t('common.you') : getFirstName(name);
+  const author = useUserName(preview?.authorId ?? null).shortLabel;
   return preview && t('chats.list.preview', { author, text: preview.text });
 }

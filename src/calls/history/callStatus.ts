@@ -1,6 +1,5 @@
-import type { Call } from '@/domain/calls/call';
+import type { Call, CallOutcome } from '@/domain/calls/call';
 import type { CallView } from '@/domain/calls/callView';
-import type { CallOutcome } from '@/domain/calls/outcome';
 
 export type CallStatus = CallOutcome | 'ringing' | 'in_progress';
 

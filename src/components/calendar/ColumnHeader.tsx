@@ -1,5 +1,5 @@
 import type { GridColumn } from '@/calendar/gridLayout';
-import { useMemberName } from '@/calendar/useMemberName';
+import { useUserName } from '@/session/useUserName';
 import { SPACE } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
 import { Row } from '../Flex';
@@ -7,12 +7,12 @@ import { Text } from '../Text';
 import { DayButton } from './DayStrip';
 
 function PersonHeader({ userId }: { userId: string }) {
-  const { identity, firstName } = useMemberName(userId);
+  const { identity, shortLabel } = useUserName(userId);
   return (
     <Row fill gap={SPACE.xs} style={{ paddingHorizontal: SPACE.xs }}>
       <Avatar name={identity?.name ?? null} imageUrl={identity?.avatarUrl} size={26} />
       <Text variant="label" color="text" isChrome numberOfLines={1}>
-        {firstName}
+        {shortLabel}
       </Text>
     </Row>
   );

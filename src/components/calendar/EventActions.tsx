@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { declineEvent, deleteEvent } from '@/calendar/eventEdits';
-import { useMemberName } from '@/calendar/useMemberName';
 import { canDeclineEvent, canEditEvent, type CalendarEvent } from '@/domain/calendar/event';
 import { requestConfirmation } from '@/lib/dialog';
 import { showErrorToast } from '@/lib/toast';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import { useIsOffline } from '@/sync/connectivity';
 import { SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
@@ -91,14 +91,14 @@ function DeclineButton({ eventId, ownerName }: { eventId: string; ownerName: str
 export function EventActions({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation();
   const { userId } = useAccess();
-  const owner = useMemberName(event.createdBy);
+  const owner = useUserName(event.createdBy);
   if (canEditEvent(event, userId)) return <OwnerActions event={event} />;
   return (
     <>
       <Text variant="label" weight="regular">
-        {t('calendar.ownedBy', { name: owner.name })}
+        {t('calendar.ownedBy', { name: owner.label })}
       </Text>
-      {canDeclineEvent(event, userId) && <DeclineButton eventId={event.id} ownerName={owner.name} />}
+      {canDeclineEvent(event, userId) && <DeclineButton eventId={event.id} ownerName={owner.label} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatTimeRange } from '@/calendar/formatTimeRange';
-import { useMemberName } from '@/calendar/useMemberName';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import { eventSchema } from '@/domain/calendar/event';
 import { isTimeValue } from '@/domain/timeValue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DocumentFields } from '@/services/backend';
+import { useUserName } from '@/session/useUserName';
 import type { QueuedEdit } from '@/sync/queuedEdit';
 import { ConflictCard } from '../sync/ConflictCard';
 
@@ -18,7 +18,7 @@ const valuesSchema = eventSchema.pick({ title: true, start: true, end: true, ass
 function useFieldTexts(fields: DocumentFields = {}) {
   const formatters = useFormatters();
   const values = valuesSchema.safeParse(mapValues(fields, (value) => (isTimeValue(value) ? value.$time : value))).data;
-  const assignee = useMemberName(values?.assigneeId ?? null).name;
+  const assignee = useUserName(values?.assigneeId ?? null).label;
   const customer = useCustomer(values?.customerId ?? null).item?.name ?? '';
   return values ? { title: values.title, time: formatTimeRange(values, formatters), assignee, customer } : null;
 }

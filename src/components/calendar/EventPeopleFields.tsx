@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { useCustomer } from '@/customers/useCustomerRecords';
+import { useUserName } from '@/session/useUserName';
 import { Avatar } from '../Avatar';
 import { CardList, CardRow } from '../Card';
 import { Row } from '../Flex';
@@ -11,7 +11,7 @@ import { showCustomerPicker } from './customerPicker';
 
 export function AssigneeField({ assigneeId, onChange }: { assigneeId: string; onChange(userId: string): void }) {
   const { t } = useTranslation();
-  const { identity, name } = useMemberName(assigneeId);
+  const { identity, label: name } = useUserName(assigneeId);
   const label = t('calendar.fields.assignee');
   return (
     <Field label={label}>

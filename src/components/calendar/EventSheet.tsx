@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatTimeRange } from '@/calendar/formatTimeRange';
-import { useMemberName } from '@/calendar/useMemberName';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import { eventSchema, getEventPath, type CalendarEvent } from '@/domain/calendar/event';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useUserName } from '@/session/useUserName';
 import { useEditedRecord } from '@/sync/useEditedRecord';
 import { useUnsentEdits } from '@/sync/useQueuedEdits';
 import { Avatar } from '../Avatar';
@@ -20,8 +20,8 @@ import { EventConflict } from './EventConflict';
 function EventFacts({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const assignee = useMemberName(event.assigneeId);
-  const decliner = useMemberName(event.declinedBy);
+  const assignee = useUserName(event.assigneeId);
+  const decliner = useUserName(event.declinedBy);
   const customer = useCustomer(event.customerId).item;
 
   return (
@@ -29,14 +29,14 @@ function EventFacts({ event }: { event: CalendarEvent }) {
       {event.declinedBy && (
         <Banner
           icon="arrow-undo-outline"
-          title={decliner.isOwnUser ? t('calendar.decline.byYou') : t('calendar.decline.by', { name: decliner.name })}
+          title={decliner.isViewer ? t('calendar.decline.byYou') : t('calendar.decline.by', { name: decliner.name })}
         />
       )}
       <CardList>
         <CardRow leading={<IconTile icon="time-outline" isRound />} title={formatTimeRange(event, formatters)} />
         <CardRow
           leading={<Avatar name={assignee.identity?.name ?? null} imageUrl={assignee.identity?.avatarUrl} size={36} />}
-          title={assignee.name}
+          title={assignee.label}
           subtitle={t('calendar.fields.assignee')}
         />
         {customer && !customer.deleted && (

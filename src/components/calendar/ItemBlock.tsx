@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CalendarItem } from '@/calendar/calendarItem';
 import { formatTimeRange } from '@/calendar/formatTimeRange';
-import { useMemberName } from '@/calendar/useMemberName';
 import { getEventPath } from '@/domain/calendar/event';
 import { customerSchema } from '@/domain/customers/customer';
 import { getLeadPath } from '@/domain/leads/lead';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useUserName } from '@/session/useUserName';
 import { useDocumentOnce } from '@/sync/useLiveDocument';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { applyAlpha, getIdentityColor } from '@/theme/palette';
@@ -42,7 +42,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
   const isDetailed = frame.width >= MIN_DETAILED_WIDTH;
   const lineCount = Math.floor((frame.height - VERTICAL_INSET) / LINE_HEIGHT);
 
-  const assignee = useMemberName(item.assigneeId);
+  const assignee = useUserName(item.assigneeId);
   const customerPath = item.customerId && isDetailed && !showsAssignee ? `customers/${item.customerId}` : null;
   const customer = useDocumentOnce(customerPath, customerNameSchema).item;
   const syncState = useSyncState(isFollowUp ? getLeadPath(item.id) : getEventPath(item.id));
@@ -52,18 +52,18 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
     item.declinedBy && t('calendar.declined'),
     !customer?.deleted && customer?.name,
   ]);
-  const detail = isDetailed && lineCount > 2 && (showsAssignee ? assignee.firstName : notes[0]);
+  const detail = isDetailed && lineCount > 2 && (showsAssignee ? assignee.shortLabel : notes[0]);
   const times = isFollowUp
     ? `${formatters.formatDay(item.start)}, ${formatters.formatTime(item.start)}`
     : formatTimeRange(item, formatters);
   const teammateColor = assignee.identity ? getIdentityColor(theme, assignee.identity.name) : theme.colors.text;
-  const color = assignee.isOwnUser ? theme.colors.accentText : teammateColor;
-  const tint = applyAlpha(assignee.isOwnUser ? theme.colors.accent : teammateColor, theme.avatarAlpha);
+  const color = assignee.isViewer ? theme.colors.accentText : teammateColor;
+  const tint = applyAlpha(assignee.isViewer ? theme.colors.accent : teammateColor, theme.avatarAlpha);
   const shownTimes = isFollowUp || frame.width < MIN_END_TIME_WIDTH ? [item.start] : [item.start, item.end];
 
   return (
     <BlockSurface
-      label={compact([item.title, times, assignee.name, ...notes, syncState && t(`common.sync.${syncState}`)]).join(
+      label={compact([item.title, times, assignee.label, ...notes, syncState && t(`common.sync.${syncState}`)]).join(
         ', ',
       )}
       frame={frame}

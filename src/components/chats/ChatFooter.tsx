@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
-import { useTeammateName } from '@/chats/useTeammateName';
 import { canTakeOverChat, type Chat } from '@/domain/chats/chat';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import { useIsOffline } from '@/sync/connectivity';
 import { useDraft } from '@/sync/drafts';
 import { SPACE } from '@/theme/metrics';
@@ -39,7 +39,7 @@ export function ChatFooter({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const status = getViewerStatus(chat, useAccess().userId);
-  const owner = useTeammateName(chat.assigneeId);
+  const owner = useUserName(chat.assigneeId);
   const hasDraft = useDraft(getChatPath(chat.id)) !== '';
 
   const isOwner = status === 'mine';

@@ -1,9 +1,9 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTeammateName } from '@/chats/useTeammateName';
 import type { Chat } from '@/domain/chats/chat';
 import { useDepartment } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import { useIsOffline } from '@/sync/connectivity';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
@@ -21,7 +21,7 @@ export function ChatHeader({ chat }: { chat: Chat }) {
   const { userId, departmentIds } = useAccess();
   const isInPane = use(DetailPaneContext);
   const isOffline = useIsOffline();
-  const owner = useTeammateName(chat.assigneeId);
+  const owner = useUserName(chat.assigneeId);
   const department = useDepartment(isInPane || departmentIds.length > 1 ? chat.departmentId : null);
   const status = getViewerStatus(chat, userId);
   const details = [department?.name, chat.visitorPage].filter(Boolean);

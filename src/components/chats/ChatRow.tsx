@@ -2,13 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { useHasFailedMessages } from '@/chats/useChatThread';
-import { useTeammateName } from '@/chats/useTeammateName';
 import type { Chat } from '@/domain/chats/chat';
-import { getFirstName, toPreview } from '@/domain/text';
+import { toPreview } from '@/domain/text';
 import { formatTimer } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useNow } from '@/lib/useNow';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import { useDraft } from '@/sync/drafts';
 import { SPACE } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
@@ -34,20 +34,19 @@ function WaitingTag({ label, waitingSince }: { label: string; waitingSince: numb
 /** Returns the last message on one line, after its author unless that is the visitor. */
 function usePreviewText({ preview }: Chat): string {
   const { t } = useTranslation();
-  const agent = useTeammateName(preview?.agentId ?? null);
+  const agent = useUserName(preview?.agentId ?? null);
   if (!preview || preview.kind === 'event') return t('chats.noMessages.title');
 
   const text = preview.kind === 'text' ? preview.text : `${t(`chats.kinds.${preview.kind}`)} · ${preview.text}`;
   if (preview.sender === 'visitor') return text;
-  const agentName = agent.isViewer ? t('common.you') : getFirstName(agent.name);
-  return t('chats.list.preview', { author: preview.sender === 'bot' ? t('chats.status.bot') : agentName, text });
+  return t('chats.list.preview', { author: preview.sender === 'bot' ? t('chats.status.bot') : agent.shortLabel, text });
 }
 
 export const ChatRow = memo(function ChatRow({ chat, isSelected, action, onPress }: ChatRowProps) {
   const { t } = useTranslation();
   const { formatRowTime } = useFormatters();
   const status = getViewerStatus(chat, useAccess().userId);
-  const owner = useTeammateName(chat.assigneeId);
+  const owner = useUserName(chat.assigneeId);
   const draft = useDraft(getChatPath(chat.id)).trim();
   const lastMessageText = usePreviewText(chat);
   const failureText = useHasFailedMessages(chat.id) && t('chats.thread.failed');
@@ -55,8 +54,7 @@ export const ChatRow = memo(function ChatRow({ chat, isSelected, action, onPress
   const hasUnread = chat.unread > 0;
   const name = chat.visitorName || t('chats.visitor');
   const statusText = t(`chats.status.${status}`);
-  const ownerName = owner.isViewer ? t('common.you') : owner.name;
-  const ownerText = chat.assigneeId ? ownerName : t('common.unassigned');
+  const ownerText = chat.assigneeId ? owner.label : t('common.unassigned');
   const previewText =
     draft && !hasUnread && !isSelected ? t('chats.list.draft', { text: toPreview(draft) }) : lastMessageText;
   const unreadText = hasUnread && t('chats.list.unread', { count: chat.unread });

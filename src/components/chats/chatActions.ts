@@ -15,7 +15,7 @@ import { showTeammatePicker } from '../people/teammatePicker';
 
 async function showTakenToast(ownerId: string): Promise<void> {
   const owner = await fetchDocument(`users/${ownerId}`, userSchema);
-  showToast(translate('chats.alreadyTaken', { name: owner?.name ?? translate('chats.teammate') }), 'negative');
+  showToast(translate('chats.alreadyTaken', { name: owner?.name ?? translate('common.teammate') }), 'negative');
 }
 
 export async function requestTakeOver(chatId: string): Promise<void> {

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useActivities } from '@/customers/useCustomerRecords';
 import { canEditActivity, type Activity } from '@/domain/customers/activity';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
@@ -27,12 +27,11 @@ function TimelineRow({ activity, isLast }: { activity: Activity; isLast: boolean
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useAccess();
-  const isOwn = activity.userId === userId;
-  const author = useUserIdentity(isOwn ? null : activity.userId);
+  const author = useUserName(activity.userId);
   const syncState = useSyncState(`activities/${activity.id}`);
   const time = useFormatters().formatRowTime(activity.at);
   const text = activity.text || t('customers.activity.loggedCall');
-  const byline = compact([t(`customers.activityTypes.${activity.type}`), isOwn ? t('common.you') : author?.name]);
+  const byline = compact([t(`customers.activityTypes.${activity.type}`), author.identity && author.label]);
   const href = getActivityHref(activity, userId);
 
   const content = (

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { callSchema } from '@/domain/calls/call';
 import { emailSchema } from '@/domain/fields';
 import { getLeadPath, leadSchema, type Lead, type LeadCall } from '@/domain/leads/lead';
@@ -10,6 +9,7 @@ import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useFormatters } from '@/i18n/useFormatters';
 import { callLead } from '@/leads/leadCommands';
 import { composeMail } from '@/lib/composeMail';
+import { useUserName } from '@/session/useUserName';
 import { useDocumentOnce, useLiveDocument } from '@/sync/useLiveDocument';
 import { SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
@@ -80,7 +80,7 @@ export function ContactCard({ lead }: { lead: Lead }) {
 function LastCallRow({ call }: { call: LeadCall }) {
   const { t } = useTranslation();
   const formatDayTime = useDayTimeFormatter();
-  const agentName = useMemberName(call.userId).name;
+  const agentName = useUserName(call.userId).label;
   // An agent of two departments may have placed the call for the other one, whose logs the user cannot read.
   const callLog = useDocumentOnce(`calls/${call.callId}`, callSchema).item;
   return (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { leadStatusSchema, type Lead } from '@/domain/leads/lead';
 import { isTimeValue } from '@/domain/timeValue';
 import { canResendEdit } from '@/leads/leadEdits';
 import { useAccess } from '@/session/sessionStore';
+import { useUserName } from '@/session/useUserName';
 import type { QueuedEdit } from '@/sync/queuedEdit';
 import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
 import { useDayTimeFormatter } from './leadText';
@@ -13,7 +13,7 @@ export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serve
   const { t } = useTranslation();
   const formatDayTime = useDayTimeFormatter();
   const { userId } = useAccess();
-  const owner = useMemberName(serverLead?.assigneeId ?? null);
+  const owner = useUserName(serverLead?.assigneeId ?? null);
   const { changes } = edit;
 
   if (edit.kind === 'create') {
@@ -36,7 +36,7 @@ export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serve
   }
   if (serverLead?.assigneeId !== userId) {
     addField(t('leads.fields.owner'), t('common.you'), ({ assigneeId }) =>
-      assigneeId ? owner.name : t('common.unassigned'),
+      assigneeId ? owner.label : t('common.unassigned'),
     );
   }
 

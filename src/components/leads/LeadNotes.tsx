@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { getLeadPath } from '@/domain/leads/lead';
 import type { Note } from '@/domain/leads/note';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLeadNotes } from '@/leads/useLead';
 import { getNow } from '@/lib/clock';
+import { useUserName } from '@/session/useUserName';
 import type { LoadState } from '@/sync/liveData';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { SPACE } from '@/theme/metrics';
@@ -19,7 +19,7 @@ import { Text } from '../Text';
 
 function NoteRow({ note }: { note: Note }) {
   const { formatDate, formatTime, toMoment } = useFormatters();
-  const { name: authorName, identity: author } = useMemberName(note.authorId);
+  const { label: authorName, identity: author } = useUserName(note.authorId);
   const syncState = useSyncState(`${getLeadPath(note.leadId)}/notes/${note.id}`);
   const time = formatTime(note.createdAt);
   return (

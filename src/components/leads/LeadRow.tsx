@@ -2,11 +2,11 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { getLeadPath, type Lead } from '@/domain/leads/lead';
 import { toPreview } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { callLead } from '@/leads/leadCommands';
+import { useUserName } from '@/session/useUserName';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { SPACE } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
@@ -36,8 +36,8 @@ export const LeadRow = memo(function LeadRow({ lead, isOverdue, isSelected, acti
   const { t } = useTranslation();
   const { formatRowTime } = useFormatters();
   const syncState = useSyncState(getLeadPath(lead.id));
-  const owner = useMemberName(lead.assigneeId);
-  const origin = compact([t(`leads.sources.${lead.source}`), lead.assigneeId && owner.name]).join(' · ');
+  const owner = useUserName(lead.assigneeId);
+  const origin = compact([t(`leads.sources.${lead.source}`), lead.assigneeId && owner.label]).join(' · ');
   const preview = toPreview(lead.message);
   const label = compact([
     lead.name,

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useMemberName } from '@/calendar/useMemberName';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useUserName } from '@/session/useUserName';
 
 /** Returns "Assigned to you", "Assigned to Emre Koç" or "Unassigned". */
 export function useAssignmentText(assigneeId: string | null): string {
   const { t } = useTranslation();
-  const { name, isOwnUser } = useMemberName(assigneeId);
+  const { name, isViewer } = useUserName(assigneeId);
   if (assigneeId === null) return t('common.unassigned');
-  return isOwnUser ? t('leads.owner.you') : t('leads.owner.other', { name });
+  return isViewer ? t('leads.owner.you') : t('leads.owner.other', { name });
 }
 
 /** Returns a formatter for `Tomorrow, 10:00`. */

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTeammateName } from '@/chats/useTeammateName';
+import { useUserName } from '@/session/useUserName';
 import { teamOutbox } from '@/team/teamOutbox';
 import type { TeamThreadItem } from '@/team/useTeamMessages';
 import { GroupCaption } from '../thread/GroupCaption';
@@ -15,7 +15,7 @@ interface TeamMessageRowProps extends TeamThreadItem, GroupPosition {
 
 function GroupFooter({ threadId, authorId, sentAt, delivery, errorCode, isOutgoing }: TeamMessageRowProps) {
   const { t } = useTranslation();
-  const author = useTeammateName(authorId);
+  const author = useUserName(authorId);
   if (delivery === 'failed') {
     return (
       <SendFailure
@@ -25,8 +25,14 @@ function GroupFooter({ threadId, authorId, sentAt, delivery, errorCode, isOutgoi
       />
     );
   }
-  if (isOutgoing) return <GroupCaption authorName={t('common.you')} sentAt={sentAt} isOutgoing delivery={delivery} />;
-  return <GroupCaption authorName={author.name} sentAt={sentAt} isOutgoing={false} />;
+  return (
+    <GroupCaption
+      authorName={author.label}
+      sentAt={sentAt}
+      isOutgoing={isOutgoing}
+      delivery={isOutgoing ? delivery : undefined}
+    />
+  );
 }
 
 export const TeamMessageRow = memo(function TeamMessageRow(props: TeamMessageRowProps) {

@@ -3,6 +3,8 @@ import { makeNullable, timestampSchema } from '../fields';
 import { contactSchema } from './contact';
 import { callOutcomeSchema } from './outcome';
 
+export type CallOutcome = z.infer<typeof callOutcomeSchema>;
+
 export const sentimentSchema = z.enum(['positive', 'neutral', 'negative']);
 export type Sentiment = z.infer<typeof sentimentSchema>;
 

@@ -10,7 +10,6 @@ export const callOutcomeSchema = z.enum([
   'no_answer',
   'cancelled',
 ]);
-export type CallOutcome = z.infer<typeof callOutcomeSchema>;
 
 /** Why a call ended, as the PBX reports it: a final SIP status, a Q.850 cause, or neither. */
 export interface EndCause {
@@ -18,7 +17,7 @@ export interface EndCause {
   cause?: number;
 }
 
-export type FailureOutcome = Extract<CallOutcome, 'busy' | 'unreachable' | 'not_found' | 'no_answer' | 'cancelled'>;
+export type FailureOutcome = Exclude<z.infer<typeof callOutcomeSchema>, 'answered' | 'missed' | 'transferred'>;
 
 /** The codes follow RFC 3261 and ITU-T Q.850. Every other failure means `unreachable`. */
 const FAILURE_CODES: { outcome: FailureOutcome; sipStatuses: number[]; causes: number[] }[] = [

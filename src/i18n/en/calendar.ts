@@ -11,7 +11,6 @@ export const calendar = {
   daysOfWeek: 'Days of the week',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
-  teammate: 'Teammate',
   followUp: 'Follow-up',
   declined: 'Declined',
   empty: {

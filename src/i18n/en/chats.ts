@@ -2,7 +2,6 @@ export const chats = {
   chat: 'Chat',
   messages: 'Messages',
   visitor: 'Visitor',
-  teammate: 'Agent',
   withTeammate: 'With {{name}}',
   status: { waiting: 'Waiting', bot: 'Bot', mine: 'Mine', taken: 'Taken', closed: 'Closed' },
   kinds: { photo: 'Photo', file: 'File', product: 'Product card', poll: 'Poll' },

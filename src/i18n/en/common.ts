@@ -20,6 +20,8 @@ export const common = {
   },
   tabs: { calls: 'Calls', chats: 'Chats', leads: 'Leads', customers: 'Customers', more: 'More' },
   you: 'You',
+  teammate: 'Teammate',
+  noMailApp: 'No mail app is set up on this device.',
   unassigned: 'Unassigned',
   copied: 'Copied',
   roles: { agent: 'Agent', manager: 'Manager', admin: 'Admin' },

@@ -27,7 +27,6 @@ export const customers = {
     callNumber: 'Call {{number}}',
     write: 'Send email',
     writeTo: 'Email {{address}}',
-    noMailApp: 'No mail app is set up on this device.',
     copy: 'Copy contact details',
     schedule: 'Schedule an event',
     ownedBy: 'Owned by {{name}}',

@@ -14,7 +14,6 @@ export const calendar: Translation<typeof english> = {
   daysOfWeek: 'Jours de la semaine',
   previousWeek: 'Semaine précédente',
   nextWeek: 'Semaine suivante',
-  teammate: 'Collègue',
   followUp: 'Relance',
   declined: 'Refusé',
   empty: {

@@ -5,7 +5,6 @@ export const chats: Translation<typeof english> = {
   chat: 'Chat',
   messages: 'Messages',
   visitor: 'Visiteur',
-  teammate: 'Agent',
   withTeammate: 'Avec {{name}}',
   status: { waiting: 'En attente', bot: 'Bot', mine: 'À moi', taken: 'Pris en charge', closed: 'Clos' },
   kinds: { photo: 'Photo', file: 'Fichier', product: 'Fiche produit', poll: 'Sondage' },

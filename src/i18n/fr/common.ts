@@ -23,6 +23,8 @@ export const common: Translation<typeof english> = {
   },
   tabs: { calls: 'Appels', chats: 'Chats', leads: 'Prospects', customers: 'Clients', more: 'Plus' },
   you: 'Vous',
+  teammate: 'Collègue',
+  noMailApp: 'Aucune application de messagerie n’est configurée sur cet appareil.',
   unassigned: 'Non attribué',
   copied: 'Copié',
   roles: { agent: 'Agent', manager: 'Responsable', admin: 'Administrateur' },

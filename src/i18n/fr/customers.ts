@@ -31,7 +31,6 @@ export const customers: Translation<typeof english> = {
     callNumber: 'Appeler le {{number}}',
     write: 'Écrire',
     writeTo: 'Écrire à {{address}}',
-    noMailApp: 'Aucune application de messagerie n’est configurée sur cet appareil.',
     copy: 'Copier les coordonnées',
     schedule: 'Planifier un événement',
     ownedBy: 'Suivi par {{name}}',

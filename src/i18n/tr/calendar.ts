@@ -14,7 +14,6 @@ export const calendar: Translation<typeof english> = {
   daysOfWeek: 'Haftanın günleri',
   previousWeek: 'Önceki hafta',
   nextWeek: 'Sonraki hafta',
-  teammate: 'Ekip arkadaşı',
   followUp: 'Takip',
   declined: 'Reddedildi',
   empty: {

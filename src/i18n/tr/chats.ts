@@ -5,7 +5,6 @@ export const chats: Translation<typeof english> = {
   chat: 'Sohbet',
   messages: 'Mesajlar',
   visitor: 'Ziyaretçi',
-  teammate: 'Temsilci',
   withTeammate: '{{name}} ilgileniyor',
   status: { waiting: 'Bekliyor', bot: 'Bot', mine: 'Bende', taken: 'Devralındı', closed: 'Kapalı' },
   kinds: { photo: 'Fotoğraf', file: 'Dosya', product: 'Ürün kartı', poll: 'Anket' },

@@ -23,6 +23,8 @@ export const common: Translation<typeof english> = {
   },
   tabs: { calls: 'Çağrılar', chats: 'Sohbetler', leads: 'Adaylar', customers: 'Müşteriler', more: 'Diğer' },
   you: 'Siz',
+  teammate: 'Ekip arkadaşı',
+  noMailApp: 'Bu cihazda kurulu bir e-posta uygulaması yok.',
   unassigned: 'Atanmadı',
   copied: 'Kopyalandı',
   roles: { agent: 'Temsilci', manager: 'Yönetici', admin: 'Sistem yöneticisi' },

@@ -30,7 +30,6 @@ export const customers: Translation<typeof english> = {
     callNumber: 'Ara: {{number}}',
     write: 'E-posta gönder',
     writeTo: 'E-posta gönder: {{address}}',
-    noMailApp: 'Bu cihazda kurulu bir e-posta uygulaması yok.',
     copy: 'İletişim bilgilerini kopyala',
     schedule: 'Etkinlik planla',
     ownedBy: 'Sorumlu: {{name}}',

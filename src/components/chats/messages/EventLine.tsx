@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { describeChatEvent } from '@/chats/describeChatEvent';
-import { useTeammateName } from '@/chats/useTeammateName';
 import type { ChatEvent } from '@/domain/chats/message';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useDepartment } from '@/session/directory';
+import { useUserName } from '@/session/useUserName';
 import type { IconName } from '../../Icon';
 import { ThreadLine } from '../../thread/ThreadLine';
 
@@ -22,8 +22,8 @@ const ICON_BY_TYPE: Record<ChatEvent['type'], IconName> = {
 export function EventLine({ event, actorId, sentAt }: { event: ChatEvent; actorId: string | null; sentAt: number }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const actor = useTeammateName(actorId);
-  const owner = useTeammateName(event.userId);
+  const actor = useUserName(actorId);
+  const owner = useUserName(event.userId);
   const departmentName = useDepartment(event.type === 'moved' ? event.departmentId : null)?.name ?? '…';
   const text = describeChatEvent(t, event.type, { actor: actorId ? actor : null, owner, departmentName });
   return <ThreadLine icon={ICON_BY_TYPE[event.type]} text={`${text} · ${formatTime(sentAt)}`} />;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { ChatThreadItem } from '@/chats/chatThread';
 import { getSendFailure } from '@/chats/sendFailure';
 import { discardFailedMessages, retryFailedMessages } from '@/chats/useChatThread';
-import { useTeammateName } from '@/chats/useTeammateName';
 import { getFirstName } from '@/domain/text';
+import { useUserName } from '@/session/useUserName';
 import { GroupCaption } from '../../thread/GroupCaption';
 import { SendFailure } from '../../thread/SendFailure';
 import { TextBubble } from '../../thread/TextBubble';
@@ -41,7 +41,7 @@ function MessageBubble({ message, delivery, localUri, startsGroup }: MessageRowP
 function GroupFooter({ message, delivery, errorCode, visitorName, isOwner }: MessageRowProps) {
   const { t } = useTranslation();
   const { chatId, sender, sentAt, kind } = message;
-  const agent = useTeammateName(message.agentId);
+  const agent = useUserName(message.agentId);
 
   if (delivery === 'failed') {
     const failure = getSendFailure({ kind, errorCode, isOwner });
@@ -57,9 +57,14 @@ function GroupFooter({ message, delivery, errorCode, visitorName, isOwner }: Mes
     return <GroupCaption authorName={getFirstName(visitorName)} sentAt={sentAt} isOutgoing={false} />;
   if (sender === 'bot')
     return <GroupCaption authorName={t('chats.status.bot')} sentAt={sentAt} isOutgoing isAutomated />;
-  if (agent.isViewer)
-    return <GroupCaption authorName={t('common.you')} sentAt={sentAt} isOutgoing delivery={delivery} />;
-  return <GroupCaption authorName={getFirstName(agent.name)} sentAt={sentAt} isOutgoing />;
+  return (
+    <GroupCaption
+      authorName={agent.shortLabel}
+      sentAt={sentAt}
+      isOutgoing
+      delivery={agent.isViewer ? delivery : undefined}
+    />
+  );
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
