@@ -1,6 +1,7 @@
 import { CALL_RENEWAL_INTERVAL_MS, renewCallAction } from '@/domain/calls/actions';
 import { callSchema, type Call } from '@/domain/calls/call';
 import { getCallView } from '@/domain/calls/callView';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import type { SipParty } from '@/services/sip/sipClient';
@@ -9,7 +10,7 @@ import { callAction } from '@/sync/callAction';
 import { watchDocument } from '@/sync/watchDocument';
 import { dispatchCallEvent } from './dispatchCallEvent';
 import { listOpenLegs } from './machine/liveCall';
-import { combineCleanups, observePhone } from './observePhone';
+import { observePhone } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 
 function identifyParty(callLog: Call): Partial<SipParty> {

@@ -1,4 +1,5 @@
 import { Keyboard } from 'react-native';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import type { SystemCall } from '@/services/phone';
@@ -6,7 +7,7 @@ import { getServices } from '@/services/services';
 import { describeParty } from './describeParty';
 import { dispatchCallEvent } from './dispatchCallEvent';
 import { getAudioMode, isDialing, isLineBusy, type Leg, type LiveCall } from './machine/liveCall';
-import { combineCleanups, observePhone } from './observePhone';
+import { observePhone } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 
 function getSystemPhase(leg: Leg): SystemCall['phase'] {

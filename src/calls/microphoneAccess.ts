@@ -1,4 +1,5 @@
 import { translate } from '@/i18n/i18n';
+import { combineCleanups } from '@/lib/combineCleanups';
 import { requestConfirmation } from '@/lib/dialog';
 import { watchForeground } from '@/lib/watchForeground';
 import type { Unsubscribe } from '@/services/backend';
@@ -6,7 +7,7 @@ import { reportUnexpectedError } from '@/services/errorReporting';
 import type { MicrophonePermission } from '@/services/phone';
 import { getServices } from '@/services/services';
 import { updateOwnUser } from '@/session/profile';
-import { combineCleanups, observePhone } from './observePhone';
+import { observePhone } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 
 async function refreshPermission(): Promise<MicrophonePermission> {

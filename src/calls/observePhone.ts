@@ -1,11 +1,8 @@
 import { isEqual } from 'es-toolkit';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { getSession, useSessionStore, type Session } from '@/session/sessionStore';
 import { usePhoneStore, type PhoneState } from './phoneStore';
-
-export function combineCleanups(...cleanups: (Unsubscribe | undefined)[]): Unsubscribe {
-  return () => cleanups.forEach((cleanUp) => cleanUp?.());
-}
 
 /**
  * An effect outside React, which keeps running while Android shows no screen. `runEffect` is called now and whenever

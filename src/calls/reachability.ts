@@ -1,9 +1,10 @@
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
 import { setPresenceSuspended } from '@/session/heartbeat';
 import { isLineBusy } from './machine/liveCall';
-import { combineCleanups, observePhone } from './observePhone';
+import { observePhone } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 
 /** Keeps the app reachable while the agent is on shift, and takes them out of routing when the OS is about to suspend it. */

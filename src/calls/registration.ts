@@ -1,5 +1,6 @@
 import { extensionSchema, type ExtensionStatus } from '@/domain/directory/extension';
 import { getSipAccountAction } from '@/domain/linking/actions';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -12,7 +13,7 @@ import { watchDocument } from '@/sync/watchDocument';
 import { parseDialTarget } from './dialTarget';
 import { dispatchCallEvent } from './dispatchCallEvent';
 import { isLineBusy } from './machine/liveCall';
-import { combineCleanups, observePhone } from './observePhone';
+import { observePhone } from './observePhone';
 import { usePhoneStore, type Registration } from './phoneStore';
 
 const ACCOUNT_RETRY_DELAY_MS = 3_000;

@@ -1,8 +1,8 @@
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { startCallLogSync } from './callLogSync';
 import { startDeviceSync } from './deviceSync';
 import { startMicrophoneSync } from './microphoneAccess';
-import { combineCleanups } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 import { startReachability } from './reachability';
 import { startExtensionStatusSync, startRegistration } from './registration';

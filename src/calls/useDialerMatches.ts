@@ -1,9 +1,9 @@
 import { useCustomerSearch } from '@/customers/useCustomerSearch';
+import { queryUsersByExtensionRange } from '@/domain/directory/queries';
 import { matchesSearchFields } from '@/domain/search';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveList } from '@/sync/useLiveList';
-import { queryUsersByExtensionRange } from './queries';
 
 const MAX_EXTENSION_LENGTH = 6;
 const MAX_CUSTOMER_COUNT = 6;

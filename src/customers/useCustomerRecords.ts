@@ -4,8 +4,6 @@ import { customerSchema, type Customer } from '@/domain/customers/customer';
 import type { Proposal } from '@/domain/customers/proposal';
 import { queryActivities, queryProposals } from '@/domain/customers/queries';
 import type { BoundQuery, Entity } from '@/domain/query';
-import { splitDocumentPath } from '@/sync/documentPath';
-import { useEditQueueStore } from '@/sync/editQueue';
 import { useEditedRecord } from '@/sync/useEditedRecord';
 import type { LiveDocument } from '@/sync/useLiveDocument';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
@@ -41,12 +39,4 @@ export function useProposals(customerId: string): LiveList<Proposal> {
 
 export function useActivities(customerId: string): LiveList<Activity> {
   return filterByCustomer(useRecordsNewestFirst(queryActivities({ customerId }), 'at'), customerId);
-}
-
-/** Returns the customer with the oldest refused edit, who may be deleted or far from the loaded page. */
-export function useConflictedCustomerId(): string | null {
-  return useEditQueueStore(({ edits }) => {
-    const edit = edits.find(({ conflict, subjectPath }) => conflict && subjectPath.startsWith('customers/'));
-    return edit ? splitDocumentPath(edit.subjectPath).id : null;
-  });
 }

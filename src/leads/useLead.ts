@@ -1,15 +1,12 @@
-import { orderBy, uniq } from 'es-toolkit';
-import { useShallow } from 'zustand/react/shallow';
+import { orderBy } from 'es-toolkit';
 import { getLeadPath, leadSchema } from '@/domain/leads/lead';
 import { noteSchema, type Note } from '@/domain/leads/note';
 import { queryLeadNotes } from '@/domain/leads/queries';
 import { canEditLead } from '@/domain/leads/workflow';
 import { useAccess } from '@/session/sessionStore';
-import { splitDocumentPath } from '@/sync/documentPath';
-import { useEditQueueStore } from '@/sync/editQueue';
 import { useEditedRecord } from '@/sync/useEditedRecord';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
-import { useEditedItems, useUnsentEdits } from '@/sync/useQueuedEdits';
+import { useConflictedIds, useEditedItems, useUnsentEdits } from '@/sync/useQueuedEdits';
 
 /** Returns the live lead with its queued edits. During a conflict it is the server's version, and is not editable. */
 export function useLead(leadId: string) {
@@ -37,10 +34,5 @@ export function useLeadNotes(leadId: string): LiveList<Note> {
 }
 
 export function useConflictedLeadIds(): string[] {
-  return useEditQueueStore(
-    useShallow(({ edits }) => {
-      const subjects = edits.filter((edit) => edit.conflict).map((edit) => splitDocumentPath(edit.subjectPath));
-      return uniq(subjects.filter(({ collectionPath }) => collectionPath === 'leads').map(({ id }) => id));
-    }),
-  );
+  return useConflictedIds('leads');
 }

@@ -2,6 +2,7 @@ import { isEqual, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { acceptsAlertType, NOTIFICATION_RETENTION_MS, type Notification } from '@/domain/notifications/notification';
 import { getNow } from '@/lib/clock';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -87,8 +88,7 @@ export function startLocalReminders(): Unsubscribe {
     scheduleReminders(reminders).catch(reportUnexpectedError);
   }
 
-  const subscriptions = [useUpcomingStore, usePermissionStore, useSessionStore].map((store) =>
-    store.subscribe(updateSchedule),
+  return combineCleanups(
+    ...[useUpcomingStore, usePermissionStore, useSessionStore].map((store) => store.subscribe(updateSchedule)),
   );
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
+import { combineCleanups } from '@/lib/combineCleanups';
 import { watchForeground } from '@/lib/watchForeground';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
@@ -58,15 +59,12 @@ function startForegroundRefresh(): Unsubscribe {
 
 export function startNotifications(): Unsubscribe {
   const { push } = getServices();
-  const cleanups = [
+  return combineCleanups(
     startChannelNaming(),
     startLocalReminders(),
     startForegroundRefresh(),
     startReceiving(),
     push.onTap(handleAlertTap),
-  ];
-  return () => {
-    cleanups.forEach((cleanUp) => cleanUp());
-    push.tray.removeAllAlerts().catch(reportUnexpectedError);
-  };
+    () => push.tray.removeAllAlerts().catch(reportUnexpectedError),
+  );
 }

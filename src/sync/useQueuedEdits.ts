@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
@@ -36,4 +37,14 @@ export function useSyncState(path: string): SyncState | null {
   const edits = useUnsentEdits(path);
   if (edits.length === 0) return null;
   return edits.some((edit) => edit.conflict) ? 'conflict' : 'pending';
+}
+
+/** Returns the ids of the collection's documents that are the subject of a refused edit, oldest edit first. */
+export function useConflictedIds(collectionPath: string): string[] {
+  return useEditQueueStore(
+    useShallow(({ edits }) => {
+      const subjects = edits.filter((edit) => edit.conflict).map((edit) => splitDocumentPath(edit.subjectPath));
+      return uniq(subjects.filter((subject) => subject.collectionPath === collectionPath).map(({ id }) => id));
+    }),
+  );
 }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { SnapshotListener, Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -48,8 +49,7 @@ export function watchDocuments<Item>(
   }
 
   if (ids.length === 0) onItems([]);
-  const unsubscribes = ids.map((id) =>
-    watchDocument(`${collectionPath}/${id}`, schema, (item) => handleItem(id, item), onError),
+  return combineCleanups(
+    ...ids.map((id) => watchDocument(`${collectionPath}/${id}`, schema, (item) => handleItem(id, item), onError)),
   );
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { queryUsersByExtensionRange } from '@/calls/queries';
-import { queryUsers } from '@/domain/directory/queries';
+import { queryUsers, queryUsersByExtensionRange } from '@/domain/directory/queries';
 import { userSchema, type User } from '@/domain/directory/user';
 import { queryUsersByToken } from '@/domain/team/queries';
 import { useAccess } from '@/session/sessionStore';

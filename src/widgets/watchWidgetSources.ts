@@ -2,6 +2,7 @@ import { userSchema, type User } from '@/domain/directory/user';
 import { queryLatestTraffic } from '@/domain/traffic/queries';
 import type { TrafficSnapshot } from '@/domain/traffic/trafficSnapshot';
 import { WIDGET_SNAPSHOTS_PATH, widgetSnapshotSchema, type WidgetSnapshot } from '@/domain/widgets/widgetSnapshot';
+import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { watchDocuments } from '@/sync/watchDocument';
 import { watchList } from '@/sync/watchList';
@@ -25,12 +26,11 @@ export function watchWidgetSources(
     if (favorites && snapshots && trafficSnapshots) onChange({ favorites, snapshots, trafficSnapshots });
   }
 
-  const unsubscribes = [
+  return combineCleanups(
     watchDocuments('users', favoriteIds, userSchema, (favorites) => updateSources({ favorites })),
     watchDocuments(WIDGET_SNAPSHOTS_PATH, departmentIds, widgetSnapshotSchema, (snapshots) =>
       updateSources({ snapshots }),
     ),
     watchList(queryLatestTraffic({}), ({ items }) => updateSources({ trafficSnapshots: items })).unsubscribe,
-  ];
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+  );
 }

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import { departmentSchema } from '@/domain/directory/department';
 import { queryDepartmentMembers } from '@/domain/directory/queries';
-import { userSchema } from '@/domain/directory/user';
 import { getThreadPath, teamThreadSchema, type TeamMessage, type TeamThread } from '@/domain/team/thread';
 import { toPreview } from '@/domain/text';
 import { firestore, getDocumentRef, readAllPages, readDocument } from '../core/firestore';
+import { readUser } from '../core/users';
 import { notifyUser, type Alert } from '../notifications/notify';
 import { recountUnread } from './recountUnread';
 
@@ -28,7 +28,7 @@ async function listMemberIds(companyId: string, { departmentId, memberIds }: Tea
 
 async function buildAlert(companyId: string, { departmentId }: TeamThread, message: TeamMessage): Promise<Alert> {
   const [author, department] = await Promise.all([
-    readDocument(getDocumentRef(companyId, `users/${message.authorId}`), userSchema),
+    readUser(companyId, message.authorId),
     departmentId ? readDocument(getDocumentRef(companyId, `departments/${departmentId}`), departmentSchema) : null,
   ]);
   return {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatTimeRange } from '@/calendar/formatTimeRange';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import { eventSchema, getEventPath, type CalendarEvent } from '@/domain/calendar/event';
 import { useFormatters } from '@/i18n/useFormatters';
+import { openCustomer } from '@/navigation/recordRoutes';
 import { useUserName } from '@/session/useUserName';
 import { useEditedRecord } from '@/sync/useEditedRecord';
 import { useUnsentEdits } from '@/sync/useQueuedEdits';
@@ -47,7 +47,7 @@ function EventFacts({ event }: { event: CalendarEvent }) {
             hasChevron
             onPress={() => {
               closeSheet();
-              router.navigate(`/customer/${encodeURIComponent(customer.id)}`);
+              openCustomer(customer.id);
             }}
           />
         )}

@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CalendarItem } from '@/calendar/calendarItem';
@@ -8,6 +7,7 @@ import { getEventPath } from '@/domain/calendar/event';
 import { customerSchema } from '@/domain/customers/customer';
 import { getLeadPath } from '@/domain/leads/lead';
 import { useFormatters } from '@/i18n/useFormatters';
+import { openLead } from '@/navigation/recordRoutes';
 import { useUserName } from '@/session/useUserName';
 import { useDocumentOnce } from '@/sync/useLiveDocument';
 import { useSyncState } from '@/sync/useQueuedEdits';
@@ -72,7 +72,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
         { paddingHorizontal: isDetailed ? 5 : 1 },
         isFollowUp ? { borderColor: color } : { backgroundColor: tint },
       ]}
-      onPress={() => (isFollowUp ? router.navigate(`/lead/${encodeURIComponent(item.id)}`) : showEventSheet(item))}
+      onPress={() => (isFollowUp ? openLead(item.id) : showEventSheet(item))}
     >
       <Text
         variant="caption"

@@ -7,6 +7,7 @@ import type { CustomerFormParams } from '@/customers/formParams';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import type { Customer, CustomerContact } from '@/domain/customers/customer';
 import { canEditRecord } from '@/domain/customers/record';
+import { getRecordHref } from '@/navigation/recordRoutes';
 import { RecordLoader, type FormTarget } from '../screen/RecordLoader';
 import { CustomerFields } from './CustomerFields';
 import { RecordFormScreen } from './RecordFormScreen';
@@ -19,7 +20,7 @@ function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { pref
       original={original}
       form={form}
       onSave={(contact) => saveCustomer(id, original, contact)}
-      onSaved={original ? undefined : () => router.replace(`/customer/${id}`)}
+      onSaved={original ? undefined : () => router.replace(getRecordHref('customer', id))}
     >
       <CustomerFields form={form} customerId={id} />
     </RecordFormScreen>

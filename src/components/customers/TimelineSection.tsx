@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useActivities } from '@/customers/useCustomerRecords';
 import { canEditActivity, type Activity } from '@/domain/customers/activity';
 import { useFormatters } from '@/i18n/useFormatters';
+import { getRecordHref } from '@/navigation/recordRoutes';
 import { useAccess } from '@/session/sessionStore';
 import { useUserName } from '@/session/useUserName';
 import { useSyncState } from '@/sync/useQueuedEdits';
@@ -19,7 +20,7 @@ import { RecordSection } from './RecordSection';
 
 function getActivityHref(activity: Activity, userId: string): Href | null {
   const { id, customerId, callId } = activity;
-  if (callId) return `/call/${encodeURIComponent(callId)}`;
+  if (callId) return getRecordHref('call', callId);
   return canEditActivity(activity, userId) ? { pathname: '/activity-form', params: { id, customerId } } : null;
 }
 

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { callBackCountSchema } from '@/domain/calls/callBack';
 import { queryCallBacks } from '@/domain/calls/queries';
@@ -11,6 +11,7 @@ import { leadSchema } from '@/domain/leads/lead';
 import { getLeadCountsPath, leadCountsSchema } from '@/domain/leads/leadCounts';
 import type { BoundQuery, Entity } from '@/domain/query';
 import { queryUntouchedLeads } from '@/leads/queries';
+import { openCall, openChat } from '@/navigation/recordRoutes';
 import { useAccess } from '@/session/sessionStore';
 import { useIsOffline } from '@/sync/connectivity';
 import { useLiveDocument } from '@/sync/useLiveDocument';
@@ -20,7 +21,6 @@ import { usePresenceTime } from '@/team/usePresence';
 import { CallBackRow } from '../calls/CallBackRow';
 import { showChatAssigneePicker } from '../chats/chatActions';
 import { ChatRow } from '../chats/ChatRow';
-import { openChat } from '../chats/openChat';
 import { IconButton } from '../IconButton';
 import { showReassignPicker } from '../leads/leadMenus';
 import { LeadRow } from '../leads/LeadRow';
@@ -35,10 +35,6 @@ const PRESENCE_ORDER: Presence[] = ['available', 'on_call', 'break', 'offline', 
 
 function useFocusedList<Item extends Entity>(query: BoundQuery<Item>): LiveList<Item> {
   return useLiveList(query, { isPaused: !useIsFocused() });
-}
-
-function openCall(callId: string): void {
-  router.navigate(`/call/${encodeURIComponent(callId)}`);
 }
 
 function ReassignButton({ name, onPress }: { name: string; onPress(): void }) {

@@ -11,6 +11,7 @@ import { useLead } from '@/leads/useLead';
 import { useMatchingCustomers } from '@/leads/useMatchingCustomers';
 import { triggerHaptic } from '@/lib/haptics';
 import { showErrorToast } from '@/lib/toast';
+import { getRecordHref } from '@/navigation/recordRoutes';
 import { callAction } from '@/sync/callAction';
 import { Avatar } from '../Avatar';
 import { CardList, CardRow } from '../Card';
@@ -31,7 +32,7 @@ function ConversionForm({ lead, matchingCustomers }: { lead: Lead; matchingCusto
     try {
       const { customerId } = await callAction(convertLeadAction, { leadId: lead.id, target });
       triggerHaptic('success');
-      router.replace(`/customer/${encodeURIComponent(customerId)}`);
+      router.replace(getRecordHref('customer', customerId));
     } catch (error) {
       setIsConverting(false);
       showErrorToast(error);

@@ -5,6 +5,7 @@ import type { Lead } from '@/domain/leads/lead';
 import { canReopenLead } from '@/domain/leads/workflow';
 import { callLead, reopenLead } from '@/leads/leadCommands';
 import { showToast } from '@/lib/toast';
+import { openCustomer } from '@/navigation/recordRoutes';
 import { useAccess } from '@/session/sessionStore';
 import { isOffline } from '@/sync/connectivity';
 import { useLiveDocument } from '@/sync/useLiveDocument';
@@ -34,7 +35,7 @@ export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: bool
           icon="person-outline"
           label={t('leads.convert.openCustomer')}
           style={BUTTON_STYLE}
-          onPress={() => router.navigate(`/customer/${encodeURIComponent(customerId)}`)}
+          onPress={() => openCustomer(customerId)}
         />
       ) : null}
       {!customerId && isEditable && (

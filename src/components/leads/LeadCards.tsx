@@ -9,6 +9,7 @@ import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useFormatters } from '@/i18n/useFormatters';
 import { callLead } from '@/leads/leadCommands';
 import { composeMail } from '@/lib/composeMail';
+import { getRecordHref, openCall, openChat } from '@/navigation/recordRoutes';
 import { useUserName } from '@/session/useUserName';
 import { useDocumentOnce, useLiveDocument } from '@/sync/useLiveDocument';
 import { SPACE } from '@/theme/metrics';
@@ -31,7 +32,7 @@ export function DuplicateBanner({ firstLeadId }: { firstLeadId: string }) {
       message={firstLead ? `${firstLead.name} · ${formatRowTime(firstLead.createdAt)} · ${assignment}` : undefined}
       action={{
         label: t('leads.duplicate.open'),
-        onPress: () => router.push(`/lead/${encodeURIComponent(firstLeadId)}`),
+        onPress: () => router.push(getRecordHref('lead', firstLeadId)),
       }}
     />
   );
@@ -89,7 +90,7 @@ function LastCallRow({ call }: { call: LeadCall }) {
       title={t('leads.call.last', { outcome: t(`leads.call.outcomes.${call.outcome}`) })}
       subtitle={`${formatDayTime(call.startedAt)} · ${agentName}`}
       hasChevron={callLog !== null}
-      onPress={callLog ? () => router.navigate(`/call/${encodeURIComponent(callLog.id)}`) : undefined}
+      onPress={callLog ? () => openCall(callLog.id) : undefined}
     />
   );
 }
@@ -109,7 +110,7 @@ export function ActivityCard({ lead, isEditable }: { lead: Lead; isEditable: boo
         title={t('leads.detail.openChat')}
         subtitle={t('leads.detail.openChatHint')}
         hasChevron
-        onPress={() => router.navigate(`/chat/${encodeURIComponent(chatId)}`)}
+        onPress={() => openChat(chatId)}
       />
     ),
   ]);

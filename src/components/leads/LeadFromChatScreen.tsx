@@ -10,6 +10,7 @@ import { createLeadFromChatAction } from '@/domain/leads/actions';
 import { queryChatLeads } from '@/domain/leads/queries';
 import { createChatLeadSchema, prefillChatLead, type ChatLeadValues } from '@/leads/chatLeadForm';
 import { showErrorToast } from '@/lib/toast';
+import { getRecordHref } from '@/navigation/recordRoutes';
 import { createId } from '@/services/ids';
 import { useCompany } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
@@ -37,7 +38,7 @@ function ChatLeadForm({ chat, messages }: { chat: Chat; messages: ChatMessage[] 
   async function createLead(values: ChatLeadValues): Promise<void> {
     try {
       await callAction(createLeadFromChatAction, { ...values, leadId, chatId: chat.id });
-      router.replace(`/lead/${leadId}`);
+      router.replace(getRecordHref('lead', leadId));
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '@/domain/leads/lead';
 import { useFormatters } from '@/i18n/useFormatters';
+import { openLead } from '@/navigation/recordRoutes';
 import { CardList, CardRow } from '../Card';
 import { IconTile } from '../Indicators';
 import { Section } from '../SectionHeader';
-import { openLead } from './LeadRow';
 import { LeadStatusTag } from './LeadStatusTag';
 
 /** A section of another record's screen that links to `leads`. Renders nothing for none. */

@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLeadPath, type Lead } from '@/domain/leads/lead';
 import { toPreview } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { callLead } from '@/leads/leadCommands';
+import { openLead } from '@/navigation/recordRoutes';
 import { useUserName } from '@/session/useUserName';
 import { useSyncState } from '@/sync/useQueuedEdits';
 import { SPACE } from '@/theme/metrics';
@@ -18,10 +18,6 @@ import { SwipeActions } from '../SwipeActions';
 import { SyncMarker } from '../sync/SyncMarker';
 import { Text } from '../Text';
 import { LeadStatusTag } from './LeadStatusTag';
-
-export function openLead(leadId: string): void {
-  router.navigate(`/lead/${encodeURIComponent(leadId)}`);
-}
 
 interface LeadRowProps {
   lead: Lead;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { openCustomerForm, openDuringCall } from '@/calls/callControls';
 import { describeParty } from '@/calls/describeParty';
 import type { CallParty } from '@/calls/useCallParty';
+import { getRecordHref } from '@/navigation/recordRoutes';
 import { SPACE } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
@@ -18,14 +19,14 @@ import { showNoteSheet } from './noteSheet';
 import { PartyNumber } from './PartyIdentity';
 import { useCallLayout } from './useCallLayout';
 
-function getRecordHref({ customerId, leadId }: CallParty): Href | null {
-  if (customerId) return `/customer/${customerId}`;
-  return leadId ? `/lead/${leadId}` : null;
+function getPartyHref({ customerId, leadId }: CallParty): Href | null {
+  if (customerId) return getRecordHref('customer', customerId);
+  return leadId ? getRecordHref('lead', leadId) : null;
 }
 
 function PartyHeader({ party }: { party: CallParty }) {
   const { t } = useTranslation();
-  const href = getRecordHref(party);
+  const href = getPartyHref(party);
   const subtitle = party.contact?.kind === 'lead' ? t('phone.lead') : party.contact?.companyName;
   const content = (
     <>
@@ -65,7 +66,7 @@ export function PartyCard({ party }: { party: CallParty }) {
       {party.contact?.openProposals.slice(0, maxProposalCount).map((proposal) => (
         <ProposalRow key={proposal.id} proposal={proposal} />
       ))}
-      {getRecordHref(party) !== null && (
+      {getPartyHref(party) !== null && (
         <Button
           variant="plain"
           icon="create-outline"

@@ -1,26 +1,21 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useChatSearch } from '@/chats/useChatSearch';
 import { useCustomerSearch } from '@/customers/useCustomerSearch';
 import { getPresence } from '@/domain/directory/presence';
 import { useLeadSearch } from '@/leads/useLeadSearch';
+import { openChat, openCustomer } from '@/navigation/recordRoutes';
 import { combineLoadStates } from '@/sync/combineLoadStates';
 import { useIsOffline } from '@/sync/connectivity';
 import { useMemberSearch } from '@/team/useMembers';
 import { usePresenceTime } from '@/team/usePresence';
 import { GUTTER } from '@/theme/metrics';
 import { ChatRow } from '../chats/ChatRow';
-import { openChat } from '../chats/openChat';
 import { CustomerRow } from '../customers/CustomerRow';
 import { LeadRow } from '../leads/LeadRow';
 import { ListSection } from '../ListSection';
 import { LoadStateView, StateMessage } from '../States';
 import { MemberRow } from '../team/MemberRow';
 import { Text } from '../Text';
-
-function openCustomer(customerId: string): void {
-  router.navigate(`/customer/${encodeURIComponent(customerId)}`);
-}
 
 export function SearchResults({ searchText }: { searchText: string }) {
   const { t } = useTranslation();

@@ -47,3 +47,11 @@ export const queryStaleHeartbeats = defineQuery({
   pageSize: 500,
   isCollectionGroup: true,
 });
+
+export const queryUsersByExtensionRange = defineQuery({
+  path: 'users',
+  schema: userSchema,
+  parameters: { first: ['extensionNumber', '>='], last: ['extensionNumber', '<='] },
+  orderBy: [['extensionNumber', 'asc']],
+  pageSize: 6,
+});

@@ -1,0 +1,4 @@
+/** Returns one cleanup that runs `cleanups` in order. */
+export function combineCleanups(...cleanups: ((() => void) | undefined)[]): () => void {
+  return () => cleanups.forEach((cleanUp) => cleanUp?.());
+}
