@@ -29,12 +29,16 @@ export interface SearchResult<Item> extends LiveList<Item> {
 export function useTokenSearch<Item extends Entity>(
   searchText: string,
   { collectionPath, schema, createQuery, getSearchFields }: SearchSource<Item>,
+  { isPaused = false } = {},
 ): SearchResult<Item> {
   const isOffline = useIsOffline();
   const token = selectSearchToken(searchText);
   const debouncedToken = useDebouncedValue(token);
   const isSearching = token !== null;
-  const list = useLiveList(debouncedToken && !isOffline ? createQuery(debouncedToken) : null, { isMirrored: false });
+  const list = useLiveList(debouncedToken && !isOffline ? createQuery(debouncedToken) : null, {
+    isMirrored: false,
+    isPaused,
+  });
 
   // The previous token's candidates stay while the next ones load, so typing narrows the list without a blank frame.
   const [loadedItems, setLoadedItems] = useState(list.items);

@@ -29,7 +29,7 @@ function useTeammatesOf(users: LiveList<User>): LiveList<User> {
 
 /** Finds teammates by name or extension. Pass the text as typed: the query is debounced. */
 export function useMemberSearch(searchText: string): LiveList<User> {
-  return useTeammatesOf(useTokenSearch(useIsFocused() ? searchText : '', MEMBER_SOURCE));
+  return useTeammatesOf(useTokenSearch(searchText, MEMBER_SOURCE, { isPaused: !useIsFocused() }));
 }
 
 /** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is focused. */
