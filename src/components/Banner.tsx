@@ -9,6 +9,9 @@ import { Icon, type IconName } from './Icon';
 import { Pill } from './Pill';
 import { Text } from './Text';
 
+/** An action that would leave the icon and the text less than this width moves below them. */
+const MIN_MESSAGE_WIDTH = 190;
+
 interface BannerProps {
   icon: IconName;
   color?: ColorName;
@@ -28,20 +31,22 @@ export function Banner({ icon, color = 'warning', title, message, action, style,
         style,
       ]}
     >
-      <Row gap={SPACE.md}>
-        <Icon name={icon} color={color} />
-        <Column fill role="alert" aria-live="polite">
-          <Text weight="semibold" color={color}>
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="label" weight="regular">
-              {message}
+      <Row justify="flex-end" style={{ flexWrap: 'wrap', columnGap: SPACE.md }}>
+        <Row gap={SPACE.md} style={{ flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH }}>
+          <Icon name={icon} color={color} />
+          <Column fill role="alert" aria-live="polite">
+            <Text weight="semibold" color={color}>
+              {title}
             </Text>
-          ) : null}
-        </Column>
+            {message ? (
+              <Text variant="label" weight="regular">
+                {message}
+              </Text>
+            ) : null}
+          </Column>
+        </Row>
         {action && (
-          <Pill label={action.label} onPress={action.onPress} style={{ maxWidth: '45%' }}>
+          <Pill label={action.label} onPress={action.onPress} style={{ maxWidth: '100%' }}>
             <Text variant="label" color="text" align="center" numberOfLines={2}>
               {action.label}
             </Text>
