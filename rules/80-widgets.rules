@@ -1,5 +1,0 @@
-      // Widgets
-
-      match /widgetSnapshots/{departmentId} {
-        allow get: if isInDepartment(departmentId);
-      }
