@@ -31,7 +31,7 @@ export function listTeammates(tenant: Tenant): Teammate[] {
   return [...tenant.endpointsByExtension.values()].filter((endpoint) => endpoint instanceof Teammate);
 }
 
-export function findTeammate(tenant: Tenant, userId: string): Teammate | undefined {
+function findTeammate(tenant: Tenant, userId: string): Teammate | undefined {
   return listTeammates(tenant).find(({ extension }) => extension.userId === userId);
 }
 

@@ -19,7 +19,7 @@ export interface CalendarView {
   dayTime: number;
 }
 
-export type GridBlock = Block<CalendarItem & DaySpan>;
+type GridBlock = Block<CalendarItem & DaySpan>;
 
 export interface GridColumn {
   key: string;

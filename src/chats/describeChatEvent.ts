@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ChatEvent } from '@/domain/chats/message';
 
-export interface EventParty {
+interface EventParty {
   name: string;
   isViewer: boolean;
 }

@@ -4,9 +4,9 @@ import type { TimeValue } from './timeValue';
 type ListOperator = 'in' | 'array-contains-any';
 export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'array-contains' | ListOperator;
 type Scalar = string | number | boolean | null | TimeValue;
-export type FilterValue = Scalar | readonly Scalar[];
+type FilterValue = Scalar | readonly Scalar[];
 export type Filter = readonly [field: string, operator: FilterOperator, value: FilterValue];
-export type Ordering = readonly [field: string, direction: 'asc' | 'desc'];
+type Ordering = readonly [field: string, direction: 'asc' | 'desc'];
 type ParameterFilters = Record<string, readonly [field: string, operator: FilterOperator]>;
 
 export interface Entity {

@@ -37,7 +37,7 @@ export interface NotificationTray {
   onTap(listener: (subjectPath: string) => void): Unsubscribe;
 }
 
-export type PushRecipient = Pick<Access, 'companyId' | 'userId'>;
+type PushRecipient = Pick<Access, 'companyId' | 'userId'>;
 
 /** The recipient's uncleared notifications, newest first. */
 export interface PushMessage {

@@ -10,7 +10,7 @@ export interface WidgetFrame {
   notice: string;
 }
 
-export interface WidgetStatus {
+interface WidgetStatus {
   text: string;
   color: ColorName;
 }

@@ -16,7 +16,7 @@ import { useSessionStore } from './sessionStore';
 
 export type LinkFailure = LinkRefusal | 'malformed' | 'unreachable';
 
-export type LinkState =
+type LinkState =
   | { step: 'entry'; isBusy: boolean; failure: LinkFailure | null }
   | {
       step: 'confirmation';

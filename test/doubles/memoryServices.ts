@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { AppError } from '@/domain/errors';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const entries = new Map<string, string>();
   const storage = {
     entries,
@@ -18,7 +18,7 @@ export function createMemoryStorage() {
 }
 
 /** A database that supports only transactions, with switchable faults. `commits` lists every write that it applied. */
-export function createMemoryDatabase() {
+function createMemoryDatabase() {
   const database = {
     documents: new Map<string, object>(),
     commits: [],

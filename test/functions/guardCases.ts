@@ -29,7 +29,7 @@ export const EVENT_BODY = {
 // A well-formed input for each action. The ids are those of the sample data.
 
 /** These act only on the caller. */
-export const OWN_ACTION_INPUTS = {
+const OWN_ACTION_INPUTS = {
   getServerTime: {},
   refreshToken: {},
   getSipAccount: {},

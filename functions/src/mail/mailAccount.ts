@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 import { getDocumentRef, readCompany, readDocument } from '../core/firestore';
 
 /** For each step of an IMAP or SMTP exchange. */
-export const MAIL_TIMEOUT_MS = 10_000;
+const MAIL_TIMEOUT_MS = 10_000;
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 

@@ -5,7 +5,7 @@ import type { BoundQuery } from '@/domain/query';
 import { buildQuery, firestore, getDocumentRef } from '../core/firestore';
 import { toJsonValue } from './jsonValue';
 
-export interface RecordChange {
+interface RecordChange {
   before: DocumentData | undefined;
   after: DocumentData;
 }

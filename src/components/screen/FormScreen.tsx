@@ -14,7 +14,7 @@ interface FormScreenProps extends Omit<ScrollScreenProps, 'footer'> {
   onSubmit(): void;
 }
 
-export function confirmDiscard(): Promise<boolean> {
+function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
     title: translate('common.form.discardTitle'),
     message: translate('common.form.discardMessage'),

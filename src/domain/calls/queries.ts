@@ -20,12 +20,6 @@ export const queryIncomingCalls = defineHistoryQuery('incoming');
 export const queryOutgoingCalls = defineHistoryQuery('outgoing');
 export const queryMissedCalls = defineHistoryQuery('missed');
 
-export const queryCallsByNumber = defineQuery({
-  ...queryCalls.declaration,
-  parameters: { viewerKeys: ['audiences.all', 'array-contains-any'], number: ['remoteNumber', '=='] },
-  pageSize: 10,
-});
-
 export const queryExpiredCalls = defineQuery({
   path: 'calls',
   schema: callSchema,

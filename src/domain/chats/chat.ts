@@ -43,11 +43,9 @@ export const departmentChatCountsSchema = z.object({
   bot: z.int(),
   closed: z.int(),
 });
-export type DepartmentChatCounts = z.infer<typeof departmentChatCountsSchema>;
 
 /** `userChatCounts/{userId}`: the chats that the user owns, and how many of them have unread messages. */
 export const userChatCountsSchema = z.object({ id: z.string(), mine: z.int(), unread: z.int() });
-export type UserChatCounts = z.infer<typeof userChatCountsSchema>;
 
 export function canTakeOverChat(chat: Pick<Chat, 'status'>): boolean {
   return chat.status === 'bot' || chat.status === 'waiting';

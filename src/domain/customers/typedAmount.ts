@@ -2,7 +2,7 @@ import { escapeRegExp } from 'es-toolkit';
 import type { Language } from '../fields';
 import { amountSchema } from '../money';
 
-export type AmountError = 'required' | 'negative' | 'ambiguous' | 'tooPrecise' | 'tooLarge' | 'invalid';
+type AmountError = 'required' | 'negative' | 'ambiguous' | 'tooPrecise' | 'tooLarge' | 'invalid';
 type AmountResult = { amount: string; error?: never } | { amount?: never; error: AmountError };
 
 const GROUP_SEPARATORS: Record<Language, string> = { tr: '.', en: ',', fr: ' ' };
