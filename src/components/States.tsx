@@ -54,9 +54,18 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
   );
 }
 
+interface LoadStateViewProps {
+  state: LoadState;
+  empty: StateMessageProps;
+  /** Replaces the general failure when the rules refuse the read. */
+  forbidden?: StateMessageProps;
+}
+
 /** Stands where data would be: loading, offline, failed, or `empty` once the data is ready. */
-export function LoadStateView({ state, empty }: { state: LoadState; empty: StateMessageProps }) {
+export function LoadStateView({ state, empty, forbidden }: LoadStateViewProps) {
   const { t } = useTranslation();
+  if (forbidden && state.errorCode === 'forbidden') return <StateMessage {...forbidden} />;
+
   switch (state.status) {
     case 'loading':
       return <SkeletonRows />;

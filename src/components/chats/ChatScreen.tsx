@@ -10,7 +10,7 @@ import { useAccess } from '@/session/sessionStore';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { Screen } from '../screen/Screen';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView, StateMessage } from '../States';
+import { LoadStateView } from '../States';
 import { Thread } from '../thread/Thread';
 import type { GroupPosition } from '../thread/threadRows';
 import { ChatFooter } from './ChatFooter';
@@ -58,19 +58,16 @@ export function ChatScreen({ chatId }: { chatId: string }) {
 
   return (
     <ScrollScreen title={t('chats.chat')}>
-      {chat.errorCode === 'forbidden' ? (
-        <StateMessage
-          icon="business-outline"
-          title={t('chats.otherDepartment.title')}
-          message={t('chats.otherDepartment.message')}
-          action={{ label: t('common.actions.retry'), onPress: chat.retry }}
-        />
-      ) : (
-        <LoadStateView
-          state={chat}
-          empty={{ icon: 'chatbubble-outline', title: t('chats.missing.title'), message: t('chats.missing.message') }}
-        />
-      )}
+      <LoadStateView
+        state={chat}
+        empty={{ icon: 'chatbubble-outline', title: t('chats.missing.title'), message: t('chats.missing.message') }}
+        forbidden={{
+          icon: 'business-outline',
+          title: t('chats.otherDepartment.title'),
+          message: t('chats.otherDepartment.message'),
+          action: { label: t('common.actions.retry'), onPress: chat.retry },
+        }}
+      />
     </ScrollScreen>
   );
 }

@@ -14,7 +14,7 @@ import { useThreadIdentity } from '@/team/useThreadText';
 import { Composer } from '../Composer';
 import { Screen } from '../screen/Screen';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView, StateMessage } from '../States';
+import { LoadStateView } from '../States';
 import { Thread } from '../thread/Thread';
 import type { GroupPosition } from '../thread/threadRows';
 import { TeamMessageRow } from './TeamMessageRow';
@@ -71,18 +71,21 @@ export function TeamThreadScreen({ threadId }: { threadId: string }) {
   const state = useTeamThread(threadId);
   if (state.item) return <Conversation key={threadId} thread={state.item} state={state} />;
 
-  const missing = { title: t('team.missing.title'), message: t('team.missing.message') };
   return (
     <ScrollScreen title={t('team.title')}>
-      {state.errorCode === 'forbidden' ? (
-        <StateMessage
-          icon="lock-closed-outline"
-          title={t('team.notMember.title')}
-          message={t('team.notMember.message')}
-        />
-      ) : (
-        <LoadStateView state={state} empty={{ icon: 'chatbubble-ellipses-outline', ...missing }} />
-      )}
+      <LoadStateView
+        state={state}
+        empty={{
+          icon: 'chatbubble-ellipses-outline',
+          title: t('team.missing.title'),
+          message: t('team.missing.message'),
+        }}
+        forbidden={{
+          icon: 'lock-closed-outline',
+          title: t('team.notMember.title'),
+          message: t('team.notMember.message'),
+        }}
+      />
     </ScrollScreen>
   );
 }
