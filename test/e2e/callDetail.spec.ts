@@ -3,13 +3,14 @@ import { PORTS } from '@dev/ports';
 import { disconnectServer, expect, getVisibleText } from '@test/support/browserTest';
 import { AYSE, getCallRow, logCall, logMissedCall, observeRecordingAudio } from '@test/support/callLog';
 import { answerCall, getIncomingCall, ringIn, test, waitUntilRoutable } from '@test/support/phoneTest';
+import { getButton } from '../support/browserTest';
 
 const SUMMARY = getCallerScript(AYSE.phones[0]).summary.en;
 const FILE_STORE_URL_PATTERN = new RegExp(`:${PORTS.fileStore}/`);
 
 test.beforeEach(({ company }) => company.callApi('panel', 'PUT', '/v1/customers/ayse', AYSE));
 
-const pressButton = (page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const pressButton = (page, name: string) => getButton(page, name).click();
 
 async function openLoggedCall(company, openApp, changes = {}) {
   await logCall(company, 'logged', changes);
@@ -150,4 +151,17 @@ test('a call that is opened before the PBX reports it appears by itself', async 
   await logCall(company, 'late');
 
   await expect(getVisibleText(page, SUMMARY)).toBeVisible();
+});
+
+test('a timeline entry for another department’s call says that the call cannot be opened', async ({
+  company,
+  openApp,
+}) => {
+  await logMissedCall(company, 'support', { departmentId: 'support' });
+  const page = await openApp('deniz');
+  await page.goto('/customer/ayse');
+
+  await getButton(page, /, Call, /).click();
+
+  await expect(getVisibleText(page, 'You can’t open this call')).toBeVisible();
 });

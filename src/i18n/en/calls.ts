@@ -59,6 +59,8 @@ export const calls = {
     call: 'Call {{name}}',
     missingTitle: 'Not in the call log yet',
     missingMessage: 'This call appears as soon as the phone system reports it.',
+    forbiddenTitle: 'You can’t open this call',
+    forbiddenMessage: 'Only its department and the people who were on it can see its details.',
   },
   summary: {
     title: 'AI summary',

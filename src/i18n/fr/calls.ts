@@ -71,6 +71,8 @@ export const calls: Translation<typeof english> = {
     call: 'Appeler {{name}}',
     missingTitle: 'Pas encore dans le journal',
     missingMessage: 'Cet appel s’affichera dès que le standard l’aura signalé.',
+    forbiddenTitle: 'Vous n’avez pas accès à cet appel',
+    forbiddenMessage: 'Seuls le service concerné et les participants peuvent en voir le détail.',
   },
   summary: {
     title: 'Résumé IA',

@@ -65,6 +65,8 @@ export const calls: Translation<typeof english> = {
     call: 'Ara: {{name}}',
     missingTitle: 'Henüz çağrı geçmişinde yok',
     missingMessage: 'Bu çağrı, santral bildirir bildirmez burada görünür.',
+    forbiddenTitle: 'Bu çağrıyı açamazsınız',
+    forbiddenMessage: 'Ayrıntılarını yalnızca çağrının departmanı ve görüşmeye katılanlar görebilir.',
   },
   summary: {
     title: 'Yapay zekâ özeti',

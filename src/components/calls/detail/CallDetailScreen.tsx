@@ -86,6 +86,11 @@ export function CallDetailScreen({ callId }: { callId: string }) {
           title: t('calls.detail.missingTitle'),
           message: t('calls.detail.missingMessage'),
         }}
+        forbidden={{
+          icon: 'lock-closed-outline',
+          title: t('calls.detail.forbiddenTitle'),
+          message: t('calls.detail.forbiddenMessage'),
+        }}
       />
     </ScrollScreen>
   );
