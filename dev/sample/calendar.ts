@@ -2,9 +2,7 @@ import moment from 'moment';
 import { getDocumentRef } from '@functions/core/firestore';
 import type { CompanyCredentials } from '@functions/panel/createCompany';
 import { callApi } from '../companyApi';
-
-/** The sample company is in Istanbul, which has no clock changes. */
-const UTC_OFFSET = '+03:00';
+import { SAMPLE_UTC_OFFSET } from './sampleTime';
 
 type EventRow = [
   dayOffset: number,
@@ -44,11 +42,11 @@ const EVENT_ROWS: EventRow[] = [
 export async function loadSampleCalendar(company: CompanyCredentials): Promise<void> {
   const hasCustomers = (await getDocumentRef(company.companyId, 'customers/ayse').get()).exists;
   for (const [index, [dayOffset, startTime, endTime, title, assigneeId, references]] of EVENT_ROWS.entries()) {
-    const date = moment().utcOffset(UTC_OFFSET).add(dayOffset, 'days').format('YYYY-MM-DD');
+    const date = moment().utcOffset(SAMPLE_UTC_OFFSET).add(dayOffset, 'days').format('YYYY-MM-DD');
     await callApi(company, 'panel', 'PUT', `/v1/events/event-${index + 1}`, {
       title,
-      start: `${date}T${startTime}:00${UTC_OFFSET}`,
-      end: `${date}T${endTime}:00${UTC_OFFSET}`,
+      start: `${date}T${startTime}:00${SAMPLE_UTC_OFFSET}`,
+      end: `${date}T${endTime}:00${SAMPLE_UTC_OFFSET}`,
       assigneeId,
       createdBy: references?.createdBy,
       customerId: hasCustomers ? references?.customerId : null,

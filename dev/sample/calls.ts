@@ -4,11 +4,10 @@ import { loadSpeech } from '../pbx/audio/speech';
 import { getCallerScript } from '../pbx/callerScripts';
 import { SAMPLE_CUSTOMERS } from './customers';
 import { savePastCall, type PastCall } from './pastCall';
+import { DAY_MINUTES } from './sampleTime';
 
 const NUMBERS = mapValues(SAMPLE_CUSTOMERS, ({ phones: [number = ''] }) => number);
 const LEAD_NUMBER = '+905552746018';
-
-const DAY_MINUTES = 24 * 60;
 
 const UNANSWERED: Pick<PastCall, 'direction' | 'outcome' | 'rings'> = {
   direction: 'in',

@@ -9,6 +9,7 @@ import { callApi } from '../companyApi';
 import { getPicturePath, SAMPLE_PRODUCTS } from '../website/catalog';
 import { SAMPLE_CHATS, type SampleChat, type SampleMessage } from './conversations';
 import { drawFloorPlan } from './floorPlan';
+import { getPastTime } from './sampleTime';
 
 const PRODUCTS = SAMPLE_PRODUCTS.map((product): Product => ({
   id: product.id,
@@ -18,10 +19,6 @@ const PRODUCTS = SAMPLE_PRODUCTS.map((product): Product => ({
   imageUrl: `${PANEL_URL}${getPicturePath(product)}`,
   url: `https://lodosofis.example${product.page}`,
 }));
-
-function getPastTime(minutesAgo: number): Date {
-  return new Date(Date.now() - minutesAgo * 60_000);
-}
 
 function getMessageId(index: number): string {
   return `message-${index + 1}`;

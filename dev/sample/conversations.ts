@@ -1,4 +1,5 @@
 import type { Poll } from '@/domain/chats/message';
+import { DAY_MINUTES } from './sampleTime';
 
 export interface SampleMessage {
   minutesAgo: number;
@@ -21,8 +22,6 @@ export interface SampleChat {
   unread?: number;
   messages: SampleMessage[];
 }
-
-const DAY_MINUTES = 24 * 60;
 
 // prettier-ignore
 export const SAMPLE_CHATS: SampleChat[] = [

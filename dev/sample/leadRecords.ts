@@ -1,4 +1,5 @@
 import type { LeadStatus } from '@/domain/leads/lead';
+import { DAY_MINUTES } from './sampleTime';
 
 export interface SampleLead {
   id: string;
@@ -19,8 +20,6 @@ export interface SampleLead {
   callAgeMinutes?: number;
   notes?: { authorId: string; ageMinutes: number; text: string }[];
 }
-
-const DAY = 24 * 60;
 
 const RECENT_LEADS: SampleLead[] = [
   {
@@ -98,32 +97,36 @@ const RECENT_LEADS: SampleLead[] = [
     id: 'julien',
     name: 'Julien Roche',
     message: 'Nous cherchons des armoires pour nos archives.',
-    ageMinutes: 2 * DAY,
+    ageMinutes: 2 * DAY_MINUTES,
     status: 'contacted',
     assigneeId: 'emre',
     phone: '+33639980206',
-    notes: [{ authorId: 'emre', ageMinutes: 2 * DAY - 35, text: 'Wants lockable doors. Catalog sent.' }],
+    notes: [{ authorId: 'emre', ageMinutes: 2 * DAY_MINUTES - 35, text: 'Wants lockable doors. Catalog sent.' }],
   },
   {
     id: 'ipek',
     name: 'İpek Işık',
     message: 'Çağrı merkezi için 24 çalışma istasyonu',
-    ageMinutes: 4 * DAY,
+    ageMinutes: 4 * DAY_MINUTES,
     status: 'qualified',
     assigneeId: 'deniz',
     followUpDayOffset: -1,
-    notes: [{ authorId: 'deniz', ageMinutes: 3 * DAY, text: 'Yönetim onayını bekliyor. Ölçüleri e-postayla aldım.' }],
+    notes: [
+      { authorId: 'deniz', ageMinutes: 3 * DAY_MINUTES, text: 'Yönetim onayını bekliyor. Ölçüleri e-postayla aldım.' },
+    ],
   },
   {
     id: 'ayse',
     name: 'Ayşe Demir',
     message: 'Yeni ofisimiz için çalışma koltuğu teklifi rica ediyorum.',
-    ageMinutes: 45 * DAY,
+    ageMinutes: 45 * DAY_MINUTES,
     status: 'won',
     assigneeId: 'deniz',
     phone: '+905551112233',
     customerId: 'ayse',
-    notes: [{ authorId: 'deniz', ageMinutes: 44 * DAY, text: 'Tried the Poyraz in the showroom and liked graphite.' }],
+    notes: [
+      { authorId: 'deniz', ageMinutes: 44 * DAY_MINUTES, text: 'Tried the Poyraz in the showroom and liked graphite.' },
+    ],
   },
 ];
 
@@ -155,7 +158,7 @@ export const SAMPLE_LEADS: SampleLead[] = [
     status,
     assigneeId,
     message,
-    ageMinutes: DAY + index * (DAY + 97),
+    ageMinutes: DAY_MINUTES + index * (DAY_MINUTES + 97),
     isFromChatbot: index % 3 === 1,
   })),
 ];

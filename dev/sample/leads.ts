@@ -8,14 +8,12 @@ import { getLeadRef } from '@functions/leads/leadRef';
 import type { CompanyCredentials } from '@functions/panel/createCompany';
 import { callApi } from '../companyApi';
 import { SAMPLE_LEADS, type SampleLead } from './leadRecords';
+import { getPastTime, SAMPLE_UTC_OFFSET } from './sampleTime';
 
 const DEPARTMENT_ID = 'sales';
-const ISTANBUL_UTC_OFFSET = '+03:00';
-
-const getPastTime = (ageMinutes: number) => moment().subtract(ageMinutes, 'minutes').toDate();
 
 function getFollowUpTime(dayOffset: number): Date {
-  return moment().utcOffset(ISTANBUL_UTC_OFFSET).add(dayOffset, 'days').startOf('day').hour(10).toDate();
+  return moment().utcOffset(SAMPLE_UTC_OFFSET).add(dayOffset, 'days').startOf('day').hour(10).toDate();
 }
 
 function buildLeadInput(lead: SampleLead): LeadInput {
@@ -28,7 +26,7 @@ function buildLeadInput(lead: SampleLead): LeadInput {
   });
 }
 
-function buildWorkedLead(lead: SampleLead) {
+function buildProgressedLead(lead: SampleLead) {
   const { id, status, assigneeId = null, customerId = null, followUpDayOffset = 0, callAgeMinutes } = lead;
   const followUpAt = followUpDayOffset ? getFollowUpTime(followUpDayOffset) : null;
   return {
@@ -45,11 +43,11 @@ function buildWorkedLead(lead: SampleLead) {
 }
 
 /** Writes leads that agents have already worked on, which the site API cannot express. */
-async function saveWorkedLeads(companyId: string, leads: SampleLead[]): Promise<void> {
+async function saveProgressedLeads(companyId: string, leads: SampleLead[]): Promise<void> {
   const batch = firestore.batch();
   for (const lead of leads) {
     const ref = getLeadRef(companyId, lead.id);
-    batch.set(ref, buildWorkedLead(lead));
+    batch.set(ref, buildProgressedLead(lead));
     for (const { ageMinutes, ...note } of lead.notes ?? [])
       batch.set(ref.collection('notes').doc(), { ...note, leadId: lead.id, createdAt: getPastTime(ageMinutes) });
   }
@@ -59,8 +57,8 @@ async function saveWorkedLeads(companyId: string, leads: SampleLead[]): Promise<
 }
 
 export async function loadSampleLeads(company: CompanyCredentials): Promise<void> {
-  const [newLeads, workedLeads] = partition(SAMPLE_LEADS, (lead) => lead.status === 'new');
-  await saveWorkedLeads(company.companyId, workedLeads);
+  const [newLeads, progressedLeads] = partition(SAMPLE_LEADS, (lead) => lead.status === 'new');
+  await saveProgressedLeads(company.companyId, progressedLeads);
   for (const lead of newLeads) {
     await callApi(company, 'site', 'PUT', `/v1/leads/${lead.id}`, buildLeadInput(lead));
     await getLeadRef(company.companyId, lead.id).update({ createdAt: getPastTime(lead.ageMinutes) });

@@ -1,6 +1,7 @@
 import type { CompanyCredentials } from '@functions/panel/createCompany';
 import { callApi } from '../companyApi';
 import { composeMessage, MAILBOX_ADDRESS, storeMessage, type MailContent } from '../mail/mailboxes';
+import { getPastTime } from './sampleTime';
 
 const ALICE = 'Alice Moreau <alice@atelierrive.example>';
 const QUOTE_REQUEST_ID = '<devis-1@atelierrive.example>';
@@ -66,7 +67,7 @@ const SAMPLE_MESSAGES: (MailContent & { ageMinutes: number; isRead?: boolean; pa
 
 export async function loadSampleMail(company: CompanyCredentials): Promise<void> {
   for (const { ageMinutes, isRead, path, ...content } of SAMPLE_MESSAGES) {
-    const date = new Date(Date.now() - ageMinutes * 60_000);
+    const date = getPastTime(ageMinutes);
     storeMessage(company.companyId, await composeMessage({ ...content, date }), { path, isRead, date });
   }
   await callApi(company, 'panel', 'PATCH', '/v1/settings', { mailEnabled: true });

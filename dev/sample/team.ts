@@ -2,6 +2,7 @@ import { getReadMarkPath } from '@/domain/team/readMark';
 import { buildEmptyThread, getThreadPath, type Recipient } from '@/domain/team/thread';
 import { firestore, getDocumentRef } from '@functions/core/firestore';
 import type { CompanyCredentials } from '@functions/panel/createCompany';
+import { getPastTime } from './sampleTime';
 
 interface SampleThread {
   userId: string;
@@ -50,7 +51,6 @@ const FAVORITE_IDS = { deniz: ['emre', 'selin', 'burak', 'zeynep'], selin: ['den
 
 /** Writes back-dated messages. The trigger adds the previews and the unread counts. */
 export async function loadSampleTeam({ companyId }: CompanyCredentials): Promise<void> {
-  const getPastTime = (minutesAgo: number) => new Date(Date.now() - minutesAgo * 60_000);
   const getRef = (path: string) => getDocumentRef(companyId, path);
   const batch = firestore.batch();
 

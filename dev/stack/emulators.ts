@@ -23,7 +23,10 @@ function formatDotenv(groups: (Record<string, string> | undefined)[]): string {
   return groups.flatMap((group) => Object.entries(group ?? {}).map(([name, value]) => `${name}=${value}\n`)).join('');
 }
 
-/** Bundles the Functions and writes the settings that point them at the stand-ins. */
+/**
+ * Bundles the Functions and writes the settings that point them at the stand-ins. A running emulator reloads them.
+ * @public
+ */
 export async function prepareFunctions(): Promise<void> {
   await writeFile('functions/.env.local', formatDotenv(STAND_INS.map((standIn) => standIn.functionSettings)));
   await writeFile('functions/.secret.local', formatDotenv(STAND_INS.map((standIn) => standIn.functionSecrets)));

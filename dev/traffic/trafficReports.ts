@@ -1,7 +1,7 @@
 import { getDateInZone } from '@/domain/traffic/trafficDates';
+import { SAMPLE_UTC_OFFSET } from '../sample/sampleTime';
 
 export const SAMPLE_TIME_ZONE = 'Europe/Istanbul';
-const SAMPLE_UTC_OFFSET = '+03:00';
 const DAY_MS = 24 * 60 * 60_000;
 
 /** From Sunday to Saturday. An office furniture shop is quiet at weekends. */

@@ -1,8 +1,7 @@
+import { useCustomersByPhone } from '@/customers/useCustomersByPhone';
 import type { Call } from '@/domain/calls/call';
 import type { CallView } from '@/domain/calls/callView';
-import { queryCustomersByPhone } from '@/domain/customers/queries';
 import { useUserIdentity } from '@/session/directory';
-import { useLiveList } from '@/sync/useLiveList';
 
 /** The other end of a call. */
 export interface RemoteParty {
@@ -16,8 +15,7 @@ export interface RemoteParty {
 
 /** A call keeps the match made when it rang, so an unknown number is looked up again: it may be a customer by now. */
 export function useCurrentParty(party: RemoteParty): RemoteParty {
-  const query = party.kind === 'unknown' && party.number ? queryCustomersByPhone({ phone: party.number }) : null;
-  const [customer] = useLiveList(query, { isMirrored: false }).items;
+  const [customer] = useCustomersByPhone(party.kind === 'unknown' ? party.number : null).items;
   if (!customer) return party;
   return {
     ...party,

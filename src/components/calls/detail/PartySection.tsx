@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RemoteParty } from '@/calls/history/useRemoteParty';
 import { customerSchema } from '@/domain/customers/customer';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
+import { openCustomer, openLead } from '@/navigation/recordRoutes';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { Avatar } from '../../Avatar';
 import { CardList, CardRow, type CardRowProps } from '../../Card';
@@ -35,7 +36,7 @@ function CustomerLink({ party, customerId }: { party: RemoteParty; customerId: s
         companyName,
         proposalCount > 0 && t('calls.party.openProposals', { count: proposalCount }),
       ]).join(' · ')}
-      onPress={() => router.navigate(`/customer/${encodeURIComponent(customerId)}`)}
+      onPress={() => openCustomer(customerId)}
     />
   );
 }
@@ -60,13 +61,7 @@ function PartyLink({ party, leadId }: { party: RemoteParty; leadId: string | nul
   if (party.kind === 'teammate')
     return <LinkRow {...rowProps} subtitle={t('calls.party.extension', { number: party.number })} />;
   if (leadId === null) return <LinkRow {...rowProps} subtitle={t('calls.party.otherDepartment')} />;
-  return (
-    <LinkRow
-      {...rowProps}
-      subtitle={t('calls.party.leadHint')}
-      onPress={() => router.navigate(`/lead/${encodeURIComponent(leadId)}`)}
-    />
-  );
+  return <LinkRow {...rowProps} subtitle={t('calls.party.leadHint')} onPress={() => openLead(leadId)} />;
 }
 
 /** Links to the record of the call's other end, or offers to create one. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Call, RingAttempt } from '@/domain/calls/call';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useDepartment, useUserIdentity } from '@/session/directory';
-import { useAccess } from '@/session/sessionStore';
+import { useDepartment } from '@/session/directory';
+import { useUserName } from '@/session/useUserName';
 import { MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import { Avatar } from '../../Avatar';
@@ -23,8 +23,7 @@ function AttemptRow({ attempt, position }: { attempt: RingAttempt; position: num
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { userId, extension, result, skipReason, startedAt, endedAt } = attempt;
-  const user = useUserIdentity(userId);
-  const isViewer = useAccess().userId === userId;
+  const { identity: user, label } = useUserName(userId);
   // A timer that fires a few milliseconds early must still read as the full timeout.
   const ringMs = result === 'skipped' || endedAt === null ? null : Math.round((endedAt - startedAt) / 1000) * 1000;
 
@@ -38,7 +37,7 @@ function AttemptRow({ attempt, position }: { attempt: RingAttempt; position: num
       <Text variant="figure">{position}</Text>
       <Avatar name={user?.name ?? null} imageUrl={user?.avatarUrl} size={28} />
       <Row fill justify="space-between" style={{ flexWrap: 'wrap', columnGap: SPACE.sm }}>
-        <Text numberOfLines={1}>{isViewer ? t('common.you') : (user?.name ?? extension)}</Text>
+        <Text numberOfLines={1}>{user ? label : extension}</Text>
         <Tag
           label={skipReason ? t(`calls.attempts.skipped.${skipReason}`) : t(`calls.attempts.results.${result}`)}
           color={RESULT_COLORS[result]}
