@@ -35,8 +35,15 @@ function RootStack() {
   );
 }
 
-/** Created once, so that opening an overlay does not render the screens again. */
-const ROOT_STACK = <RootStack />;
+/**
+ * Created once, so that opening an overlay does not render the screens again.
+ * Its own boundary keeps the call screens mounted when another screen fails to render.
+ */
+const ROOT_STACK = (
+  <ErrorBoundary>
+    <RootStack />
+  </ErrorBoundary>
+);
 
 /** Stacks the app from the bottom up: screens, the call in progress, sheets, dialogs, banners, the incoming call. */
 export function RootNavigator() {
