@@ -142,13 +142,16 @@ test('messages interrupted by a restart come back as failed, and Retry sends the
   openApp,
 }) => {
   const page = await openOwnChat({ company, openApp });
-  await page.route(COMMIT_URL_PATTERN, () => {});
+  // Held in the page, because Chromium can release an intercepted request when its page unloads.
+  await page.evaluate((urlPattern) => {
+    const sendRequest = window.fetch;
+    window.fetch = (url, options) => (urlPattern.test(url) ? new Promise(() => {}) : sendRequest(url, options));
+  }, COMMIT_URL_PATTERN);
   await sendText(page, 'First');
   await sendText(page, 'Second');
   await expect(getThread(page).getByText(/^You · .* · Sending…$/)).toBeVisible();
 
   await page.reload();
-  await page.route(COMMIT_URL_PATTERN, (route) => route.continue());
   await expect(getBubble(page, 'Not sent')).toBeVisible();
   await getButton(page, 'Retry').click();
   await expect(getThread(page).getByText(/^You · .* · Sent$/)).toBeVisible();
