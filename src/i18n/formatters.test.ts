@@ -16,6 +16,7 @@ test.each([
 test.each([
   ['en', '213600.00', '₺213,600'],
   ['tr', '1250.50', '₺1.250,50'],
+  ['fr', '1250.50', '1\u202f250,50\u00a0₺'],
   ['en', '999999999999.99', '₺999,999,999,999.99'],
 ])('%s formats %s lira as %s', (language, amount, expected) => {
   expect(createFormatters(language).formatMoney(amount, 'TRY')).toBe(expected);

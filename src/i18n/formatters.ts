@@ -61,14 +61,14 @@ export function createFormatters(language: Language) {
   /** `₺213,600` or `€1,250.50`. An amount has at most 14 significant digits, which a double holds exactly enough. */
   function formatMoney(amount: string, currency: string): string {
     const fractionDigits = Number.isInteger(Number(amount)) ? 0 : 2;
-    return new Intl.NumberFormat(language, {
+    const text = new Intl.NumberFormat(language, {
       style: 'currency',
       currency,
-      // The narrow symbol is ambiguous for dollars, but is the only form that gives ₺ outside Turkish.
-      currencyDisplay: currency === 'TRY' ? 'narrowSymbol' : 'symbol',
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     }).format(Number(amount));
+    // Outside Turkish, only `currencyDisplay: 'narrowSymbol'` gives ₺, and Hermes ignores that option.
+    return text.replace(/TRY\s?/, '₺');
   }
 
   function formatFileSize(byteCount: number): string {
