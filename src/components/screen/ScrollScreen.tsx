@@ -8,6 +8,7 @@ import { ContentColumn } from './ContentColumn';
 import { LargeTitle, useTitleCollapse, type LargeTitleProps } from './LargeTitle';
 import { Screen } from './Screen';
 import { TopBar, type TopBarProps } from './TopBar';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface ScrollScreenProps extends TopBarProps, LargeTitleProps {
   footer?: ReactNode;
@@ -19,6 +20,7 @@ export function ScrollScreen({ footer, children, ...headerProps }: ScrollScreenP
   const scrollRef = useRef<ScrollView>(null);
   const { isCollapsed, handleScroll } = useTitleCollapse();
   useScrollToTop(scrollRef);
+  useScrollToFocusedInput(scrollRef);
   return (
     <Screen footer={footer && <ContentColumn>{footer}</ContentColumn>}>
       <ContentColumn>
