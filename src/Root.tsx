@@ -1,12 +1,9 @@
 import { once } from 'es-toolkit';
-import { getLocales } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { startPhone } from '@/calls/startPhone';
 import { startCustomerReconciliation } from '@/customers/startCustomerReconciliation';
-import { languageSchema } from '@/domain/fields';
-import { setLanguage } from '@/i18n/i18n';
 import { startInboxGuard } from '@/inbox/startInboxGuard';
 import { startFollowUpReminders } from '@/leads/startFollowUpReminders';
 import { startNotifications } from '@/notifications/startNotifications';
@@ -30,8 +27,6 @@ const SESSION_TASKS: SessionTask[] = [
 
 /** Runs on the first mount rather than at import: Android also loads this bundle, headless, to redraw widgets. */
 const bootstrapApp = once(async () => {
-  const deviceLanguages = getLocales().flatMap(({ languageCode }) => languageSchema.safeParse(languageCode).data ?? []);
-  setLanguage(deviceLanguages[0] ?? 'en');
   await loadDevicePreferences().catch(reportUnexpectedError);
   await restoreSession(SESSION_TASKS).catch((error: unknown) => {
     reportUnexpectedError(error);
