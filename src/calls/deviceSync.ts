@@ -23,10 +23,11 @@ function toSystemCall(call: LiveCall | null): SystemCall | null {
 
 /** Mirrors the call to the device's audio and call UI, and their events back. */
 export function startDeviceSync(): Unsubscribe {
-  const { audio, systemCalls, lockScreen, speech } = getServices().phone;
+  const { audio, systemCalls, lockScreen, batteryOptimization, speech } = getServices().phone;
   return combineCleanups(
     audio.watchRoutes((audioRoutes) => usePhoneStore.setState({ audioRoutes })),
     lockScreen?.watchLock((isOverLockScreen) => usePhoneStore.setState({ isOverLockScreen })),
+    batteryOptimization?.watchRestriction((isBatteryRestricted) => usePhoneStore.setState({ isBatteryRestricted })),
     systemCalls.watchCommands((callId, command) => {
       if (callId === usePhoneStore.getState().call?.leg.id) dispatchCallEvent(command);
     }),

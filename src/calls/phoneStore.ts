@@ -16,6 +16,7 @@ export interface PhoneState {
   /** True while the OS may suspend the app: an iPhone in the background, outside a call. */
   isSuspended: boolean;
   isOverLockScreen: boolean;
+  isBatteryRestricted: boolean;
   call: LiveCall | null;
   /** The server's log of the call, once it has loaded. */
   callLog: Call | null;
@@ -30,6 +31,7 @@ export const usePhoneStore = createScopedStore<PhoneState>(() => ({
   microphone: null,
   isSuspended: false,
   isOverLockScreen: false,
+  isBatteryRestricted: false,
   call: null,
   callLog: null,
   isMinimized: false,

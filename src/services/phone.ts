@@ -69,6 +69,13 @@ export interface LockScreen {
   requestUnlock(): Promise<boolean>;
 }
 
+export interface BatteryOptimization {
+  /** Reports, at once and on each return to the foreground, whether the system may cut the idle app off the network. */
+  watchRestriction(onChange: (isRestricted: boolean) => void): Unsubscribe;
+  /** Opens the system screen in which the user exempts the app. */
+  openSettings(): Promise<void>;
+}
+
 export interface Speech {
   speak(text: string, language: Language): void;
   stop(): Promise<void>;
@@ -81,6 +88,8 @@ export interface PhoneServices {
   systemCalls: SystemCallUi;
   /** Null where the app is never drawn over the lock screen. */
   lockScreen: LockScreen | null;
+  /** Null where the user cannot exempt an app from power saving. */
+  batteryOptimization: BatteryOptimization | null;
   speech: Speech;
   /**
    * Keeps the app reachable in the background until unsubscribed; it is held while the agent is on shift.

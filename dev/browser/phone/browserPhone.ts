@@ -45,6 +45,7 @@ export function createBrowserPhone(): PhoneServices {
         return true;
       },
     },
+    batteryOptimization: null,
     // expo-speech uses the browser's speechSynthesis.
     speech,
     keepReachable: suspendableStore.subscribe,

@@ -4,6 +4,7 @@ import { requestMicrophoneAccess } from '@/calls/microphoneAccess';
 import { usePhoneStore } from '@/calls/phoneStore';
 import { retryRegistration } from '@/calls/registration';
 import { showErrorToast } from '@/lib/toast';
+import { getServices } from '@/services/services';
 import { useIsOffline } from '@/sync/connectivity';
 import { Banner } from '../Banner';
 
@@ -12,6 +13,7 @@ export function PhoneStatusBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const registration = usePhoneStore((state) => state.registration);
   const microphone = usePhoneStore((state) => state.microphone);
+  const isBatteryRestricted = usePhoneStore((state) => state.isBatteryRestricted);
   const isOffline = useIsOffline();
 
   if (registration === 'not_configured') {
@@ -34,6 +36,20 @@ export function PhoneStatusBanner({ style }: { style?: StyleProp<ViewStyle> }) {
         action={{
           label: t(`phone.microphone.${microphone}.action`),
           onPress: () => requestMicrophoneAccess().catch(showErrorToast),
+        }}
+        style={style}
+      />
+    );
+  }
+  if (isBatteryRestricted && registration === 'registered') {
+    return (
+      <Banner
+        icon="battery-half-outline"
+        title={t('phone.battery.title')}
+        message={t('phone.battery.message')}
+        action={{
+          label: t('phone.battery.action'),
+          onPress: () => getServices().phone.batteryOptimization?.openSettings().catch(showErrorToast),
         }}
         style={style}
       />

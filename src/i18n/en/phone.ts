@@ -94,6 +94,17 @@ export const phone = {
       action: 'Open settings',
     },
   },
+  battery: {
+    title: 'Battery saving can stop calls',
+    message: 'Turn battery optimisation off for Ahize, so that it rings while the phone is idle.',
+    action: 'Turn off',
+  },
+  service: {
+    channel: 'Shift and ongoing calls',
+    title: 'You’re on shift',
+    message: 'Ahize stays connected until you go off shift.',
+    ongoingCall: 'Call in progress',
+  },
   registration: {
     not_configured: {
       title: 'Calling isn’t set up',

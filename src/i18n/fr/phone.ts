@@ -105,6 +105,17 @@ export const phone: Translation<typeof english> = {
       action: 'Réglages',
     },
   },
+  battery: {
+    title: 'L’économie de batterie peut bloquer les appels',
+    message: 'Désactivez l’optimisation de la batterie pour qu’Ahize sonne même en veille.',
+    action: 'Désactiver',
+  },
+  service: {
+    channel: 'Prise de service et appels en cours',
+    title: 'Vous êtes en service',
+    message: 'Ahize reste connecté jusqu’à votre fin de service.',
+    ongoingCall: 'Appel en cours',
+  },
   registration: {
     not_configured: {
       title: 'Appels non configurés',

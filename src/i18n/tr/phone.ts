@@ -108,6 +108,17 @@ export const phone: Translation<typeof english> = {
       action: 'Ayarları aç',
     },
   },
+  battery: {
+    title: 'Pil tasarrufu çağrıları engelleyebilir',
+    message: 'Telefon beklemedeyken de çalması için Ahize’nin pil optimizasyonunu kapatın.',
+    action: 'Ayarla',
+  },
+  service: {
+    channel: 'Mesai ve süren görüşmeler',
+    title: 'Mesaidesiniz',
+    message: 'Ahize, mesainiz bitene kadar bağlı kalır.',
+    ongoingCall: 'Görüşme sürüyor',
+  },
   registration: {
     not_configured: {
       title: 'Aramalar kurulmamış',

@@ -1,5 +1,6 @@
-import { chunk, Mutex, range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { SecretStorage } from '../storage';
+import { createOperationQueue } from './operationQueue';
 
 /** 500 code points are at most 2,000 bytes, under SecureStore's limit of 2,048 a value. */
 const CHUNK_CODE_POINTS = 500;
@@ -14,12 +15,7 @@ function encodeKey(key: string): string {
  * switches the header to it, so an interrupted write leaves the previous value intact.
  */
 export function createChunkedStorage(store: SecretStorage): SecretStorage {
-  const mutex = new Mutex();
-
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    return operation().finally(() => mutex.release());
-  }
+  const enqueueOperation = createOperationQueue();
 
   async function readHeader(key: string) {
     const header = await store.getItem(encodeKey(key));
@@ -34,7 +30,7 @@ export function createChunkedStorage(store: SecretStorage): SecretStorage {
 
   return {
     getItem: (key) =>
-      runExclusively(async () => {
+      enqueueOperation(async () => {
         const header = await readHeader(key);
         if (!header) return null;
         const chunks = await Promise.all(header.chunkKeys.map((chunkKey) => store.getItem(chunkKey)));
@@ -42,7 +38,7 @@ export function createChunkedStorage(store: SecretStorage): SecretStorage {
       }),
 
     setItem: (key, value) =>
-      runExclusively(async () => {
+      enqueueOperation(async () => {
         const previousHeader = await readHeader(key);
         const slot = previousHeader?.slot === 'a' ? 'b' : 'a';
         const chunks = chunk(Array.from(value), CHUNK_CODE_POINTS);
@@ -54,7 +50,7 @@ export function createChunkedStorage(store: SecretStorage): SecretStorage {
       }),
 
     removeItem: (key) =>
-      runExclusively(async () => {
+      enqueueOperation(async () => {
         const header = await readHeader(key);
         await store.removeItem(encodeKey(key));
         await removeChunks(header?.chunkKeys);

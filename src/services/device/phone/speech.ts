@@ -5,6 +5,7 @@ import type { Speech } from '@/services/phone';
 const VOICE_LOCALES: Record<Language, string> = { tr: 'tr-TR', en: 'en-GB', fr: 'fr-FR' };
 
 export const speech: Speech = {
-  speak: (text, language) => speak(text, { language: VOICE_LOCALES[language] }),
+  // An announcement starts as its call ends, just when CallKit deactivates the app's own audio session.
+  speak: (text, language) => speak(text, { language: VOICE_LOCALES[language], useApplicationAudioSession: false }),
   stop,
 };

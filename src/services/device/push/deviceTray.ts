@@ -1,7 +1,7 @@
-import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { AlertContent, NotificationPermission, NotificationTray, ScheduledAlert } from '@/services/push';
+import { createOperationQueue } from '../operationQueue';
 
 /** An alert's identifier is its subject path. iOS replaces a pending request of the same identifier, hence the prefix. */
 const SCHEDULED_PREFIX = 'scheduled:';
@@ -59,12 +59,8 @@ export function createDeviceTray(): NotificationTray {
     },
   });
 
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  /** Runs the operations in order, so that an earlier one cannot put back what a later one removed. */
-  async function enqueueOperation(operation: () => Promise<unknown>): Promise<void> {
-    lastOperation = lastOperation.catch(noop).then(operation);
-    await lastOperation;
-  }
+  // In order, so that an earlier operation cannot put back what a later one removed.
+  const enqueueOperation = createOperationQueue();
 
   return {
     isAppSuspendedInBackground: Platform.OS === 'ios',
@@ -86,13 +82,13 @@ export function createDeviceTray(): NotificationTray {
     },
 
     presentAlert: (alert) =>
-      enqueueOperation(() =>
-        Notifications.scheduleNotificationAsync({
+      enqueueOperation(async () => {
+        await Notifications.scheduleNotificationAsync({
           identifier: alert.subjectPath,
           content: toContent(alert),
           trigger: { channelId: alert.type },
-        }),
-      ),
+        });
+      }),
 
     dismissAlert: (subjectPath) =>
       enqueueOperation(async () => {
