@@ -1,0 +1,6 @@
+export const SETTINGS = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'test-key',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-ahize',
+  EXPO_PUBLIC_FIREBASE_APP_ID: '1:1:web:1',
+  EXPO_PUBLIC_BUGSNAG_API_KEY: '0'.repeat(32),
+};
