@@ -1,8 +1,15 @@
 import { PORTS } from '@dev/ports';
-import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  reconnectServer,
+  test,
+  VIEWPORTS,
+} from '@test/support/browserTest';
 import { startChat, takeOverChat } from '@test/support/chatScreens';
 import { getAlertBanner, getTrayAlerts, setAppState } from '@test/support/notifications';
-import { getButton } from '../support/browserTest';
 
 const getStatusPill = (page) => page.getByRole('button', { name: /^Status:/ });
 

@@ -1,9 +1,8 @@
 import { range } from 'es-toolkit';
 import moment from 'moment';
 import { firestore } from '@functions/core/firestore';
-import { disconnectServer, expect, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
 import { refuseReads } from '@test/support/refuseReads';
-import { getButton } from '../support/browserTest';
 
 /** In the test devices' default zone, Europe/Istanbul. */
 const getToday = () => moment().utcOffset('+03:00').startOf('day');

@@ -1,9 +1,8 @@
 import { getCallerScript } from '@dev/pbx/callerScripts';
 import { PORTS } from '@dev/ports';
-import { disconnectServer, expect, getVisibleText } from '@test/support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText } from '@test/support/browserTest';
 import { AYSE, getCallRow, logCall, logMissedCall, observeRecordingAudio } from '@test/support/callLog';
 import { answerCall, getIncomingCall, ringIn, test, waitUntilRoutable } from '@test/support/phoneTest';
-import { getButton } from '../support/browserTest';
 
 const SUMMARY = getCallerScript(AYSE.phones[0]).summary.en;
 const FILE_STORE_URL_PATTERN = new RegExp(`:${PORTS.fileStore}/`);

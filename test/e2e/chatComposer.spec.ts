@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import { PORTS } from '@dev/ports';
 import { MAX_FILE_BYTES } from '@/domain/files/fileRules';
-import { expect, getVisibleText, test } from '@test/support/browserTest';
+import { expect, getButton, getVisibleText, test } from '@test/support/browserTest';
 import {
   chooseMenuItem,
   getComposer,
@@ -12,7 +12,6 @@ import {
   readAgentMessages,
   sendText,
 } from '@test/support/chatScreens';
-import { getButton } from '../support/browserTest';
 
 const FILE_STORE_URL_PATTERN = new RegExp(`:${PORTS.fileStore}/`);
 const PRICE_LIST = {

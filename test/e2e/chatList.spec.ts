@@ -1,11 +1,13 @@
 import {
   disconnectServer,
   expect,
+  getButton,
   getVisibleText,
   openTab,
   reconnectServer,
   test,
   VIEWPORTS,
+  waitUntilStored,
 } from '@test/support/browserTest';
 import {
   chooseMenuItem,
@@ -18,7 +20,6 @@ import {
   takeOverChat,
 } from '@test/support/chatScreens';
 import { refuseReads } from '@test/support/refuseReads';
-import { getButton, waitUntilStored } from '../support/browserTest';
 
 /** Lists the rows from top to bottom. A recycling list's document order is not its visual order. */
 function listVisitorNames(rows) {

@@ -1,4 +1,4 @@
-import { expect, getVisibleText, openTab, test } from '@test/support/browserTest';
+import { expect, getButton, getVisibleText, openTab, test } from '@test/support/browserTest';
 import {
   chooseMenuItem,
   COMMIT_URL_PATTERN,
@@ -13,7 +13,6 @@ import {
   startChat,
 } from '@test/support/chatScreens';
 import { getTrayAlerts, setAppState } from '@test/support/notifications';
-import { getButton } from '../support/browserTest';
 
 test('taking over from the bot makes the chat mine, stops the bot and shows teammates who has it', async ({
   company,

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { HOST } from '@dev/addresses';
-import { expect, test, VIEWPORTS } from '@test/support/browserTest';
+import { expect, getButton, test, VIEWPORTS } from '@test/support/browserTest';
 import {
   chooseMenuItem,
   COMMIT_URL_PATTERN,
@@ -15,7 +15,6 @@ import {
   startChat,
   takeOverChat,
 } from '@test/support/chatScreens';
-import { getButton } from '../support/browserTest';
 
 async function addHistory(company, chatId, messageCount) {
   const batch = company.getRef(`chats/${chatId}`).firestore.batch();

@@ -1,7 +1,6 @@
-import { openTab } from '@test/support/browserTest';
+import { getButton, openTab } from '@test/support/browserTest';
 import { putCustomer } from '@test/support/customers';
 import { expect, getCallButton, getCallScreen, test } from '@test/support/phoneTest';
-import { getButton } from '../support/browserTest';
 
 test('a tapped number is called, and the timeline links to that call', async ({ company, openPhone }) => {
   await putCustomer(company);

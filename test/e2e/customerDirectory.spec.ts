@@ -1,8 +1,15 @@
 import { range } from 'es-toolkit';
-import { disconnectServer, expect, getVisibleText, openTab, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  test,
+  waitUntilStored,
+} from '@test/support/browserTest';
 import { hoverRailLetter, putCustomer } from '@test/support/customers';
 import { refuseReads } from '@test/support/refuseReads';
-import { getButton, waitUntilStored } from '../support/browserTest';
 
 const importNames = (company, names: string[]) =>
   company.callApi('panel', 'POST', '/v1/customers/batch', {

@@ -1,7 +1,14 @@
 import { remove } from 'es-toolkit';
-import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  reconnectServer,
+  test,
+} from '@test/support/browserTest';
 import { getField, putCustomer, submitForm } from '@test/support/customers';
-import { getButton } from '../support/browserTest';
 
 async function openCard(openApp, userId = 'deniz') {
   const page = await openApp(userId);

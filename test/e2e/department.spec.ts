@@ -1,10 +1,9 @@
-import { disconnectServer, expect, getVisibleText, test } from '@test/support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText, test } from '@test/support/browserTest';
 import { logMissedCall } from '@test/support/callLog';
 import { chooseMenuItem, startChat } from '@test/support/chatScreens';
 import { putLead } from '@test/support/leads';
 import { refuseReads } from '@test/support/refuseReads';
 import { getRow, openHubCard } from '@test/support/team';
-import { getButton } from '../support/browserTest';
 
 const getSection = (page, name: string) => page.getByRole('region', { name });
 

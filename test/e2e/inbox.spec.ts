@@ -1,7 +1,14 @@
 import { runSweep } from '@dev/stack/sweep';
-import { disconnectServer, expect, getVisibleText, test, VIEWPORTS } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  dropReply,
+  expect,
+  getVisibleText,
+  test,
+  VIEWPORTS,
+  waitUntilStored,
+} from '@test/support/browserTest';
 import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
-import { dropReply, waitUntilStored } from '../support/browserTest';
 
 const MAIL_FUNCTION_URL = '**/europe-west1/mail';
 

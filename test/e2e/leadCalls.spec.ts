@@ -1,8 +1,7 @@
-import { disconnectServer, getVisibleText, openTab } from '@test/support/browserTest';
+import { disconnectServer, getButton, getVisibleText, openTab } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { addNote, getLeadRows, getStepper, openLead } from '@test/support/leadScreens';
 import { expect, getCallButton, getCallScreen, test } from '@test/support/phoneTest';
-import { getButton } from '../support/browserTest';
 
 const BUSY_NUMBER = '+905550000486';
 

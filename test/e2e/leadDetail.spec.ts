@@ -1,9 +1,8 @@
 import moment from 'moment';
-import { expect, getVisibleText, test } from '@test/support/browserTest';
+import { expect, getButton, getVisibleText, test, waitUntilStored } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { getTrayAlerts } from '@test/support/notifications';
 import { addNote, getStepper, openLead } from '@test/support/leadScreens';
-import { getButton, waitUntilStored } from '../support/browserTest';
 
 test('the stepper moves one step at a time and asks before closing', async ({ company, openApp }) => {
   const id = await putLead(company);

@@ -1,9 +1,8 @@
 import { range } from 'es-toolkit';
-import { expect, getVisibleText, openTab, test } from '@test/support/browserTest';
+import { expect, getButton, getVisibleText, openTab, test } from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { refuseReads } from '@test/support/refuseReads';
 import { getLeadRows, listRowLabels } from '@test/support/leadScreens';
-import { getButton } from '../support/browserTest';
 
 test('a lead arrives live in an empty list, and another department’s does not', async ({ company, openApp }) => {
   const page = await openApp('deniz');

@@ -1,7 +1,15 @@
-import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  reconnectServer,
+  test,
+  waitUntilStored,
+} from '@test/support/browserTest';
 import { putLead } from '@test/support/leads';
 import { addNote, getLeadRows, getStepper, openLead } from '@test/support/leadScreens';
-import { getButton, waitUntilStored } from '../support/browserTest';
 
 test('a status change made offline is queued, then synced after reconnecting', async ({ company, openApp }) => {
   const id = await putLead(company);

@@ -1,9 +1,16 @@
 import { chromium } from '@playwright/test';
 import { getLinkCodeRef } from '@functions/linking/linkCodes';
-import { disconnectServer, expect, getVisibleText, reconnectServer, test, VIEWPORTS } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  dropReply,
+  expect,
+  getVisibleText,
+  reconnectServer,
+  test,
+  VIEWPORTS,
+} from '@test/support/browserTest';
 import { buildLaunchOptions } from '@test/support/chromium';
 import { writeQrVideo } from '@test/support/qrVideo';
-import { dropReply } from '../support/browserTest';
 
 const CONFIRM_LABEL = 'Continue as Deniz Aksoy, extension 101';
 

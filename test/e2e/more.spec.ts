@@ -1,9 +1,16 @@
 import { getDateInZone } from '@/domain/traffic/trafficDates';
-import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  reconnectServer,
+  test,
+} from '@test/support/browserTest';
 import { deliverMail, setMailEnabled } from '@test/support/mailbox';
 import { refuseReads } from '@test/support/refuseReads';
 import { getRow, openHubCard, postTeamMessage, SALES_RECIPIENT } from '@test/support/team';
-import { getButton } from '../support/browserTest';
 
 test('the captions and badges follow the data and the connection', async ({ company, openApp }) => {
   const page = await openApp('deniz');

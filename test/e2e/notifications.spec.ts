@@ -1,9 +1,16 @@
 import { range } from 'es-toolkit';
 import { runSweep } from '@dev/stack/sweep';
-import { disconnectServer, expect, getVisibleText, openTab, reconnectServer, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  reconnectServer,
+  test,
+} from '@test/support/browserTest';
 import { getChatRow, getThread, openOwnChat, postMessage, startChat, takeOverChat } from '@test/support/chatScreens';
 import { getAlertBanner, getTrayAlerts, setAppState, tapTrayAlert } from '@test/support/notifications';
-import { getButton } from '../support/browserTest';
 
 function putLead(company, name: string, departmentId = 'sales') {
   const lead = { departmentId, source: 'web_form', name, message: 'Twelve desks' };

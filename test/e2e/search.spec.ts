@@ -1,10 +1,9 @@
-import { disconnectServer, expect, getVisibleText, openTab, test } from '@test/support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText, openTab, test } from '@test/support/browserTest';
 import { getComposer, startChat } from '@test/support/chatScreens';
 import { putCustomer } from '@test/support/customers';
 import { putLead } from '@test/support/leads';
 import { refuseReads } from '@test/support/refuseReads';
 import { getRow } from '@test/support/team';
-import { getButton } from '../support/browserTest';
 
 const getSearchField = (page) => page.getByRole('searchbox', { name: 'Search', exact: true });
 const getSection = (page, name: string) => page.getByRole('region', { name });

@@ -1,5 +1,4 @@
-import { disconnectServer, expect, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
-import { getButton } from '../support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
 
 async function openSettings(openApp, userId = 'deniz') {
   const page = await openApp(userId);

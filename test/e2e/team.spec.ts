@@ -1,6 +1,7 @@
 import {
   disconnectServer,
   expect,
+  getButton,
   getVisibleText,
   openTab,
   reconnectServer,
@@ -11,7 +12,6 @@ import { getAlertBanner } from '@test/support/notifications';
 import { getIncomingCall, test } from '@test/support/phoneTest';
 import { refuseReads } from '@test/support/refuseReads';
 import { addMembers, DENIZ_RECIPIENT, getRow, openHubCard, postTeamMessage, SALES_RECIPIENT } from '@test/support/team';
-import { getButton } from '../support/browserTest';
 
 /** Longer than the time for which a listener outlives its screen. */
 const LISTENER_RELEASE_DELAY_MS = 21_000;

@@ -1,9 +1,8 @@
 import { loadSampleProducts } from '@dev/sample/chats';
 import { drawFloorPlan } from '@dev/sample/floorPlan';
-import { expect, test } from '@test/support/browserTest';
+import { expect, getButton, test } from '@test/support/browserTest';
 import { chooseMenuItem, getThread, openChat, pickFile, sendText, takeOverChat } from '@test/support/chatScreens';
 import { openDevPage } from '@test/support/devPages';
-import { getButton } from '../support/browserTest';
 
 const VISITOR_NAME = 'Nora Lind';
 const DELIVERY_REPLY = /Delivery and assembly are free/;

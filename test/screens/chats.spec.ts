@@ -1,8 +1,7 @@
 import { PORTS } from '@dev/ports';
 import { drawFloorPlan } from '@dev/sample/floorPlan';
-import { disconnectServer, openTab, test } from '@test/support/browserTest';
+import { disconnectServer, getButton, openTab, test } from '@test/support/browserTest';
 import { chooseMenuItem, COMMIT_URL_PATTERN, getChatRow, pickFile } from '@test/support/chatScreens';
-import { getButton } from '../support/browserTest';
 import { captureInEveryVariant } from './variants';
 
 test.use({ sampleSets: 'chats' });

@@ -1,7 +1,6 @@
-import { disconnectServer, openTab, reconnectServer } from '@test/support/browserTest';
+import { disconnectServer, getButton, openTab, reconnectServer } from '@test/support/browserTest';
 import { hoverRailLetter, putCustomer, submitForm } from '@test/support/customers';
 import { loadSampleCustomers } from '@dev/sample/customers';
-import { getButton } from '../support/browserTest';
 import { captureInEveryVariant } from './variants';
 
 captureInEveryVariant('Customers', async ({ company, openApp, captureScreen, t }) => {

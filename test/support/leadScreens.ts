@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab } from '@test/support/browserTest';
-import { getButton } from './browserTest';
+import { getButton, openTab } from '@test/support/browserTest';
 
 /** A row's accessible name starts with the lead's name and status. */
 export function getLeadRows(page: Page, name = '[^,]+') {
