@@ -3,14 +3,22 @@ import type { KnipConfig } from 'knip';
 export default {
   entry: [
     'src/app/**/*.{ts,tsx}',
-    // Metro resolves these by their platform extension.
-    'src/**/*.{android,ios}.{ts,tsx}',
+    // Metro and Jest resolve these by their platform extension.
+    '{src,test}/**/*.{android,ios}.{ts,tsx}',
     'functions/src/index.ts',
     'dev/{browser,phone}/{index.ts,*.config.js}',
     'dev/panel/page/main.js',
     'dev/website/page/{storefront,chatWidget}.js',
     '**/*.{test,spec}.{ts,tsx}',
   ],
-  // Native peer dependencies of Bugsnag's plugins. The app lists them so that they stay at Expo's versions.
-  ignoreDependencies: ['@react-native-community/netinfo', 'expo-application', 'expo-device'],
+  // Exists only with a platform extension.
+  ignoreUnresolved: [/\/widgetHost$/],
+  ignoreDependencies: [
+    // Native peer dependencies of Bugsnag's plugins. The app lists them so that they stay at Expo's versions.
+    'expo-application',
+    'expo-device',
+    // Tests use the copies that jest-expo and Expo's prebuild install.
+    'babel-jest',
+    '@expo/plist',
+  ],
 } satisfies KnipConfig;

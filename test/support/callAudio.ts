@@ -37,7 +37,7 @@ export async function installMediaProbe(page: Page, toneHz: number) {
 }
 
 /** Returns the loudest frequency, to the nearest 100 Hz, of each stream that the page is audibly playing. */
-export function listHeardTones(page: Page): Promise<number[]> {
+function listHeardTones(page: Page): Promise<number[]> {
   return page.evaluate(async () => {
     const SAMPLING_MS = 250;
     const SILENCE_DB = -50;
