@@ -40,13 +40,24 @@ function needsReopening(chat: Chat): boolean {
   return chat.status === 'closed' && chat.unread > 0;
 }
 
+function needsReplyClock(chat: Chat): boolean {
+  return chat.status !== 'closed' && chat.unansweredSince === null && chat.preview?.sender === 'visitor';
+}
+
+/** Checks again in a transaction, because a reply or a closing may have come since the caller read the chat. */
+function startReplyClock(companyId: string, chatId: string): Promise<void> {
+  const chatRef = getChatRef(companyId, chatId);
+  return firestore.runTransaction(async (transaction) => {
+    const chat = await requireDocument(chatRef, chatSchema, transaction);
+    if (needsReplyClock(chat)) transaction.update(chatRef, { unansweredSince: new Date(chat.lastMessageAt) });
+  });
+}
+
 /** Reopens the chat and starts its reply clock, as its stored state requires. Returns the resulting status. */
 export async function startVisitorWait(companyId: string, chatId: string): Promise<ChatStatus> {
   const chat = await readChat(companyId, chatId);
   if (needsReopening(chat)) return queueChatIf(companyId, chatId, needsReopening);
-  if (chat.status !== 'closed' && chat.unansweredSince === null && chat.preview?.sender === 'visitor') {
-    await getChatRef(companyId, chatId).update({ unansweredSince: new Date(chat.lastMessageAt) });
-  }
+  if (needsReplyClock(chat)) await startReplyClock(companyId, chatId);
   return chat.status;
 }
 
