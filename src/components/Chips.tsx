@@ -1,5 +1,5 @@
 import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
-import { useFormatters } from '@/i18n/useFormatters';
+import { formatCount } from '@/domain/counts';
 import { triggerHaptic } from '@/lib/haptics';
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
@@ -23,7 +23,6 @@ function Options<Value extends string>({
   isSegmented,
 }: ChoiceProps<Value> & { isSegmented: boolean }) {
   const styles = useStyles();
-  const { formatNumber } = useFormatters();
   const unselectedVariant = isSegmented ? 'plain' : 'outlined';
 
   return options.map((option) => {
@@ -34,7 +33,7 @@ function Options<Value extends string>({
         key={option.value}
         role="radio"
         aria-checked={isSelected}
-        label={option.count === undefined ? option.label : `${option.label}, ${option.count}`}
+        label={option.count === undefined ? option.label : `${option.label}, ${formatCount(option.count)}`}
         variant={isSelected ? 'selected' : unselectedVariant}
         style={isSegmented && styles.segment}
         onPress={() => {
@@ -47,7 +46,7 @@ function Options<Value extends string>({
         </Text>
         {option.count !== undefined && (
           <Text variant="figure" color={color}>
-            {formatNumber(option.count)}
+            {formatCount(option.count)}
           </Text>
         )}
       </Pill>

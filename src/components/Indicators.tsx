@@ -1,4 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatCount } from '@/domain/counts';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { applyAlpha, type ColorName } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
@@ -6,8 +7,6 @@ import { MONO_FONTS } from '@/theme/typography';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-
-const MAX_BADGE_COUNT = 999;
 
 /** A status as a word on a tint of its color, with an optional monospaced `figure`. */
 export function Tag({
@@ -67,7 +66,7 @@ export function CountBadge({
       ]}
     >
       <Text variant="caption" weight="bold" color="onAccent" isChrome>
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+        {formatCount(count)}
       </Text>
     </Column>
   );

@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatCount } from '@/domain/counts';
 import type { Entity } from '@/domain/query';
-import { useFormatters } from '@/i18n/useFormatters';
 import { useIsOffline } from '@/sync/connectivity';
 import type { LoadState } from '@/sync/liveData';
 import type { LiveList } from '@/sync/useLiveList';
@@ -58,7 +58,6 @@ function SectionState({ state, emptyText }: { state: LoadState; emptyText?: stri
 export function ListSection<Item extends Entity>(props: ListSectionProps<Item>) {
   const { title, totalCount, list, emptyText, renderItem } = props;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const isOffline = useIsOffline();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const isEmpty = list.items.length === 0;
@@ -74,7 +73,7 @@ export function ListSection<Item extends Entity>(props: ListSectionProps<Item>) 
       <SectionHeader
         title={title}
         hasGutter
-        trailing={totalCount ? <Text variant="figure">{formatNumber(totalCount)}</Text> : null}
+        trailing={totalCount ? <Text variant="figure">{formatCount(totalCount)}</Text> : null}
       />
       {isEmpty && <SectionState state={list} emptyText={emptyText} />}
       {list.items.slice(0, rowCount).map((item) => (

@@ -1,4 +1,5 @@
 import { orderBy, sumBy } from 'es-toolkit';
+import { formatCount } from '@/domain/counts';
 import { getPresence } from '@/domain/directory/presence';
 import type { User } from '@/domain/directory/user';
 import { getFirstName, getInitials } from '@/domain/text';
@@ -43,7 +44,7 @@ function describeQuickDial({ favorites, now }: WidgetData): Partial<QuickDialWid
 }
 
 function describeLeads({ snapshots, now }: WidgetData): Partial<LeadsWidget> {
-  const { formatNumber, formatRowTime } = getFormatters(getLanguage());
+  const { formatRowTime } = getFormatters(getLanguage());
   const count = sumBy(snapshots, ({ newLeadCount }) => newLeadCount);
   const leads = orderBy(
     snapshots.flatMap(({ latestLeads }) => latestLeads),
@@ -59,7 +60,7 @@ function describeLeads({ snapshots, now }: WidgetData): Partial<LeadsWidget> {
     }));
   return {
     leads,
-    countText: formatNumber(count),
+    countText: formatCount(count),
     countLabel: translate('widgets.leads.countLabel', { count }),
     timeText: formatAsOf(now),
     notice: leads.length > 0 ? '' : translate('widgets.leads.empty'),

@@ -1,6 +1,12 @@
 import type { Timestamp } from 'firebase-admin/firestore';
+import { COUNT_LIMIT } from '@/domain/counts';
 import type { BoundQuery } from '@/domain/query';
 import { buildQuery, firestore, getDocumentRef } from './firestore';
+
+/** Counts the results of `query` up to `COUNT_LIMIT`, which costs one read. */
+export function buildCountQuery(companyId: string, query: BoundQuery<unknown>) {
+  return buildQuery(companyId, query).limit(COUNT_LIMIT).count();
+}
 
 /** Stores `fields`, which were read at `countedAt`. Triggers run out of order, so they never replace later ones. */
 export async function saveSummary(
@@ -26,7 +32,7 @@ export async function saveCounts(
     (transaction) =>
       Promise.all(
         Object.entries(queries).map(async ([key, query]) => {
-          const snapshot = await transaction.get(buildQuery(companyId, query).count());
+          const snapshot = await transaction.get(buildCountQuery(companyId, query));
           return { key, count: snapshot.data().count, readTime: snapshot.readTime };
         }),
       ),

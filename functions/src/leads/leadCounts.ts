@@ -4,7 +4,7 @@ import { queryLeadsByStatus } from '@/domain/leads/queries';
 import { saveCounts } from '../core/counts';
 import { saveWidgetSnapshot } from '../widgets/widgetSnapshot';
 
-/** Recounts one status only: a count is billed by its size, and won and lost leads accumulate without bound. */
+/** Recounts one status only, so that the phones that follow the other statuses are billed nothing. */
 export async function recountLeads(companyId: string, departmentId: string, status: LeadStatus): Promise<void> {
   const queries = leadSourceSchema.options.map(
     (source) => [source, queryLeadsByStatus({ departmentIds: [departmentId], sources: [source], status })] as const,

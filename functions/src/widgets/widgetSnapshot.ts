@@ -1,13 +1,13 @@
 import { queryLatestNewLeads } from '@/domain/leads/queries';
 import { WIDGET_SNAPSHOTS_PATH, widgetLeadSchema } from '@/domain/widgets/widgetSnapshot';
-import { saveSummary } from '../core/counts';
-import { buildQuery, firestore, readQuery } from '../core/firestore';
+import { buildCountQuery, saveSummary } from '../core/counts';
+import { firestore, readQuery } from '../core/firestore';
 
 export async function saveWidgetSnapshot(companyId: string, departmentId: string): Promise<void> {
   const query = queryLatestNewLeads({ departmentIds: [departmentId] });
   const [leads, count] = await firestore.runTransaction(
     (transaction) =>
-      Promise.all([readQuery(companyId, query, transaction), transaction.get(buildQuery(companyId, query).count())]),
+      Promise.all([readQuery(companyId, query, transaction), transaction.get(buildCountQuery(companyId, query))]),
     { readOnly: true },
   );
   const snapshot = { newLeadCount: count.data().count, latestLeads: leads.map((lead) => widgetLeadSchema.parse(lead)) };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChatCounts } from '@/chats/useChatCounts';
 import { CHAT_FILTERS, useChatList, type ChatFilter } from '@/chats/useChatList';
+import { formatCount } from '@/domain/counts';
 import { useAccess } from '@/session/sessionStore';
 import { ChipGroup } from '../Chips';
 import { TabListScreen } from '../shell/TabListScreen';
@@ -19,7 +20,7 @@ export function ChatList({ selectedId, onSelect }: { selectedId: string | null; 
   return (
     <TabListScreen
       title={t('common.tabs.chats')}
-      subtitle={counts && t('chats.list.summary', { waiting: counts.waiting, mine: counts.mine })}
+      subtitle={counts && t('chats.list.summary', { waiting: formatCount(counts.waiting), mine: counts.mine })}
       list={chats}
       empty={{
         icon: 'chatbubbles-outline',

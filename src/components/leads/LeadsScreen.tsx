@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCount } from '@/domain/counts';
 import { leadStatusSchema } from '@/domain/leads/lead';
 import { isFollowUpOverdue } from '@/domain/leads/workflow';
-import { useFormatters } from '@/i18n/useFormatters';
 import { NO_LEAD_FILTER, OVERDUE_CHECK_INTERVAL_MS } from '@/leads/leadList';
 import { useConflictedLeadIds } from '@/leads/useLead';
 import { useLeadCounts } from '@/leads/useLeadCounts';
@@ -27,7 +27,6 @@ const STATUS_OPTIONS = ['all', ...leadStatusSchema.options] as const;
 
 function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(leadId: string): void }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const hasDepartment = useAccess().departmentIds.length > 0;
   const [filter, setFilter] = useState(NO_LEAD_FILTER);
   const now = useNow(OVERDUE_CHECK_INTERVAL_MS);
@@ -39,8 +38,8 @@ function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(le
     if (counts.new === undefined || counts.all === undefined) return '';
     return t('leads.list.summary', {
       count: counts.new,
-      newCount: formatNumber(counts.new),
-      totalCount: formatNumber(counts.all),
+      newCount: formatCount(counts.new),
+      totalCount: formatCount(counts.all),
     });
   }
 
