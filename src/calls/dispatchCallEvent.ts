@@ -34,7 +34,8 @@ function runEffect(effect: CallEffect, { sipClient, isMinimized }: PhoneState): 
     case 'conclude':
       // A user who is working on another screen is not taken away from it.
       if (isMinimized && !effect.isByUser) return;
-      return router.navigate(`/call/${effect.callId}`);
+      // It replaces the previous call's screen. Otherwise the stack would gain a screen and its listeners per call.
+      return router.navigate(`/call/${effect.callId}`, { dangerouslySingular: (routeName) => routeName });
   }
 }
 
