@@ -6,6 +6,7 @@ import {
   queryOwnChats,
   queryWaitingChats,
 } from '@/domain/chats/queries';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
 
@@ -21,5 +22,5 @@ const QUERY_BY_FILTER = {
 } satisfies Record<ChatFilter, unknown>;
 
 export function useChatList(filter: ChatFilter): LiveList<Chat> {
-  return useLiveList(QUERY_BY_FILTER[filter](useAccess()));
+  return useLiveList(QUERY_BY_FILTER[filter](useAccess()), { isPaused: useIsScreenHidden() });
 }

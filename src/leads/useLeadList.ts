@@ -4,6 +4,7 @@ import { leadSchema, type Lead } from '@/domain/leads/lead';
 import { queryDepartmentFollowUps, queryLeads, queryLeadsByStatus } from '@/domain/leads/queries';
 import { isFollowUpOverdue } from '@/domain/leads/workflow';
 import { toTimeValue } from '@/domain/timeValue';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useAccess } from '@/session/sessionStore';
 import { readCachedItems } from '@/sync/cachedItems';
 import { useIsOffline } from '@/sync/connectivity';
@@ -16,11 +17,14 @@ import { useLeadSearch } from './useLeadSearch';
 function useUnsortedLeads({ status, source }: LeadFilter, now: number): LiveList<Lead> {
   const { departmentIds } = useAccess();
   const isOffline = useIsOffline();
+  const isPaused = useIsScreenHidden();
   const scope = { departmentIds, sources: listSources(source) };
-  const list = useLiveList(status === 'all' ? queryLeads(scope) : queryLeadsByStatus({ ...scope, status }));
+  const list = useLiveList(status === 'all' ? queryLeads(scope) : queryLeadsByStatus({ ...scope, status }), {
+    isPaused,
+  });
   // A bound of `now` would restart the listener, and pay for its reads again, at every tick of the clock.
   const before = toTimeValue(moment(now).endOf('day').valueOf());
-  const followUps = useLiveList(queryDepartmentFollowUps({ departmentIds, before }));
+  const followUps = useLiveList(queryDepartmentFollowUps({ departmentIds, before }), { isPaused });
 
   // Offline, every cached lead is a candidate, so that a filter that was never opened still works.
   const serverLeads = useMemo(

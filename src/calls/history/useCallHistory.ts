@@ -7,6 +7,7 @@ import {
   queryMissedCalls,
   queryOutgoingCalls,
 } from '@/domain/calls/queries';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useNow } from '@/lib/useNow';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
@@ -26,9 +27,10 @@ export function useCallHistory(filter: CallFilter) {
   const access = useAccess();
   const viewerKeys = listViewerKeys(access);
   const todayStart = getDayStart(useNow(DAY_CHANGE_INTERVAL_MS));
-  const allCalls = useLiveList(queryCalls({ viewerKeys }));
-  const calls = useLiveList(QUERY_BY_FILTER[filter]({ viewerKeys }));
-  const callBacks = useLiveList(queryCallBacks({ departmentIds: access.departmentIds }));
+  const isPaused = useIsScreenHidden();
+  const allCalls = useLiveList(queryCalls({ viewerKeys }), { isPaused });
+  const calls = useLiveList(QUERY_BY_FILTER[filter]({ viewerKeys }), { isPaused });
+  const callBacks = useLiveList(queryCallBacks({ departmentIds: access.departmentIds }), { isPaused });
 
   // Call-backs alone would hide that the calls are loading, unsaved or failed.
   const rows = useMemo(
