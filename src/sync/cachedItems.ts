@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 import type { BoundQuery, Entity } from '@/domain/query';
-import { listMirrorKeys, readMirror } from './mirror';
+import { listMirrorKeys, readMirror, readMirrorItem } from './mirror';
 
 // Every key starts with `<collection path>?`, so a collection's cached items can be found across queries.
 
@@ -26,7 +26,7 @@ export function findCachedItem<Item extends Entity>(
   schema: z.ZodType<Item>,
 ): Item | null {
   for (const key of listMirrorKeys(`${collectionPath}?`)) {
-    const item = readMirror(key, schema)?.find((candidate) => candidate.id === id);
+    const item = readMirrorItem(key, id, schema);
     if (item) return item;
   }
   return null;

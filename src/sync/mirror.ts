@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { isPlainObject, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { getNow } from '@/lib/clock';
 import { parseStoredJson } from '@/lib/json';
@@ -12,10 +12,20 @@ const MAX_TOTAL_LENGTH = 1_500_000;
 const MAX_ENTRY_LENGTH = 300_000;
 const MAX_ENTRY_COUNT = 400;
 
+const storedItemsSchema = z.array(z.unknown());
+
 /** Returns the items last saved under `key`, or null. Items that no longer match `schema` are dropped. */
 export function readMirror<Item>(key: string, schema: z.ZodType<Item>): Item[] | null {
-  const storedItems = parseStoredJson(readUserEntry(ENTRY_PREFIX + key), z.array(z.unknown()));
+  const storedItems = parseStoredJson(readUserEntry(ENTRY_PREFIX + key), storedItemsSchema);
   return storedItems && storedItems.flatMap((item) => schema.safeParse(item).data ?? []);
+}
+
+/** Returns the item `id` of the entry `key`. It validates only that item, and parses no entry that lacks it. */
+export function readMirrorItem<Item>(key: string, id: string, schema: z.ZodType<Item>): Item | null {
+  const text = readUserEntry(ENTRY_PREFIX + key);
+  if (!text?.includes(`"id":${JSON.stringify(id)}`)) return null;
+  const storedItem = parseStoredJson(text, storedItemsSchema)?.find((item) => isPlainObject(item) && item.id === id);
+  return schema.safeParse(storedItem).data ?? null;
 }
 
 /** Lists the mirrored keys that start with `keyPrefix`, most recently saved first. */
