@@ -1,5 +1,5 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 import { useShellGeometry } from './shellContext';
 
 /**
@@ -8,7 +8,6 @@ import { useShellGeometry } from './shellContext';
  */
 export function useSplitSelection(detailPath: string) {
   const { isSplit } = useShellGeometry();
-  const isFocused = useIsFocused();
   const { id } = useLocalSearchParams<{ id?: string }>();
 
   const selectItem = useCallback(
@@ -17,11 +16,14 @@ export function useSplitSelection(detailPath: string) {
     [isSplit, detailPath],
   );
 
-  useEffect(() => {
-    if (isSplit || !isFocused || !id) return;
-    router.setParams({ id: undefined });
-    selectItem(id);
-  }, [isSplit, isFocused, id, selectItem]);
+  // Not `useIsFocused`, which would render the whole list again on every navigation to or from it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSplit || !id) return;
+      router.setParams({ id: undefined });
+      selectItem(id);
+    }, [isSplit, id, selectItem]),
+  );
 
   return { selectedId: (isSplit && id) || null, selectItem };
 }
