@@ -9,6 +9,7 @@ import { assertEmulatorPrerequisites, EMULATOR_PORTS, startEmulators, warmUpFunc
 import { registerCleanup, runStep, runWithCleanup, shutDown } from '@dev/stack/lifecycle';
 import { assertPortsFree, findChromium } from '@dev/stack/prerequisites';
 import { STAND_IN_PORTS, startStandInServers } from '@dev/stack/standInServers';
+import { loadBenchFunctions } from './bench/support/benchFunctions';
 
 // Usage: npm test [-- <suite> [arguments for its runner]]
 // AHIZE_REUSE_EMULATORS=1 and AHIZE_REUSE_BUILD=1 skip starting the emulators and building the app.
@@ -32,7 +33,10 @@ const SUITES = {
   e2e: defineBrowserSuite('e2e'),
   interop: defineBrowserSuite('interop', '--workers=1'),
   faults: defineBrowserSuite('faults', '--workers=1'),
-  bench: defineBrowserSuite('bench', '--workers=1'),
+  bench: {
+    ...defineBrowserSuite('bench', '--workers=1', '--reporter=list,./test/bench/support/summaryReporter.ts'),
+    prepare: loadBenchFunctions,
+  },
   screens: defineBrowserSuite('screens'),
 };
 const DEFAULT_SUITE_NAMES = ['unit', 'native', 'rules', 'functions', 'e2e'];
@@ -70,6 +74,7 @@ runWithCleanup(async () => {
 
   const failedNames = [];
   for (const name of suiteNames) {
+    await SUITES[name].prepare?.();
     const [command, ...args] = SUITES[name].command;
     await spawn(command, [...args, ...runnerArgs], { stdio: 'inherit', preferLocal: true }).catch(() =>
       failedNames.push(name),

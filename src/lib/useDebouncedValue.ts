@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const SEARCH_DEBOUNCE_MS = 120;
+export const SEARCH_DEBOUNCE_MS = 120;
 
 export function useDebouncedValue<Value>(value: Value, delayMs = SEARCH_DEBOUNCE_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);

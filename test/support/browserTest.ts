@@ -23,6 +23,14 @@ function collectErrors(page: Page, errors: string[]) {
   });
 }
 
+/** Links the device `page` to `userId` through the real screens, and leaves it on Home. */
+export async function linkApp(page: Page, company, userId: string) {
+  await page.goto(`/link?code=${(await company.createLinkCode(userId)).code}`);
+  await page.getByRole('button', { name: /^Continue as|^Continuer en|devam et$/ }).click();
+  await expect(page.getByRole('tablist')).toBeVisible();
+  return page;
+}
+
 export const test = baseTest.extend({
   /** The sample data sets to load, as a comma-separated list or `all`: `test.use({ sampleSets: 'customers,chats' })`. */
   sampleSets: ['', { option: true }],
@@ -57,15 +65,11 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  /** Opens a new device, links it to `userId` through the real screens, and leaves it on Home. */
+  /** Opens a new device that is linked to `userId`. */
   openApp: async ({ company, openDevice }, provide) => {
     await provide(async (userId: string, { language, ...contextOptions } = {}) => {
       if (language) await company.putUser(userId, { language });
-      const page = await openDevice(contextOptions);
-      await page.goto(`/link?code=${(await company.createLinkCode(userId)).code}`);
-      await page.getByRole('button', { name: /^Continue as|^Continuer en|devam et$/ }).click();
-      await expect(page.getByRole('tablist')).toBeVisible();
-      return page;
+      return linkApp(await openDevice(contextOptions), company, userId);
     });
   },
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import '@dev/emulatorEnvironment';
 import { SAMPLE_DEPARTMENTS } from '@dev/sample/directory';
 import { firestore } from '@functions/core/firestore';
 
