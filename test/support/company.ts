@@ -17,7 +17,10 @@ async function callDevPanel(method: string, url: URL, body?: unknown) {
 
 /** Creates an isolated company with the sample departments and people, and the named sample data sets. */
 export async function createTestCompany(sampleSets: 'all' | string[] = []) {
-  const credentials = await callDevPanel('POST', new URL('/api/companies', PANEL_URL), { sampleSets });
+  return connectTestCompany(await callDevPanel('POST', new URL('/api/companies', PANEL_URL), { sampleSets }));
+}
+
+export function connectTestCompany(credentials) {
   const { companyId } = credentials;
 
   return {
