@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Company } from '@/domain/directory/company';
 import type { User } from '@/domain/directory/user';
 import type { Access } from '@/domain/linking/access';
@@ -38,6 +40,11 @@ export function useAccess(): Access {
 
 export function useOwnUser(): User {
   return useSessionStore((state) => selectSession(state).user);
+}
+
+/** For rows: unlike `useOwnUser`, it does not render them again whenever a call reserves or releases the user. */
+export function useOwnIdentity() {
+  return useSessionStore(useShallow((state) => pick(selectSession(state).user, ['id', 'name', 'avatarUrl', 'extensionNumber'])));
 }
 
 export function useCompany(): Company {

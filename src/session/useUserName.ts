@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName } from '@/domain/text';
 import { useUserIdentity } from './directory';
-import { useOwnUser } from './sessionStore';
+import { useOwnIdentity } from './sessionStore';
 
 /** Returns the ways in which screens name `userId`. The viewer's own name costs no read. */
 export function useUserName(userId: string | null) {
   const { t } = useTranslation();
-  const ownUser = useOwnUser();
+  const ownUser = useOwnIdentity();
   const isViewer = userId === ownUser.id;
   const teammate = useUserIdentity(isViewer ? null : userId);
   const identity = isViewer ? ownUser : teammate;
