@@ -167,6 +167,8 @@ export function useLiveData<Item>(source: LiveSource<Item> | null, isPaused = fa
     queryKey: getQueryKey(key),
     queryFn: skipToken,
     gcTime: 2 * LINGER_MS,
+    // A hidden screen does not render the updates that its lingering listener still receives.
+    notifyOnChangeProps: isPaused ? [] : ['data'],
     initialData() {
       const items = source ? source.readCached() : NO_ITEMS;
       return items && { items, hasMore: false, errorCode: null };

@@ -7,6 +7,9 @@ import { useAccess } from '@/session/sessionStore';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
 import { useTokenSearch, type SearchSource } from '@/sync/useTokenSearch';
 
+/** Every presence change of a loaded member is a billed read, so a page is little more than a screen. */
+const MEMBER_PAGE_SIZE = 20;
+
 const MEMBER_SOURCE: SearchSource<User> = {
   collectionPath: 'users',
   schema: userSchema,
@@ -35,7 +38,7 @@ export function useMemberSearch(searchText: string): LiveList<User> {
 /** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is focused. */
 export function useMembers(searchText: string, { isPaused }: { isPaused: boolean }): LiveList<User> {
   const isFocused = useIsFocused();
-  const allMembers = useTeammatesOf(useLiveList(queryUsers({}), { isPaused: isPaused || !isFocused }));
+  const allMembers = useTeammatesOf(useLiveList({ ...queryUsers({}), pageSize: MEMBER_PAGE_SIZE }, { isPaused: isPaused || !isFocused }));
   const foundMembers = useMemberSearch(isPaused ? '' : searchText);
   return searchText.trim() ? foundMembers : allMembers;
 }
