@@ -44,7 +44,9 @@ export function useOwnUser(): User {
 
 /** For rows: unlike `useOwnUser`, it does not render them again whenever a call reserves or releases the user. */
 export function useOwnIdentity() {
-  return useSessionStore(useShallow((state) => pick(selectSession(state).user, ['id', 'name', 'avatarUrl', 'extensionNumber'])));
+  return useSessionStore(
+    useShallow((state) => pick(selectSession(state).user, ['id', 'name', 'avatarUrl', 'extensionNumber'])),
+  );
 }
 
 export function useCompany(): Company {

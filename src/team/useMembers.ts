@@ -38,7 +38,9 @@ export function useMemberSearch(searchText: string): LiveList<User> {
 /** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is focused. */
 export function useMembers(searchText: string, { isPaused }: { isPaused: boolean }): LiveList<User> {
   const isFocused = useIsFocused();
-  const allMembers = useTeammatesOf(useLiveList({ ...queryUsers({}), pageSize: MEMBER_PAGE_SIZE }, { isPaused: isPaused || !isFocused }));
+  const allMembers = useTeammatesOf(
+    useLiveList({ ...queryUsers({}), pageSize: MEMBER_PAGE_SIZE }, { isPaused: isPaused || !isFocused }),
+  );
   const foundMembers = useMemberSearch(isPaused ? '' : searchText);
   return searchText.trim() ? foundMembers : allMembers;
 }
