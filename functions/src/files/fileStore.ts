@@ -40,8 +40,10 @@ async function inspectFile(key: string): Promise<StoredFile> {
 export async function commitUpload(uploadKey: string, assertAllowed: (file: StoredFile) => void): Promise<StoredFile> {
   // A unique key keeps a repeated commit from replacing a checked file with an unchecked one.
   const key = `${uploadKey}/${randomUUID()}`;
-  const headers = { 'x-amz-copy-source': getObjectPath(toStagingKey(uploadKey)) };
-  await sendStoreRequest(key, { method: 'PUT', headers });
+  const stagingKey = toStagingKey(uploadKey);
+  // Stores differ in the status of a copy without a source (SeaweedFS returns 400), but all return 404 to a HEAD.
+  await sendStoreRequest(stagingKey, { method: 'HEAD' });
+  await sendStoreRequest(key, { method: 'PUT', headers: { 'x-amz-copy-source': getObjectPath(stagingKey) } });
   const file = await inspectFile(key);
   try {
     assertAllowed(file);
