@@ -10,6 +10,7 @@ import { registerCleanup, runStep, runWithCleanup, shutDown } from '@dev/stack/l
 import { assertPortsFree, findChromium } from '@dev/stack/prerequisites';
 import { STAND_IN_PORTS, startStandInServers } from '@dev/stack/standInServers';
 import { loadBenchFunctions } from './bench/support/benchFunctions';
+import { assertInteropPrerequisites } from './interop/servers/programs';
 
 // Usage: npm test [-- <suite> [arguments for its runner]]
 // AHIZE_REUSE_EMULATORS=1 and AHIZE_REUSE_BUILD=1 skip starting the emulators and building the app.
@@ -66,6 +67,7 @@ runWithCleanup(async () => {
   if (requestedName && !SUITES[requestedName])
     throw new Error(`Unknown suite ${requestedName}. Choose one of: ${Object.keys(SUITES).join(', ')}.`);
   const suiteNames = requestedName ? [requestedName] : DEFAULT_SUITE_NAMES;
+  if (requestedName === 'interop') assertInteropPrerequisites();
 
   await Promise.all([
     suiteNames.some((name) => SUITES[name].needsBackend) && runStep('Emulators and stand-ins', startBackend),
