@@ -30,7 +30,7 @@ function readSettings() {
   throw new AppError('not_configured', `${result.error.issues[0]?.path.join('.')}: missing or invalid`);
 }
 
-/** Retries a network error, a 429 and a 5xx, waiting at least as long as `Retry-After` asks. */
+/** Retries a network error, a 429 and a 5xx, waiting at least as long as `Retry-After` asks. Then throws `unavailable`. */
 async function postWithRetries(url: string, body: FormData | Blob, signal: AbortSignal): Promise<unknown> {
   async function postOnce(): Promise<string> {
     const headers = { authorization: `Bearer ${analysisApiKey.value()}` };
@@ -39,11 +39,15 @@ async function postWithRetries(url: string, body: FormData | Blob, signal: Abort
     if (response.ok) return text;
 
     const message = `POST ${url} returned ${response.status}`;
-    if (response.status !== 429 && response.status < 500) throw new AbortError(message);
+    if (response.status !== 429 && response.status < 500)
+      throw new AbortError(new AppError('invalid_argument', message));
     await delay((Number(response.headers.get('retry-after')) || 0) * 1000, { signal });
     throw new Error(message);
   }
-  return JSON.parse(await pRetry(postOnce, { retries: RETRY_COUNT, signal }));
+  const replyText = await pRetry(postOnce, { retries: RETRY_COUNT, signal }).catch((error: unknown) => {
+    throw error instanceof AppError ? error : new AppError('unavailable', String(error));
+  });
+  return JSON.parse(replyText);
 }
 
 /** Transcribes and summarizes `recording` on the deployment's OpenAI-compatible endpoint. Throws on any failure. */

@@ -1,9 +1,11 @@
 import { chunk } from 'es-toolkit';
 import { callSchema } from '@/domain/calls/call';
+import { toTimeValue } from '@/domain/timeValue';
 import { firestore, getDocumentRef, readCollectionGroup, readDocument } from '../core/firestore';
-import { analysisJobSchema, enqueueAnalysis, getAnalysisJobRef, updateAnalysisFields } from './analysisJobs';
+import { analysisJobSchema } from './analysisJob';
+import { enqueueAnalysis, getAnalysisJobRef, updateAnalysisFields } from './analysisJobs';
 import { choosePendingAction } from './pendingAnalysis';
-import { queryPendingAnalyses } from './queries';
+import { queryDueAnalysisRetries, queryPendingAnalyses } from './queries';
 
 const CONCURRENT_TRANSACTION_COUNT = 25;
 
@@ -19,7 +21,15 @@ function sweepCall(companyId: string, callId: string, now: number): Promise<void
   });
 }
 
+async function startDueRetries(now: number): Promise<void> {
+  const dueJobs = await readCollectionGroup(queryDueAnalysisRetries({ now: toTimeValue(now) }));
+  await Promise.all(
+    dueJobs.map(({ companyId, item }) => getAnalysisJobRef(companyId, item.id).update({ retryAt: null })),
+  );
+}
+
 export async function sweepAnalyses(now: number): Promise<void> {
+  await startDueRetries(now);
   const pendingCalls = await readCollectionGroup(queryPendingAnalyses({}));
   for (const batch of chunk(pendingCalls, CONCURRENT_TRANSACTION_COUNT)) {
     await Promise.all(batch.map(({ companyId, item }) => sweepCall(companyId, item.id, now)));

@@ -1,13 +1,14 @@
 import { createTrigger } from '../core/trigger';
 import { FILE_STORE_SECRETS } from '../files/fileStore';
 import { analysisApiKey, MAX_ANALYSIS_TIMEOUT_SEC } from './analysisEndpoint';
-import { analysisJobSchema, runAnalysisJob } from './analysisJobs';
+import { analysisJobSchema } from './analysisJob';
+import { runAnalysisJob } from './analysisJobs';
 
 export const onAnalysisJobWritten = createTrigger(
   'analysisJobs/{callId}',
   analysisJobSchema,
   async ({ companyId, after }) => {
-    if (after) await runAnalysisJob(companyId, after.id);
+    if (after?.retryAt === null) await runAnalysisJob(companyId, after.id);
   },
   {
     secrets: [analysisApiKey, ...FILE_STORE_SECRETS],
