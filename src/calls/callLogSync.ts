@@ -1,13 +1,12 @@
-import { CALL_RENEWAL_INTERVAL_MS, renewCallAction } from '@/domain/calls/actions';
+import { CALL_RENEWAL_INTERVAL_MS } from '@/domain/calls/actions';
 import { callSchema, type Call } from '@/domain/calls/call';
 import { getCallView } from '@/domain/calls/callView';
 import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
-import { reportUnexpectedError } from '@/services/errorReporting';
 import type { SipParty } from '@/services/sip/sipClient';
 import { getSession } from '@/session/sessionStore';
-import { callAction } from '@/sync/callAction';
 import { watchDocument } from '@/sync/watchDocument';
+import { renewCall } from './callReports';
 import { dispatchCallEvent } from './dispatchCallEvent';
 import { listOpenLegs } from './machine/liveCall';
 import { observePhone } from './observePhone';
@@ -32,7 +31,7 @@ function watchCallLog(legId: string, callId: string): Unsubscribe {
 
 function renewConnectedCalls(): void {
   for (const { callId, phase } of listOpenLegs(usePhoneStore.getState().call)) {
-    if (callId && phase === 'connected') callAction(renewCallAction, { callId }).catch(reportUnexpectedError);
+    if (callId && phase === 'connected') renewCall(callId);
   }
 }
 

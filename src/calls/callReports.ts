@@ -1,5 +1,5 @@
 import { retry } from 'es-toolkit';
-import { leaveCallAction, reportTransferAction } from '@/domain/calls/actions';
+import { leaveCallAction, renewCallAction, reportTransferAction } from '@/domain/calls/actions';
 import { getErrorCode } from '@/domain/errors';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { callAction } from '@/sync/callAction';
@@ -20,8 +20,20 @@ export function reportTransfer(callId: string, consultationCallId: string): void
   sendReport(() => callAction(reportTransferAction, { callId, consultationCallId }));
 }
 
-/** Frees the user for routing after `leg` ended without the PBX's knowledge. A ring's reservation expires by itself. */
-export function reportLostLeg({ callId, phase }: Leg): void {
-  if (callId && phase !== 'incoming' && phase !== 'answering')
-    sendReport(() => callAction(leaveCallAction, { callId }));
+export function renewCall(callId: string): void {
+  sendReport(() => callAction(renewCallAction, { callId }));
+}
+
+/** Frees the user for routing after the call ended without the PBX's knowledge. */
+export function reportLostCall(callId: string): void {
+  sendReport(() => callAction(leaveCallAction, { callId }));
+}
+
+/** True when the server counts the user as on a call for `leg`. A ring's reservation expires by itself. */
+export function isLeasedLeg(leg: Leg): leg is Leg & { callId: string } {
+  return leg.callId !== null && leg.phase !== 'incoming' && leg.phase !== 'answering';
+}
+
+export function reportLostLeg(leg: Leg): void {
+  if (isLeasedLeg(leg)) reportLostCall(leg.callId);
 }

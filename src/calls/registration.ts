@@ -8,7 +8,7 @@ import type { SipEvent } from '@/services/sip/sipClient';
 import { getSession } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
 import { updateDocument } from '@/sync/companyDatabase';
-import { useConnectivityStore } from '@/sync/connectivity';
+import { requestConnectionProbe, useConnectivityStore } from '@/sync/connectivity';
 import { watchDocument } from '@/sync/watchDocument';
 import { parseDialTarget } from './dialTarget';
 import { dispatchCallEvent } from './dispatchCallEvent';
@@ -19,6 +19,9 @@ import { usePhoneStore, type Registration } from './phoneStore';
 const ACCOUNT_RETRY_DELAY_MS = 3_000;
 
 function setRegistration(registration: Registration): void {
+  // The SIP socket is often the first to notice that the network is gone.
+  if (registration === 'unreachable' && usePhoneStore.getState().registration === 'registered')
+    requestConnectionProbe();
   usePhoneStore.setState({ registration });
 }
 

@@ -1,6 +1,7 @@
 import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { startCallLogSync } from './callLogSync';
+import { startCallRecovery } from './callRecovery';
 import { startDeviceSync } from './deviceSync';
 import { startMicrophoneSync } from './microphoneAccess';
 import { usePhoneStore } from './phoneStore';
@@ -9,6 +10,7 @@ import { startExtensionStatusSync, startRegistration } from './registration';
 
 export function startPhone(): Unsubscribe {
   return combineCleanups(
+    startCallRecovery(),
     startMicrophoneSync(),
     startExtensionStatusSync(),
     startReachability(),

@@ -9,7 +9,6 @@ export const MAIL_KEY_PREFIX = 'mail?';
 /** A request is several IMAP or SMTP exchanges. */
 export const MAIL_REQUEST_TIMEOUT_MS = 40_000;
 
-const RETRY_DELAY_MS = 10_000;
 const MIRRORED_ITEM_COUNT = 100;
 
 interface MailPage<Item> {
@@ -18,10 +17,7 @@ interface MailPage<Item> {
   nextUid?: number | null;
 }
 
-/**
- * Presents proxied mail as live data. The first page loads again whenever the mailbox summary's version changes,
- * and a failed request repeats until it succeeds.
- */
+/** Presents proxied mail as live data. The first page loads again whenever the mailbox summary's version changes. */
 export function createMailSource<Item>(
   name: string,
   schema: z.ZodType<Item>,
@@ -37,7 +33,6 @@ export function createMailSource<Item>(
       let pages: MailPage<Item>[] = [];
       let isStopped = false;
       let pendingWork = Promise.resolve();
-      let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
       /** Fetches pages after `keptPages` until there are `pageCount`, or the mailbox ends. */
       async function loadPages(keptPages: MailPage<Item>[], pageCount: number): Promise<void> {
@@ -54,10 +49,7 @@ export function createMailSource<Item>(
         pendingWork = pendingWork
           .then(() => (isStopped ? undefined : task()))
           .catch((error: unknown) => {
-            if (isStopped) return;
-            if (pages.length === 0) onError(error);
-            clearTimeout(retryTimer);
-            retryTimer = setTimeout(() => enqueueTask(task), RETRY_DELAY_MS);
+            if (!isStopped) onError(error, () => enqueueTask(task));
           });
       }
 
@@ -82,7 +74,6 @@ export function createMailSource<Item>(
         },
         unsubscribe() {
           isStopped = true;
-          clearTimeout(retryTimer);
           stopWatching();
         },
       };

@@ -1,7 +1,7 @@
 import { isEqual, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { acceptsAlertType, NOTIFICATION_RETENTION_MS, type Notification } from '@/domain/notifications/notification';
-import { getNow } from '@/lib/clock';
+import { getNow, selectOffsetMinutes, useClockStore } from '@/lib/clock';
 import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
@@ -82,13 +82,14 @@ export function startLocalReminders(): Unsubscribe {
     if (!getServices().push.tray.isAppSuspendedInBackground || permission === null) return;
     const isEnabled = permission === 'granted' && acceptsAlertType(user, 'leads');
     const reminders = isEnabled ? useUpcomingStore.getState().reminders : [];
-    const input = { reminders, language: user.language };
+    const offsetMinutes = selectOffsetMinutes(useClockStore.getState());
+    const input = { reminders, language: user.language, offsetMinutes };
     if (!reminders || isEqual(input, lastInput)) return;
     lastInput = input;
     scheduleReminders(reminders).catch(reportUnexpectedError);
   }
 
   return combineCleanups(
-    ...[useUpcomingStore, usePermissionStore, useSessionStore].map((store) => store.subscribe(updateSchedule)),
+    ...[useUpcomingStore, usePermissionStore, useSessionStore, useClockStore].map((store) => store.subscribe(updateSchedule)),
   );
 }

@@ -1,17 +1,18 @@
+import { throttle } from 'es-toolkit';
 import { HEARTBEAT_INTERVAL_MS } from '@/domain/directory/presence';
-import { getServerTimeAction } from '@/domain/linking/actions';
 import { SERVER_TIME } from '@/domain/timeValue';
-import { calibrateClock } from '@/lib/clock';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
-import { callAction } from '@/sync/callAction';
 import { setDocument } from '@/sync/companyDatabase';
-import { isServerReachable, watchReconnect } from '@/sync/connectivity';
+import { isServerReachable, watchProbeRequests, watchReconnect } from '@/sync/connectivity';
 import { updateOwnUser } from './profile';
 import { getSession } from './sessionStore';
 
+const PROBE_THROTTLE_MS = 10_000;
+
 let isSuspended = false;
 
+/** Doubles as the connection's probe: a write that times out reports a stalled connection. */
 async function sendHeartbeat(): Promise<void> {
   if (isSuspended || !isServerReachable()) return;
   try {
@@ -22,20 +23,16 @@ async function sendHeartbeat(): Promise<void> {
   }
 }
 
-async function synchronizeClock(): Promise<void> {
-  const sentAt = Date.now();
-  calibrateClock(await callAction(getServerTimeAction, {}), sentAt, Date.now());
-}
-
 export function startHeartbeat(): Unsubscribe {
   isSuspended = false;
   const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
-  const stopWatching = watchReconnect(() => {
-    void sendHeartbeat();
-    synchronizeClock().catch(reportUnexpectedError);
-  });
+  const sendProbe = throttle(() => void sendHeartbeat(), PROBE_THROTTLE_MS);
+  const stopProbing = watchProbeRequests(sendProbe);
+  const stopWatching = watchReconnect(() => void sendHeartbeat());
   return () => {
     clearInterval(timer);
+    sendProbe.cancel();
+    stopProbing();
     stopWatching();
   };
 }

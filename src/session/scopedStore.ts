@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { create } from 'zustand';
 import { parseStoredJson } from '@/lib/json';
-import { reportUnexpectedError } from '@/services/errorReporting';
-import { readUserEntry, writeUserEntry } from './userStorage';
+import { writeEntryWithRetries } from './storageRecovery';
+import { readUserEntry } from './userStorage';
 
 const storeReloaders: (() => void)[] = [];
 
@@ -30,7 +30,7 @@ export function createPersistedStore<State extends object>(
     return loadedState;
   });
   useStore.subscribe((state) => {
-    if (state !== loadedState) writeUserEntry(name, JSON.stringify(state)).catch(reportUnexpectedError);
+    if (state !== loadedState) void writeEntryWithRetries(name, JSON.stringify(state));
   });
   return useStore;
 }

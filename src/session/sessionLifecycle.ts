@@ -2,8 +2,10 @@ import { isEqual } from 'es-toolkit';
 import { getErrorCode } from '@/domain/errors';
 import { accessSchema } from '@/domain/linking/access';
 import { endSessionAction, refreshTokenAction, type LinkResult } from '@/domain/linking/actions';
+import { translate } from '@/i18n/i18n';
 import { parseStoredJson } from '@/lib/json';
 import { applyTimeout } from '@/lib/timeout';
+import { showToast } from '@/lib/toast';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -11,10 +13,13 @@ import { callAction } from '@/sync/callAction';
 import { reportServerReachability, startConnectivityMonitor } from '@/sync/connectivity';
 import { startQueueReplay } from '@/sync/editQueue';
 import { resetLiveData, stopLiveData } from '@/sync/liveData';
+import { clearMirror } from '@/sync/mirror';
+import { startClockSync } from './clockSync';
 import { startHeartbeat } from './heartbeat';
 import { readSavedProfile, startProfileSync } from './profile';
 import { reloadScopedStores } from './scopedStore';
 import { getSession, sessionSchema, updateSession, useSessionStore, type Session } from './sessionStore';
+import { removeCorruptEntries } from './storageRecovery';
 import { startSettingsReplay } from './userSettings';
 import { openUserStorage, wipeUserStorage } from './userStorage';
 
@@ -82,12 +87,16 @@ function watchAccess(): Unsubscribe {
   };
 }
 
-async function openSession(session: Session): Promise<void> {
-  await openUserStorage(session.uid);
-  useSessionStore.setState({ session: { ...session, ...readSavedProfile() } });
+async function openSession(session: Session, { isNewLink }: { isNewLink: boolean }): Promise<void> {
+  const { isReadable } = await openUserStorage(session.uid);
+  const isStorageCorrupt = !isReadable || removeCorruptEntries() > 0;
+  // An earlier session of this user may have had other departments.
+  if (isNewLink) clearMirror().catch(reportUnexpectedError);
+  useSessionStore.setState({ session: isNewLink ? session : { ...session, ...readSavedProfile() } });
   reloadScopedStores();
   useSessionStore.setState({ phase: 'linked', wasRevoked: false });
   const tasks = [
+    startClockSync,
     startConnectivityMonitor,
     watchAccess,
     startProfileSync,
@@ -97,15 +106,16 @@ async function openSession(session: Session): Promise<void> {
     ...subjectTasks,
   ];
   taskCleanups = tasks.map((startTask) => startTask());
+  if (isStorageCorrupt) showToast(translate('common.device.storageCorrupt'), 'negative');
 }
 
-/** Stops all work and wipes everything that the session stored on this device. */
-async function closeSession({ wasRevoked }: { wasRevoked: boolean }): Promise<void> {
+/** Stops all work and wipes everything that the session stored on this device, except the storage of `keptUid`. */
+async function closeSession({ wasRevoked, keptUid }: { wasRevoked: boolean; keptUid?: string }): Promise<void> {
   const { backend, secretStorage } = getServices();
   for (const cleanUp of taskCleanups.splice(0).reverse()) cleanUp();
   useSessionStore.setState({ phase: 'unlinked', wasRevoked });
   stopLiveData();
-  const wipe = wipeUserStorage();
+  const wipe = wipeUserStorage(keptUid).catch(reportUnexpectedError);
   reloadScopedStores();
   await Promise.all([wipe, secretStorage.removeItem(SESSION_KEY), backend.signOut()]);
 }
@@ -114,16 +124,17 @@ async function closeSession({ wasRevoked }: { wasRevoked: boolean }): Promise<vo
 export async function restoreSession(tasks: readonly SessionTask[]): Promise<void> {
   subjectTasks = tasks;
   const session = parseStoredJson(await getServices().secretStorage.getItem(SESSION_KEY), sessionSchema);
-  if (session) await openSession(session);
+  if (session) await openSession(session, { isNewLink: false });
   else useSessionStore.setState({ phase: 'unlinked' });
 }
 
 /** Starts the session for a redeemed link code, replacing any current one. */
 export async function startSession({ token, ...session }: LinkResult): Promise<void> {
-  await closeSession({ wasRevoked: false });
+  // A user who links again because the stored session was unreadable gets their unsent work back.
+  await closeSession({ wasRevoked: false, keptUid: session.uid });
   await applyTimeout(getServices().backend.signIn(token));
   await saveSession(session);
-  await openSession(session);
+  await openSession(session, { isNewLink: true });
 }
 
 /** Ends this phone's access on the server, then wipes it. Rejects, and changes nothing, when the server is unreachable. */

@@ -1,3 +1,5 @@
+import { AppError, STORAGE_FULL_REASON } from '@/domain/errors';
+import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
 
 /** Increase it only together with a migration of the queue and the drafts. */
@@ -7,10 +9,17 @@ const ALL_USERS_PREFIX = 'ahize/users/';
 /** The open user's entries are held in memory, so that the first frame can read them synchronously. */
 let openStorage: { prefix: string; entries: Map<string, string> } | null = null;
 
-export async function openUserStorage(uid: string): Promise<void> {
-  const prefix = `${ALL_USERS_PREFIX}${uid}/v${FORMAT_VERSION}/`;
-  const storedEntries = await getServices().storage.readEntries(prefix);
-  openStorage = { prefix, entries: new Map(storedEntries.map(([key, value]) => [key.slice(prefix.length), value])) };
+function getUserPrefix(uid: string): string {
+  return `${ALL_USERS_PREFIX}${uid}/v${FORMAT_VERSION}/`;
+}
+
+/** Storage that cannot be read opens empty, so that the app still works. */
+export async function openUserStorage(uid: string): Promise<{ isReadable: boolean }> {
+  const prefix = getUserPrefix(uid);
+  const storedEntries = await getServices().storage.readEntries(prefix).catch(reportUnexpectedError);
+  const entries = new Map((storedEntries ?? []).map(([key, value]) => [key.slice(prefix.length), value]));
+  openStorage = { prefix, entries };
+  return { isReadable: storedEntries !== undefined };
 }
 
 export function readUserEntry(name: string): string | undefined {
@@ -27,7 +36,11 @@ export async function writeUserEntry(name: string, value: string): Promise<void>
   if (!openStorage) return;
   openStorage.entries.delete(name);
   openStorage.entries.set(name, value);
-  await getServices().storage.writeEntry(openStorage.prefix + name, value);
+  try {
+    await getServices().storage.writeEntry(openStorage.prefix + name, value);
+  } catch (error) {
+    throw new AppError('too_large', `The entry ${name} was not stored: ${String(error)}`, STORAGE_FULL_REASON);
+  }
 }
 
 export async function removeUserEntries(names: string[]): Promise<void> {
@@ -37,10 +50,12 @@ export async function removeUserEntries(names: string[]): Promise<void> {
   await getServices().storage.removeEntries(names.map((name) => prefix + name));
 }
 
-/** Deletes every user's cache, drafts and queue from this device. */
-export async function wipeUserStorage(): Promise<void> {
+/** Deletes every user's cache, drafts and queue from this device, except those of `keptUid`. */
+export async function wipeUserStorage(keptUid?: string): Promise<void> {
   openStorage = null;
   const { storage } = getServices();
-  const keys = (await storage.readEntries(ALL_USERS_PREFIX)).map(([key]) => key);
+  const keys = (await storage.readEntries(ALL_USERS_PREFIX))
+    .map(([key]) => key)
+    .filter((key) => !keptUid || !key.startsWith(getUserPrefix(keptUid)));
   if (keys.length > 0) await storage.removeEntries(keys);
 }

@@ -5,7 +5,7 @@ import { applyTimeout } from '@/lib/timeout';
 import type { DatabaseTransaction, DocumentFields } from '@/services/backend';
 import { getServices } from '@/services/services';
 import { getSession } from '@/session/sessionStore';
-import { isOffline, reportStalledConnection } from './connectivity';
+import { isOffline, reportStalledConnection, useConnectivityStore } from './connectivity';
 import { parseDocument } from './parseDocument';
 
 // One-time reads and writes. Paths are relative to the linked company, and every operation has a timeout.
@@ -17,8 +17,11 @@ export function toAbsolutePath(path: string): string {
 
 /** Listeners take half a minute to notice a dead connection, so a failed request reports it. */
 function monitorRequest<Result>(request: Promise<Result>): Promise<Result> {
+  const initialConnectivity = useConnectivityStore.getState();
   return applyTimeout(request).catch((error: unknown) => {
-    if (getErrorCode(error) === 'unavailable' && !isOffline()) reportStalledConnection();
+    // A request from before a reconnection says nothing about the current connection.
+    const isSameConnection = useConnectivityStore.getState() === initialConnectivity;
+    if (getErrorCode(error) === 'unavailable' && isSameConnection && !isOffline()) reportStalledConnection();
     throw error;
   });
 }

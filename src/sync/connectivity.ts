@@ -14,6 +14,7 @@ type ConnectionPhase = 'connecting' | 'online' | 'offline';
 
 export const useConnectivityStore = create<{ phase: ConnectionPhase }>(() => ({ phase: 'connecting' }));
 
+const probeListeners = new Set<() => void>();
 let graceTimer: ReturnType<typeof setTimeout> | undefined;
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -36,6 +37,16 @@ export function watchReconnect(onReconnect: () => void): Unsubscribe {
   return useConnectivityStore.subscribe((state, previousState) => {
     if (state.phase === 'online' && previousState.phase !== 'online') onReconnect();
   });
+}
+
+/** Tests the connection now rather than at the next heartbeat. Call it on any sign that the network has changed. */
+export function requestConnectionProbe(): void {
+  for (const listener of probeListeners) listener();
+}
+
+export function watchProbeRequests(onRequest: () => void): Unsubscribe {
+  probeListeners.add(onRequest);
+  return () => probeListeners.delete(onRequest);
 }
 
 function scheduleReconnect(delayMs: number): void {
@@ -74,6 +85,7 @@ export function startConnectivityMonitor(): Unsubscribe {
   const stopWatchingNetwork = getServices().watchNetwork((isConnected) => {
     if (!isConnected) reportStalledConnection();
     else if (isOffline()) scheduleReconnect(0);
+    else requestConnectionProbe();
   });
   return () => {
     stopWatchingNetwork();

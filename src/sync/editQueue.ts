@@ -7,10 +7,10 @@ import type { DocumentFields, Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { createId } from '@/services/ids';
 import { createScopedStore } from '@/session/scopedStore';
-import { readUserEntry, writeUserEntry } from '@/session/userStorage';
+import { writePriorityEntry } from '@/session/storageRecovery';
+import { readUserEntry } from '@/session/userStorage';
 import { runTransaction } from './companyDatabase';
 import { isServerReachable, watchReconnect } from './connectivity';
-import { clearMirror } from './mirror';
 import {
   createConflict,
   findNextEdit,
@@ -38,19 +38,9 @@ export const useEditQueueStore = createScopedStore<{ edits: QueuedEdit[]; sentEd
 /** Wakes the running session's replay loop. */
 let requestReplay: (() => void) | null = null;
 
-function persistEdits(): Promise<void> {
-  return writeUserEntry(QUEUE_ENTRY, JSON.stringify(useEditQueueStore.getState().edits));
-}
-
-async function updateEdits(update: (edits: QueuedEdit[]) => QueuedEdit[]): Promise<void> {
+function updateEdits(update: (edits: QueuedEdit[]) => QueuedEdit[]): Promise<void> {
   useEditQueueStore.setState(({ edits }) => ({ edits: update(edits) }));
-  try {
-    await persistEdits();
-  } catch {
-    // Cached lists can be read again and edits cannot, so the cache gives up its space.
-    await clearMirror();
-    await persistEdits();
-  }
+  return writePriorityEntry(QUEUE_ENTRY, JSON.stringify(useEditQueueStore.getState().edits));
 }
 
 function removeEdit(editId: string): Promise<void> {

@@ -10,6 +10,9 @@ import type { ListResult, ListSubscription } from './watchList';
 /** A listener outlives its last screen by this long, so that going back and forth costs no reads. */
 const LINGER_MS = 20_000;
 const MIRROR_THROTTLE_MS = 250;
+const RETRY_DELAY_MS = 10_000;
+/** After these errors the last data stays on screen, and the source is retried. */
+const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = ['unavailable', 'rate_limited'];
 
 // The default scheduler is a timer, which delays every live update by a task or a frame.
 notifyManager.setScheduler(queueMicrotask);
@@ -24,9 +27,13 @@ export type LoadStatus = 'loading' | 'ready' | 'offline' | 'failed';
 
 export interface LoadState {
   status: LoadStatus;
+  /** With the status `ready`, the reason why the data is stale. */
   errorCode: ErrorCode | null;
   retry(): void;
 }
+
+/** `retry` repeats only the request that failed. Without it, a retry subscribes again. */
+type SourceErrorHandler = (error: unknown, retry?: () => void) => void;
 
 export interface LiveSource<Item> {
   /** Identifies the data in react-query and in the mirror. */
@@ -36,7 +43,7 @@ export interface LiveSource<Item> {
   /** How long the listener outlives its last observer. Zero for a source whose reads have side effects. */
   lingerMs?: number;
   readCached(): Item[] | null;
-  subscribe(onResult: (result: ListResult<Item>) => void, onError: (error: unknown) => void): ListSubscription;
+  subscribe(onResult: (result: ListResult<Item>) => void, onError: SourceErrorHandler): ListSubscription;
 }
 
 interface LiveState<Item> extends ListResult<Item> {
@@ -57,6 +64,10 @@ function getQueryKey(key: string | null) {
   return ['live', key];
 }
 
+function getLiveState(key: string): LiveState<unknown> | null | undefined {
+  return queryClient.getQueryData(getQueryKey(key));
+}
+
 /** Connects a source's listener to react-query and the mirror. */
 function connectSource(source: LiveSource<unknown>): ListSubscription {
   const setState = (state: LiveState<unknown>) => queryClient.setQueryData(getQueryKey(source.key), state);
@@ -65,22 +76,30 @@ function connectSource(source: LiveSource<unknown>): ListSubscription {
     MIRROR_THROTTLE_MS,
     { edges: ['trailing'] },
   );
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const subscription = source.subscribe(
     (result) => {
+      clearTimeout(retryTimer);
       setState({ ...result, errorCode: null });
       if (source.mirrorLimit > 0) saveItems(result.items);
     },
-    (error) => {
+    (error, retry = () => refreshLiveData(source.key)) => {
       reportUnexpectedError(error);
-      saveItems.cancel();
-      setState({ items: NO_ITEMS, hasMore: false, errorCode: getErrorCode(error) });
-      if (getErrorCode(error) === 'forbidden') clearMirror(source.key).catch(reportUnexpectedError);
+      clearTimeout(retryTimer);
+      const errorCode = getErrorCode(error);
+      const isTransient = TRANSIENT_ERROR_CODES.includes(errorCode);
+      if (isTransient) retryTimer = setTimeout(retry, RETRY_DELAY_MS);
+      else saveItems.cancel();
+      const keptItems = isTransient ? getLiveState(source.key)?.items : null;
+      setState({ items: keptItems ?? NO_ITEMS, hasMore: false, errorCode });
+      if (errorCode === 'forbidden') clearMirror(source.key).catch(reportUnexpectedError);
     },
   );
   return {
     ...subscription,
     unsubscribe() {
+      clearTimeout(retryTimer);
       saveItems.cancel();
       subscription.unsubscribe();
     },
@@ -103,6 +122,12 @@ function restartFeed(feed: Feed | undefined): void {
   refreshLiveData(feed.source.key);
 }
 
+/** Stale data stays on screen during the retry. A failure without data becomes `loading`. */
+function retryFeed(key: string): void {
+  if (getLiveState(key)?.items.length) refreshLiveData(key);
+  else restartFeed(feeds.get(key));
+}
+
 /** Shares one listener among all the observers of a source. Returns the function that releases it. */
 function retainFeed(source: LiveSource<unknown>): () => void {
   const feed: Feed = feeds.get(source.key) ?? { source, subscription: connectSource(source), observerCount: 0 };
@@ -117,9 +142,7 @@ function retainFeed(source: LiveSource<unknown>): () => void {
 }
 
 watchReconnect(() => {
-  for (const [key, feed] of feeds) {
-    if (queryClient.getQueryData<LiveState<unknown>>(getQueryKey(key))?.errorCode) restartFeed(feed);
-  }
+  for (const key of feeds.keys()) if (getLiveState(key)?.errorCode) retryFeed(key);
 });
 
 /** Discards all cached data and listens again. Used when the user's role or departments change. */
@@ -152,7 +175,7 @@ export function stopLiveData(): void {
 }
 
 function getLoadStatus(state: LiveState<unknown> | null | undefined, isOffline: boolean): LoadStatus {
-  if (state) return state.errorCode ? 'failed' : 'ready';
+  if (state) return state.errorCode && state.items.length === 0 ? 'failed' : 'ready';
   return isOffline ? 'offline' : 'loading';
 }
 
@@ -188,6 +211,6 @@ export function useLiveData<Item>(source: LiveSource<Item> | null, isPaused = fa
     status: getLoadStatus(state, isOffline),
     errorCode: state?.errorCode ?? null,
     loadMore: () => feeds.get(key ?? '')?.subscription.loadMore?.(),
-    retry: () => restartFeed(feeds.get(key ?? '')),
+    retry: () => retryFeed(key ?? ''),
   };
 }

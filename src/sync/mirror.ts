@@ -35,6 +35,10 @@ export function listMirrorKeys(keyPrefix: string): string[] {
     .reverse();
 }
 
+export function isMirrorEntry(name: string): boolean {
+  return name.startsWith(ENTRY_PREFIX) || name === SAVED_AT_ENTRY;
+}
+
 export function getMirrorSavedAt(): number | null {
   return parseStoredJson(readUserEntry(SAVED_AT_ENTRY), z.number());
 }

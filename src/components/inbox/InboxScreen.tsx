@@ -23,6 +23,7 @@ export function InboxScreen() {
           title={t('inbox.title')}
           subtitle={summary && t('inbox.unreadCount', { count: summary.unreadCount })}
           list={threads}
+          staleMessage={t('inbox.unreachable')}
           empty={{ icon: 'mail-open-outline', title: t('inbox.empty.title'), message: t('inbox.empty.message') }}
           renderItem={({ item }) => (
             <MailThreadRow thread={item} isSelected={item.id === selectedId} onSelect={selectItem} />

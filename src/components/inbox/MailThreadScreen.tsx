@@ -4,6 +4,7 @@ import { useMailMessages } from '@/inbox/useMail';
 import { useCompany } from '@/session/sessionStore';
 import { ScrollScreen } from '../screen/ScrollScreen';
 import { LoadStateView } from '../States';
+import { StaleDataBanner } from '../sync/StaleDataBanner';
 import { MailAddOnNotice } from './MailAddOnNotice';
 import { MailMessageCard } from './MailMessageCard';
 import { ReplyComposer } from './ReplyComposer';
@@ -36,6 +37,7 @@ export function MailThreadScreen({ threadId }: { threadId: string }) {
         lastReceived && lastReceived.replyTo.length > 0 && <ReplyComposer threadId={threadId} parent={lastReceived} />
       }
     >
+      <StaleDataBanner state={messages} message={t('inbox.unreachable')} />
       {messages.items.map((message, index) => (
         <MailMessageCard key={message.id} message={message} isInitiallyExpanded={index >= lastReceivedIndex} />
       ))}

@@ -8,6 +8,7 @@ import { GUTTER, SPACE } from '@/theme/metrics';
 import { Column } from '../Flex';
 import { LoadStateView, SkeletonRows, type StateMessageProps } from '../States';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { StaleDataBanner } from '../sync/StaleDataBanner';
 import { ContentColumn } from './ContentColumn';
 import { LargeTitle, useTitleCollapse, type LargeTitleProps } from './LargeTitle';
 import { Screen } from './Screen';
@@ -23,6 +24,8 @@ export interface ListScreenProps<Item>
     > {
   list: LiveList<Item>;
   empty: StateMessageProps;
+  /** Replaces the general explanation of why the list is out of date. */
+  staleMessage?: string;
   /** Filters and search fields under the title. They span the full width. */
   controls?: ReactNode;
   /** Absolutely positioned content above the list. Leave room for it with `contentContainerStyle`. */
@@ -38,6 +41,7 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 export function ListScreen<Item extends Entity>({
   list,
   empty,
+  staleMessage,
   controls,
   overlay,
   footer,
@@ -77,6 +81,7 @@ export function ListScreen<Item extends Entity>({
               <Column gap={SPACE.md} style={{ paddingBottom: SPACE.xs }}>
                 <LargeTitle {...headerProps} />
                 <OfflineBanner style={{ marginHorizontal: GUTTER }} />
+                <StaleDataBanner state={list} message={staleMessage} style={{ marginHorizontal: GUTTER }} />
                 {controls}
               </Column>
             }

@@ -50,6 +50,8 @@ export const common = {
     offlineTitle: 'Not saved on this phone',
     offlineMessage: 'This loads by itself when you reconnect.',
     failedTitle: 'This didn’t load',
+    staleTitle: 'Not up to date',
+    staleMessage: 'The server isn’t answering. Ahize keeps trying.',
     noMatchTitle: 'No matches',
     noMatchMessage: 'Check the spelling, or try fewer words.',
     crashTitle: 'Something went wrong',
@@ -67,6 +69,11 @@ export const common = {
     unavailable: 'The server can’t be reached. Check your connection and try again.',
     internal: 'Something went wrong. Try again.',
     storageFull: 'Not saved: this phone’s storage is full. Free some space and try again.',
+  },
+  device: {
+    storageFull: 'This phone’s storage is full. Free some space, or what you haven’t sent is lost when Ahize closes.',
+    storageCorrupt: 'Some data saved on this phone was damaged. Check your drafts and latest changes.',
+    wrongClock: 'This phone’s date or time is wrong. Ahize shows the correct time.',
   },
   form: {
     discardTitle: 'Discard your changes?',

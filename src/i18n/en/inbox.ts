@@ -12,6 +12,7 @@ export const inbox = {
   sentTo: 'To {{recipients}}',
   showQuotedText: 'Show quoted text',
   hideQuotedText: 'Hide quoted text',
+  unreachable: 'The mailbox can’t be reached. Ahize keeps trying.',
   addOnOff: {
     title: 'The mail add-on is off',
     message: 'Your company admin can turn it on in the web panel. The shared inbox then appears here.',

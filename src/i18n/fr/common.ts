@@ -59,6 +59,8 @@ export const common: Translation<typeof english> = {
     offlineTitle: 'Pas encore sur ce téléphone',
     offlineMessage: 'Le contenu se chargera au retour de la connexion.',
     failedTitle: 'Le chargement a échoué',
+    staleTitle: 'Données non actualisées',
+    staleMessage: 'Le serveur ne répond pas. Ahize continue d’essayer.',
     noMatchTitle: 'Aucun résultat',
     noMatchMessage: 'Vérifiez l’orthographe ou essayez avec moins de mots.',
     crashTitle: 'Une erreur est survenue',
@@ -76,6 +78,13 @@ export const common: Translation<typeof english> = {
     unavailable: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
     internal: 'Une erreur est survenue. Réessayez.',
     storageFull: 'Non enregistré\u00a0: le stockage du téléphone est plein. Libérez de l’espace, puis réessayez.',
+  },
+  device: {
+    storageFull:
+      'Le stockage du téléphone est plein. Libérez de l’espace, sinon ce qui n’est pas envoyé sera perdu à la fermeture d’Ahize.',
+    storageCorrupt:
+      'Des données enregistrées sur ce téléphone étaient endommagées. Vérifiez vos brouillons et vos dernières modifications.',
+    wrongClock: 'La date ou l’heure du téléphone est incorrecte. Ahize affiche l’heure exacte.',
   },
   form: {
     discardTitle: 'Abandonner vos modifications\u00a0?',

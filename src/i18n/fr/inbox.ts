@@ -15,6 +15,7 @@ export const inbox: Translation<typeof english> = {
   sentTo: 'À {{recipients}}',
   showQuotedText: 'Afficher le texte cité',
   hideQuotedText: 'Masquer le texte cité',
+  unreachable: 'La boîte aux lettres est injoignable. Ahize continue d’essayer.',
   addOnOff: {
     title: 'L’option e-mail est désactivée',
     message: 'Votre administrateur peut l’activer dans le portail web. La boîte partagée s’affichera alors ici.',

@@ -59,6 +59,8 @@ export const common: Translation<typeof english> = {
     offlineTitle: 'Bu telefonda kayıtlı değil',
     offlineMessage: 'Bağlantı gelince kendiliğinden yüklenir.',
     failedTitle: 'Yüklenemedi',
+    staleTitle: 'Güncel değil',
+    staleMessage: 'Sunucu yanıt vermiyor. Ahize denemeyi sürdürüyor.',
     noMatchTitle: 'Sonuç yok',
     noMatchMessage: 'Yazımı kontrol edin veya daha az sözcükle deneyin.',
     crashTitle: 'Bir sorun oluştu',
@@ -76,6 +78,12 @@ export const common: Translation<typeof english> = {
     unavailable: 'Sunucuya ulaşılamıyor. Bağlantınızı kontrol edip yeniden deneyin.',
     internal: 'Bir sorun oluştu. Yeniden deneyin.',
     storageFull: 'Kaydedilemedi: telefonun depolama alanı dolu. Yer açıp yeniden deneyin.',
+  },
+  device: {
+    storageFull: 'Telefonun depolama alanı dolu. Yer açmazsanız göndermedikleriniz Ahize kapanınca kaybolur.',
+    storageCorrupt:
+      'Bu telefonda kayıtlı bazı veriler bozulmuş. Taslaklarınızı ve son değişikliklerinizi kontrol edin.',
+    wrongClock: 'Telefonun tarihi veya saati yanlış. Ahize doğru saati gösteriyor.',
   },
   form: {
     discardTitle: 'Değişiklikler silinsin mi?',

@@ -15,6 +15,7 @@ export const inbox: Translation<typeof english> = {
   sentTo: 'Kime: {{recipients}}',
   showQuotedText: 'Alıntıyı göster',
   hideQuotedText: 'Alıntıyı gizle',
+  unreachable: 'Posta kutusuna ulaşılamıyor. Ahize denemeyi sürdürüyor.',
   addOnOff: {
     title: 'E-posta eklentisi kapalı',
     message: 'Sistem yöneticiniz web panelinden açabilir. Ortak gelen kutusu o zaman burada görünür.',
