@@ -29,7 +29,11 @@ const BROWSER_UI_FEATURES = [
   'SpareRendererForSitePerProcess',
 ];
 
-export function buildLaunchOptions(extraArgs: string[] = []) {
+/** No test may reach another machine. */
+const LOOPBACK_HOST_RULES = 'MAP *.localhost 127.0.0.1, MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+
+/** `hostRules` take precedence over the default host resolver rules. */
+export function buildLaunchOptions(extraArgs: string[] = [], hostRules: string[] = []) {
   return {
     executablePath: findChromium(),
     args: [
@@ -39,8 +43,7 @@ export function buildLaunchOptions(extraArgs: string[] = []) {
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
       '--autoplay-policy=no-user-gesture-required',
-      // No test may reach another machine.
-      '--host-resolver-rules=MAP *.localhost 127.0.0.1, MAP localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      `--host-resolver-rules=${[...hostRules, LOOPBACK_HOST_RULES].join(', ')}`,
       ...extraArgs,
     ],
   };
