@@ -64,9 +64,13 @@ function connectToPbx(): Unsubscribe {
 /** Stays registered with the current SIP account. A change of account waits for the end of the call in progress. */
 export function startRegistration(): Unsubscribe {
   let accountVersion = '';
-  // An outage that broke the server's connection may have left the SIP socket open but dead.
+  let hasBeenOnline = false;
   const stopWatchingOutages = useConnectivityStore.subscribe(({ phase }, previousState) => {
-    if (phase === 'online' && previousState.phase === 'offline') retryRegistration();
+    if (phase !== 'online') return;
+    // An outage may have left the SIP socket open but dead. A slow start has not, and a call may be on its way.
+    const isSocketFresh = !hasBeenOnline && usePhoneStore.getState().registration === 'registered';
+    if (previousState.phase === 'offline' && !isSocketFresh) retryRegistration();
+    hasBeenOnline = true;
   });
   const stopObserving = observePhone(
     ({ call, isSuspended, retryCount }, { company, user }) => {
