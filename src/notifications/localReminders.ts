@@ -90,6 +90,8 @@ export function startLocalReminders(): Unsubscribe {
   }
 
   return combineCleanups(
-    ...[useUpcomingStore, usePermissionStore, useSessionStore, useClockStore].map((store) => store.subscribe(updateSchedule)),
+    ...[useUpcomingStore, usePermissionStore, useSessionStore, useClockStore].map((store) =>
+      store.subscribe(updateSchedule),
+    ),
   );
 }

@@ -1,7 +1,6 @@
-import { getVisibleText } from '@test/support/browserTest';
+import { getVisibleText, waitUntilStored } from '@test/support/browserTest';
 import { getCallRow, logCall } from '@test/support/callLog';
 import { startChat } from '@test/support/chatScreens';
-import { waitUntilStored } from '@test/support/leadScreens';
 import { getAlertBanner } from '@test/support/notifications';
 import { answerCall, getCallScreen, ringIn, waitUntilRoutable } from '@test/support/phoneTest';
 import { expect, getToast, test } from './faultTest';

@@ -1,12 +1,6 @@
 import { PORTS } from '@dev/ports';
-import {
-  chooseMenuItem,
-  getButton,
-  getThread,
-  openOwnChat,
-  pickFile,
-  readAgentMessages,
-} from '@test/support/chatScreens';
+import { getButton } from '@test/support/browserTest';
+import { chooseMenuItem, getThread, openOwnChat, pickFile, readAgentMessages } from '@test/support/chatScreens';
 import { advanceUntilVisible, expect, FAILURE_MODES, getAlert, test } from './faultTest';
 
 const PRICE_LIST = { name: 'prices.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7\nPrices') };

@@ -1,5 +1,5 @@
-import { getVisibleText, openTab } from '@test/support/browserTest';
-import { getButton, getComposer, getThread, openOwnChat, readAgentMessages } from '@test/support/chatScreens';
+import { getButton, getVisibleText, openTab } from '@test/support/browserTest';
+import { COMMIT_URL_PATTERN, getComposer, getThread, openOwnChat, readAgentMessages } from '@test/support/chatScreens';
 import { putLead } from '@test/support/leads';
 import { addNote, getLeadRows, getStepper, openLead } from '@test/support/leadScreens';
 import { advanceUntilHidden, advanceUntilVisible, expect, FAILURE_MODES, getAlert, test } from './faultTest';
@@ -44,7 +44,7 @@ async function sendDuringOutage({ company, openApp, setServiceMode }, mode: stri
   const page = await openOwnChat({ company, openApp });
   await getComposer(page).fill('We deliver on Friday');
   // Any request that fails first would disable Send, so the outage starts with this message's request.
-  await page.route(/documents:commit/, (route) => setServiceMode('firestore', mode).then(() => route.continue()), {
+  await page.route(COMMIT_URL_PATTERN, (route) => setServiceMode('firestore', mode).then(() => route.continue()), {
     times: 1,
   });
   await getButton(page, 'Send').click();

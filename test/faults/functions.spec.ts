@@ -1,6 +1,6 @@
 import { CALL_RENEWAL_INTERVAL_MS } from '@/domain/calls/actions';
-import { getVisibleText } from '@test/support/browserTest';
-import { getButton, getThread, sendText } from '@test/support/chatScreens';
+import { getButton, getVisibleText } from '@test/support/browserTest';
+import { getThread, sendText } from '@test/support/chatScreens';
 import { answerCall, ringIn, waitUntilRoutable } from '@test/support/phoneTest';
 import { getRow, openHubCard } from '@test/support/team';
 import { advanceUntilVisible, expect, FAILURE_MODES, getAlert, test } from './faultTest';

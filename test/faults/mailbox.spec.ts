@@ -1,4 +1,4 @@
-import { getButton } from '@test/support/chatScreens';
+import { getButton } from '@test/support/browserTest';
 import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
 import { openHubCard } from '@test/support/team';
 import { advanceUntilHidden, advanceUntilVisible, expect, FAILURE_MODES, getAlert, getToast, test } from './faultTest';

@@ -1,4 +1,5 @@
-import { getVisibleText } from '@test/support/browserTest';
+import { dropReply, getVisibleText } from '@test/support/browserTest';
+import { COMMIT_URL_PATTERN } from '@test/support/chatScreens';
 import { putLead } from '@test/support/leads';
 import { addNote, getStepper, openLead } from '@test/support/leadScreens';
 import { answerCall, createCaller, getIncomingCall, ringIn, waitUntilRoutable } from '@test/support/phoneTest';
@@ -17,7 +18,7 @@ test('after the app is killed mid-call, it names the lost call and rings for the
 
   await expect(getToast(page, 'The call with Ayşe Demir was cut off.')).toBeVisible();
   await expect.poll(() => company.readDocument('users/deniz')).toMatchObject({ activeCall: null });
-  await expect(getVisibleText(page, 'Registered')).toBeVisible();
+  await expect.poll(() => company.callDevPanel('GET', '/api/pbx')).toMatchObject({ registeredExtensions: ['101'] });
   await waitUntilRoutable(company, 'deniz');
   await ringIn(company);
   await expect(getIncomingCall(page)).toBeVisible();
@@ -35,20 +36,13 @@ test('after the app is killed mid-replay, each queued note is saved once', async
   await openLead(page);
   await expect(getStepper(page)).toBeVisible();
   // The server applies the first commit, and its reply never reaches the app.
-  await page.route(/documents:commit/, (route) =>
-    route.fetch({
-      url: route
-        .request()
-        .url()
-        .replace(/tab-\w+\.localhost/, '127.0.0.1'),
-    }),
-  );
+  await page.route(COMMIT_URL_PATTERN, (route) => setServiceMode('firestore', 'down').then(() => dropReply(route)), {
+    times: 1,
+  });
   for (const text of texts) await addNote(page, text);
   await expect.poll(listSavedTexts).toEqual(['First note']);
 
-  await setServiceMode('firestore', 'down');
   await page.reload();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await expect(getVisibleText(page, 'Change queued')).toHaveCount(3);
   await setServiceMode('firestore', 'up');
 

@@ -1,6 +1,7 @@
+import { waitUntilStored } from '@test/support/browserTest';
 import { getComposer, getThread, openChat, openOwnChat } from '@test/support/chatScreens';
 import { putLead } from '@test/support/leads';
-import { addNote, openLead, waitUntilStored } from '@test/support/leadScreens';
+import { addNote, openLead } from '@test/support/leadScreens';
 import { expect, getToast, test } from './faultTest';
 
 /** Makes every write to the device's storage fail. Returns the function that frees the space. */
