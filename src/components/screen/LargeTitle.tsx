@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { Column, Row } from '../Flex';
 import { Text } from '../Text';
@@ -14,8 +14,10 @@ export interface LargeTitleProps {
 
 /** The scroll offset at which the large title's first line has left the screen. */
 const COLLAPSE_OFFSET = 40;
-/** Longer titles, which are people's and companies' names, take the smaller display size. */
-const MAX_LARGE_TITLE_LENGTH = 24;
+/** The average width of a character at the title size. */
+const TITLE_CHARACTER_WIDTH = 18;
+/** A split view's detail pane can be this narrow, however wide the window is. */
+const MAX_LINE_WIDTH = 400;
 
 export function useTitleCollapse() {
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -25,15 +27,12 @@ export function useTitleCollapse() {
 }
 
 export function LargeTitle({ title, subtitle, titleAccessory }: LargeTitleProps) {
+  const lineWidth = Math.min(useWindowDimensions().width - 2 * GUTTER, MAX_LINE_WIDTH);
+  const fitsOnOneLine = title.length * TITLE_CHARACTER_WIDTH <= lineWidth;
   return (
     <Row gap={SPACE.md} style={{ paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: 2 }}>
       <Column fill>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'display' : 'title'}
-          isChrome
-        >
+        <Text role="heading" aria-level={1} variant={fitsOnOneLine ? 'title' : 'display'} isChrome>
           {title}
         </Text>
         {subtitle === undefined ? null : (
