@@ -39,6 +39,8 @@ const PREBUILD_PROJECT = {
 module.exports = {
   projects: [...['ios', 'android'].map(definePlatformProject), PREBUILD_PROJECT],
   maxWorkers: 2,
+  // A started app has timers that run for the life of its process.
+  forceExit: true,
   // The first import of the app transforms all of it.
   testTimeout: 240_000,
 };

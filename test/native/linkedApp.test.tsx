@@ -1,5 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+// Before the router, whose dependencies it mocks.
+import 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { endSession } from '@/session/sessionLifecycle';

@@ -1,6 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
-import 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { createDeviceServices } from '@/services/device/deviceServices';
 import { startApp } from '@/startApp';
@@ -18,6 +17,7 @@ const SESSION = {
     timeZone: 'Europe/Istanbul',
     language: 'en',
     mailEnabled: false,
+    sipUpdatedAt: 1,
   },
   user: {
     id: 'deniz',
@@ -77,6 +77,7 @@ export async function renderLinkedApp() {
 
   const [App] = registerRootComponent.mock.lastCall;
   render(<App />);
-  await screen.findByRole('tab', { name: /Calls/ }, { timeout: 120_000 });
+  await screen.findByRole('tab', { name: /Calls/ }, { timeout: 60_000 });
+  await waitFor(() => expect(connectSip).toHaveBeenCalled(), { timeout: 10_000 });
   return { reportError: services.reportError, sipClient, sipListener: connectSip.mock.lastCall[1] };
 }

@@ -15,12 +15,35 @@ export const inCallManager = createNativeModule();
 export const webRtc = createNativeModule();
 export const callKeep = createNativeModule();
 export const notifyKit = createNativeModule({ getConstants: () => ({ ANDROID_API_LEVEL: 35 }) });
-export const deviceModule = createNativeModule({ isDeviceLocked: () => false });
 export const androidWidget = createNativeModule({ getWidgetInfo: async () => [{ widgetId: 1 }] });
-export const timePicker = createNativeModule();
+
+// jest-expo copies an Expo module's own properties, so these list their methods.
+export const deviceModule = {
+  isDeviceLocked: jest.fn(() => false),
+  setWakeLockHeld: jest.fn(),
+  setShowWhenLocked: jest.fn(),
+  requestUnlock: jest.fn(),
+};
+const EXPO_MODULES = {
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationPermissionsModule: { getPermissionsAsync: async () => ({ status: 'granted' }) },
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: () => null,
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+  ExpoNetwork: {},
+  ExpoSecureStore: {
+    getValueWithKeyAsync: async () => null,
+    getValueWithKeySync: () => null,
+    setValueWithKeySync: jest.fn(),
+  },
+};
 
 /** Each platform gets only the modules that it links, so loading the other platform's library fails. */
 export function installNativeModules() {
+  Object.assign(globalThis.expo.modules, EXPO_MODULES);
   Object.assign(NativeModules, { InCallManager: inCallManager, WebRTCModule: webRtc });
   if (Platform.OS === 'ios') {
     NativeModules.RNCallKeep = callKeep;
@@ -30,7 +53,7 @@ export function installNativeModules() {
   Object.assign(NativeModules, {
     NotifeeApiModule: notifyKit,
     AndroidWidget: androidWidget,
-    RNCTimePicker: timePicker,
+    RNCTimePicker: createNativeModule(),
     RNCDatePicker: createNativeModule(),
     RNCMaterialDatePicker: createNativeModule(),
     RNCMaterialTimePicker: createNativeModule(),

@@ -1,6 +1,7 @@
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { createDevicePhone } from '@/services/device/phone/devicePhone';
 import type { SystemCall } from '@/services/phone';
+import { registerServices } from '@/services/services';
 import { flushPromises } from './nativeModules';
 
 export const CALL: SystemCall = {
@@ -12,8 +13,12 @@ export const CALL: SystemCall = {
   isHeld: false,
 };
 
+const reportError = jest.fn();
+afterEach(() => expect(reportError).not.toHaveBeenCalled());
+
 /** Creates the platform's real adapters, in the foreground, and records what they report. */
 export function createTestPhone() {
+  registerServices({ reportError });
   DeviceEventEmitter.removeAllListeners();
   AppState.currentState = 'active';
   const phone = createDevicePhone();

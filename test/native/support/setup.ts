@@ -8,7 +8,11 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  isRunningInExpoGo: () => false,
+}));
 // In development it opens a socket to the bundler.
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('expo-audio', () => ({
@@ -16,9 +20,12 @@ jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
-jest.mock('expo-widgets', () => ({
-  createWidget: jest.fn((name, layout) => ({ name, layout, updateSnapshot: jest.fn(), getTimeline: async () => [] })),
-}));
+jest.mock('expo-widgets', () => {
+  const widgetsByName = {};
+  const createWidget = (name, layout) =>
+    (widgetsByName[name] = { layout, updateSnapshot: jest.fn(), getTimeline: async () => [] });
+  return { widgetsByName, createWidget: jest.fn(createWidget) };
+});
 
 installNativeModules();
 

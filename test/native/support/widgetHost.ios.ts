@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import { once } from 'es-toolkit';
-import { createWidget } from 'expo-widgets';
+import { widgetsByName } from 'expo-widgets';
 import { flushPromises } from './nativeModules';
 import { collectValues } from './widgetContent';
 
@@ -43,7 +43,7 @@ const loadRuntime = once(() => {
 /** Evaluates the stringified layout with its last snapshot, in isolation, as the widget extension does. */
 export async function readWidget(name: string, colorScheme = 'light') {
   await flushPromises();
-  const { layout, updateSnapshot } = createWidget.mock.results.findLast(({ value }) => value.name === name).value;
+  const { layout, updateSnapshot } = widgetsByName[name];
   const environment = { colorScheme, widgetFamily: name === 'Visitors' ? 'systemSmall' : 'systemMedium' };
   const renderArguments = JSON.stringify([updateSnapshot.mock.lastCall[0], environment]);
   const script = `__expoWidgetLayout = (${layout}); JSON.stringify(__expoWidgetRender(...${renderArguments}))`;
