@@ -45,7 +45,7 @@ test('upload-recording.sh attaches a recording to its call', async ({ company },
   const wavPath = testInfo.outputPath('call recording.wav');
   await writeFile(wavPath, encodeTone(TONES_HZ.caller));
 
-  await spawn('test/interop/upload-recording.sh', [CALL_ID, wavPath], {
+  await spawn('deploy/pbx/upload-recording.sh', [CALL_ID, wavPath], {
     env: { AHIZE_API_URL: `${FUNCTIONS_URL}/pbx`, AHIZE_API_KEY: company.keys.pbx },
   });
 
