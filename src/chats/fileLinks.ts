@@ -28,7 +28,6 @@ export function useFileLink(chatId: string, messageId: string) {
 export function useFileDownload(chatId: string, messageId: string) {
   return useMutation({
     mutationFn: () => queryClient.fetchQuery(getLinkQuery(chatId, messageId)),
-    networkMode: 'always',
     onSuccess: openLink,
     onError: showErrorToast,
   });

@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-import { useCallOverlay } from '@/calls/useCallOverlay';
+import { useEffect } from 'react';
+import { useIsScreenVisible } from '@/calls/useIsScreenVisible';
 import { isChatOwner, type Chat } from '@/domain/chats/chat';
 import { buildMarkReadFields } from '@/domain/chats/writes';
 import { reportUnexpectedError } from '@/services/errorReporting';
@@ -9,19 +7,6 @@ import { useAccess } from '@/session/sessionStore';
 import { updateDocument } from '@/sync/companyDatabase';
 import { useConnectivityStore } from '@/sync/connectivity';
 import { getChatPath } from './chatPath';
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-/** True while the calling screen is focused, the app is active and no call covers it. */
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isCoveredByCall = useCallOverlay() !== null;
-  const isAppActive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
-  return isFocused && isAppActive && !isCoveredByCall;
-}
 
 /** Clears the chat's unread count while its owner has it on screen. */
 export function useReadMark(chat: Chat, areMessagesLoaded: boolean): void {

@@ -19,7 +19,10 @@ notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   // Listeners already keep unchanged items identical, and the app has its own notion of being offline.
-  defaultOptions: { queries: { structuralSharing: false, networkMode: 'always', retry: false } },
+  defaultOptions: {
+    queries: { structuralSharing: false, networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
 });
 
 /** `offline` means that nothing is cached. Cached data is `ready`, whatever the connection. */

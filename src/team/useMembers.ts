@@ -1,8 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { queryUsers, queryUsersByExtensionRange } from '@/domain/directory/queries';
 import { userSchema, type User } from '@/domain/directory/user';
 import { queryUsersByToken } from '@/domain/team/queries';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
 import { useTokenSearch, type SearchSource } from '@/sync/useTokenSearch';
@@ -32,14 +32,14 @@ function useTeammatesOf(users: LiveList<User>): LiveList<User> {
 
 /** Finds teammates by name or extension. Pass the text as typed: the query is debounced. */
 export function useMemberSearch(searchText: string): LiveList<User> {
-  return useTeammatesOf(useTokenSearch(searchText, MEMBER_SOURCE, { isPaused: !useIsFocused() }));
+  return useTeammatesOf(useTokenSearch(searchText, MEMBER_SOURCE, { isPaused: useIsScreenHidden() }));
 }
 
-/** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is focused. */
+/** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is shown. */
 export function useMembers(searchText: string, { isPaused }: { isPaused: boolean }): LiveList<User> {
-  const isFocused = useIsFocused();
+  const isHidden = useIsScreenHidden();
   const allMembers = useTeammatesOf(
-    useLiveList({ ...queryUsers({}), pageSize: MEMBER_PAGE_SIZE }, { isPaused: isPaused || !isFocused }),
+    useLiveList({ ...queryUsers({}), pageSize: MEMBER_PAGE_SIZE }, { isPaused: isPaused || isHidden }),
   );
   const foundMembers = useMemberSearch(isPaused ? '' : searchText);
   return searchText.trim() ? foundMembers : allMembers;

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { userSchema } from '@/domain/directory/user';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useNow } from '@/lib/useNow';
 import { useLiveDocuments } from '@/sync/useLiveDocuments';
 
@@ -13,5 +13,5 @@ export function usePresenceTime(): number {
 
 /** Follows a few users while the screen is focused. Each of their presence changes is a billed read. */
 export function useLiveUsers(userIds: readonly string[]) {
-  return useLiveDocuments('users', userIds, userSchema, { isPaused: !useIsFocused() });
+  return useLiveDocuments('users', userIds, userSchema, { isPaused: useIsScreenHidden() });
 }

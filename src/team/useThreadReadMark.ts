@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsScreenVisible } from '@/chats/useReadMark';
+import { useIsScreenVisible } from '@/calls/useIsScreenVisible';
 import { buildReadMarkFields, getReadMarkPath } from '@/domain/team/readMark';
 import type { TeamMessage } from '@/domain/team/thread';
 import { reportUnexpectedError } from '@/services/errorReporting';

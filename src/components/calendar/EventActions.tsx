@@ -56,7 +56,6 @@ function DeclineButton({ eventId, ownerName }: { eventId: string; ownerName: str
   const isOffline = useIsOffline();
   const request = useMutation({
     mutationFn: declineEvent,
-    networkMode: 'always',
     onSuccess: closeSheet,
     onError: showErrorToast,
   });

@@ -37,7 +37,6 @@ export const CallBackRow = memo(function CallBackRow({ callBack, selectedCallId,
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: () => returnMissedCall(callBack.id, party),
-    networkMode: 'always',
   });
   const isStarting = useIsMutating({ mutationKey }) > 0;
 

@@ -20,7 +20,7 @@ const OFFLINE_STYLE = { icon: 'cloud-offline-outline', color: 'warning' } as con
 function TakeOverButton({ chatId }: { chatId: string }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const takeOver = useMutation({ mutationFn: () => requestTakeOver(chatId), networkMode: 'always' });
+  const takeOver = useMutation({ mutationFn: () => requestTakeOver(chatId) });
   return (
     <Button
       label={t('chats.actions.takeOver')}

@@ -1,5 +1,4 @@
 import { sortBy } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { callBackCountSchema } from '@/domain/calls/callBack';
 import { queryCallBacks } from '@/domain/calls/queries';
@@ -11,6 +10,7 @@ import { leadSchema } from '@/domain/leads/lead';
 import { getLeadCountsPath, leadCountsSchema } from '@/domain/leads/leadCounts';
 import type { BoundQuery, Entity } from '@/domain/query';
 import { queryUntouchedLeads } from '@/leads/queries';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { openCall, openChat } from '@/navigation/recordRoutes';
 import { useAccess } from '@/session/sessionStore';
 import { useIsOffline } from '@/sync/connectivity';
@@ -34,7 +34,7 @@ interface SectionProps {
 const PRESENCE_ORDER: Presence[] = ['available', 'on_call', 'break', 'offline', 'off_shift'];
 
 function useFocusedList<Item extends Entity>(query: BoundQuery<Item>): LiveList<Item> {
-  return useLiveList(query, { isPaused: !useIsFocused() });
+  return useLiveList(query, { isPaused: useIsScreenHidden() });
 }
 
 function ReassignButton({ name, onPress }: { name: string; onPress(): void }) {

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useIsScreenVisible } from '@/calls/useIsScreenVisible';
 import { useMailMessages } from '@/inbox/useMail';
 import { useCompany } from '@/session/sessionStore';
 import { ScrollScreen } from '../screen/ScrollScreen';
@@ -12,7 +12,7 @@ import { ReplyComposer } from './ReplyComposer';
 export function MailThreadScreen({ threadId }: { threadId: string }) {
   const { t } = useTranslation();
   const { mailEnabled } = useCompany();
-  const messages = useMailMessages(threadId, useIsFocused());
+  const messages = useMailMessages(threadId, useIsScreenVisible());
   if (!mailEnabled) return <MailAddOnNotice />;
 
   const [firstMessage] = messages.items;

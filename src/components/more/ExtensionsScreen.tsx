@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Extension } from '@/domain/directory/extension';
 import { queryExtensions } from '@/domain/team/queries';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveList } from '@/sync/useLiveList';
@@ -43,7 +43,7 @@ function ExtensionRow({ extension: { userId, number, status } }: { extension: Ex
 
 function ExtensionList() {
   const { t } = useTranslation();
-  const extensions = useLiveList(queryExtensions({}), { isPaused: !useIsFocused() });
+  const extensions = useLiveList(queryExtensions({}), { isPaused: useIsScreenHidden() });
   return (
     <ListScreen
       title={t('more.extensions.title')}

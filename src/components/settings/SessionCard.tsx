@@ -22,7 +22,6 @@ export function SessionCard() {
   const { colors } = useTheme();
   const request = useMutation({
     mutationFn: (mode: EndMode) => endSession(mode),
-    networkMode: 'always',
     onError: (error, mode) => showToast(t(`settings.${mode}.failed`, { cause: describeError(error) }), 'negative'),
   });
 
