@@ -46,6 +46,10 @@ cameraTest('scanning a valid QR code opens Home with the extension registered', 
   await page.getByRole('button', { name: CONFIRM_LABEL }).click();
 
   await expect(page.getByRole('heading', { name: 'Calls' })).toBeVisible();
+  await expect(getVisibleText(page, 'Registered')).toBeVisible();
+  await expect
+    .poll(() => company.callApi('panel', 'GET', '/v1/extensions/deniz'))
+    .toMatchObject({ status: 'registered' });
 });
 
 cameraTest(
