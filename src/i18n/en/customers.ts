@@ -2,6 +2,7 @@ export const customers = {
   teammate: 'a teammate',
   directory: {
     count_one: '{{total}} customer',
+    count_many: '{{total}} customers',
     count_other: '{{total}} customers',
     openCount_one: '{{count}} open',
     openCount_other: '{{count}} open',

@@ -4,6 +4,7 @@ export const inbox = {
   unread: 'Unread',
   unreadCount_zero: 'Nothing unread',
   unreadCount_one: '{{count}} unread',
+  unreadCount_many: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   messageCount_one: '{{count}} message',
   messageCount_other: '{{count}} messages',

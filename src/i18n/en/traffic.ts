@@ -32,8 +32,10 @@ export const traffic = {
   caption: {
     none: 'Visitors and top pages',
     live_one: '{{count, number}} visitor on the site now',
+    live_many: '{{count, number}} visitors on the site now',
     live_other: '{{count, number}} visitors on the site now',
     stale_one: '{{count, number}} visitor {{age}}',
+    stale_many: '{{count, number}} visitors {{age}}',
     stale_other: '{{count, number}} visitors {{age}}',
   },
 } as const;

@@ -17,7 +17,7 @@ export const calls: Translation<typeof english> = {
     missed: 'Manqué',
     busy: 'Occupé',
     unreachable: 'Injoignable',
-    not_found: 'Non attribué',
+    not_found: 'Introuvable',
     transferred: 'Transféré',
     no_answer: 'Sans réponse',
     cancelled: 'Annulé',
@@ -32,7 +32,7 @@ export const calls: Translation<typeof english> = {
     extension: 'Poste {{number}}',
     openProposals_one: '{{count}} devis en cours',
     openProposals_other: '{{count}} devis en cours',
-    deleted: 'Ce client a été supprimé',
+    deleted: 'Fiche client supprimée',
     leadHint: 'Statut et notes',
     otherDepartment: 'Ce prospect est suivi par un autre service',
     addCustomer: 'Ajouter un client',
@@ -51,7 +51,7 @@ export const calls: Translation<typeof english> = {
   },
   empty: {
     all: {
-      title: 'Aucun appel pour le moment',
+      title: 'Aucun appel pour l’instant',
       message: 'Vos appels et ceux de votre service s’affichent ici. Touchez Clavier pour appeler.',
     },
     incoming: { title: 'Aucun appel reçu', message: 'Les appels pour vous et votre service s’affichent ici.' },
@@ -97,7 +97,7 @@ export const calls: Translation<typeof english> = {
     restricted: 'Seuls les participants à l’appel et les responsables du service peuvent l’écouter.',
     notices: {
       onCall: 'Vous pourrez l’écouter à la fin de votre appel.',
-      offline: 'Reconnectez-vous pour écouter cet enregistrement.',
+      offline: 'L’écoute sera possible au retour de la connexion.',
       failed: 'L’enregistrement n’a pas pu être chargé. Relancez la lecture.',
     },
   },

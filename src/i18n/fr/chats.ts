@@ -18,30 +18,31 @@ export const chats: Translation<typeof english> = {
     unread_other: '{{count}} non lus',
     showOpen: 'Voir les chats ouverts',
     empty: {
-      open: { title: 'Aucun chat ouvert', message: 'Dès qu’un visiteur écrit sur votre site, le chat apparaît ici.' },
+      open: { title: 'Aucun chat ouvert', message: 'Dès qu’un visiteur écrit sur votre site, le chat s’affiche ici.' },
       waiting: {
         title: 'Personne n’attend',
         message: 'Les visiteurs qui demandent un agent s’affichent ici, par ordre d’arrivée.',
       },
       mine: {
-        title: 'Aucun chat avec vous',
-        message: 'Ouvrez un chat en attente ou mené par le bot, puis touchez Prendre en charge.',
+        title: 'Vous ne suivez aucun chat',
+        message: 'Ouvrez un chat en attente ou suivi par le bot, puis touchez Prendre en charge.',
       },
       bot: {
-        title: 'Le bot n’a aucun chat',
+        title: 'Le bot ne suit aucun chat',
         message: 'Les chats auxquels le bot répond s’affichent ici pour que vous puissiez intervenir.',
       },
       closed: { title: 'Aucun chat clos', message: 'Les chats terminés sont conservés ici avec tous leurs messages.' },
       noDepartment: {
         title: 'Vous n’êtes dans aucun service',
-        message: 'Les chats sont adressés aux services. Un administrateur peut vous y ajouter depuis le portail web.',
+        message:
+          'Les chats sont adressés aux services. Votre administrateur peut vous ajouter à l’un d’eux dans le portail web.',
       },
     },
   },
   noSelection: { title: 'Choisissez un chat', message: 'Ses messages s’ouvrent ici, à côté de la liste.' },
   noMessages: {
-    title: 'Pas encore de message',
-    message: 'Le visiteur a ouvert le chat. Ce qu’il écrit apparaîtra ici.',
+    title: 'Aucun message pour l’instant',
+    message: 'Le visiteur a ouvert le chat. Ses messages s’afficheront ici.',
   },
   missing: { title: 'Ce chat n’existe pas', message: 'Choisissez-en un dans la liste des chats.' },
   otherDepartment: {
@@ -69,7 +70,7 @@ export const chats: Translation<typeof english> = {
   closeTitle: 'Clore ce chat\u00a0?',
   closeMessage: 'Il passe dans les chats clos et ne se rouvre que si le visiteur écrit à nouveau.',
   notices: {
-    bot: 'Le bot répond. Il s’arrête dès que vous prenez la main.',
+    bot: 'Le bot répond jusqu’à votre prise en charge du chat.',
     waiting: 'Le visiteur attend. Prenez le chat en charge pour répondre.',
     taken: '{{name}} suit ce chat. Personne d’autre ne peut répondre.',
     closed: 'Ce chat est clos. Il se rouvre si le visiteur écrit.',
@@ -132,14 +133,14 @@ export const chats: Translation<typeof english> = {
     search: 'Rechercher un produit',
     send: 'Envoyer {{name}}, {{price}}',
     emptyTitle: 'Le catalogue est vide',
-    emptyMessage: 'Les produits ajoutés dans le portail web apparaissent ici.',
+    emptyMessage: 'Les produits ajoutés dans le portail web s’affichent ici.',
   },
   savedReplies: {
     title: 'Réponses enregistrées',
     search: 'Rechercher une réponse',
-    hint: 'Commencez un message par / pour en trouver une en écrivant.',
+    hint: 'Tapez / en début de message pour chercher une réponse.',
     emptyTitle: 'Aucune réponse enregistrée',
-    emptyMessage: 'Les réponses enregistrées pour ce service dans le portail web apparaissent ici.',
+    emptyMessage: 'Les réponses enregistrées pour ce service dans le portail web s’affichent ici.',
   },
   poll: {
     title: 'Nouveau sondage',

@@ -27,7 +27,7 @@ export const common: Translation<typeof english> = {
   noMailApp: 'Aucune application de messagerie n’est configurée sur cet appareil.',
   unassigned: 'Non attribué',
   copied: 'Copié',
-  roles: { agent: 'Agent', manager: 'Responsable', admin: 'Administrateur' },
+  roles: { agent: 'Agent', manager: 'Responsable', admin: 'Admin' },
   presence: {
     available: 'Disponible',
     break: 'En pause',
@@ -98,7 +98,7 @@ export const common: Translation<typeof english> = {
     conflict: 'Conflit · Vérifier',
     conflictTitle: 'Votre modification n’a pas été enregistrée',
     reasons: {
-      changed: 'Quelqu’un a modifié cette fiche avant l’arrivée de votre modification. Rien n’a été écrasé.',
+      changed: 'Quelqu’un a modifié cette fiche entre-temps. Rien n’a été écrasé.',
       denied: 'Vous ne pouvez plus effectuer cette modification.',
       missing: 'Cette fiche a été supprimée.',
     },

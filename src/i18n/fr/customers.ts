@@ -5,6 +5,7 @@ export const customers: Translation<typeof english> = {
   teammate: 'un collègue',
   directory: {
     count_one: '{{total}} client',
+    count_many: '{{total}} de clients',
     count_other: '{{total}} clients',
     openCount_one: '{{count}} en cours',
     openCount_other: '{{count}} en cours',
@@ -15,7 +16,7 @@ export const customers: Translation<typeof english> = {
     emptyMessage: 'Ajoutez-en un ici, convertissez un prospect ou importez votre liste dans le portail web.',
     noMatch: 'Saisissez le début d’un nom, d’une société ou d’un e-mail, ou au moins trois chiffres d’un numéro.',
     noCachedMatch:
-      'La recherche s’est limitée aux clients enregistrés sur ce téléphone. Reconnectez-vous pour l’étendre.',
+      'Seuls les clients enregistrés sur ce téléphone ont été consultés. La recherche complète nécessite une connexion.',
     truncated: 'Il peut y avoir d’autres résultats. Ajoutez quelques lettres pour les trouver.',
     conflict: 'Une modification est à vérifier',
     review: 'Vérifier',
@@ -24,7 +25,7 @@ export const customers: Translation<typeof english> = {
   },
   card: {
     title: 'Client',
-    since: 'Client depuis {{date}}',
+    since: 'Fiche créée en {{date}}',
     missingTitle: 'Ce client n’existe plus',
     missingMessage: 'La fiche a été supprimée ou le lien est erroné. Cherchez le nom dans l’annuaire.',
     menu: 'Autres actions',
@@ -34,9 +35,9 @@ export const customers: Translation<typeof english> = {
     copy: 'Copier les coordonnées',
     schedule: 'Planifier un événement',
     ownedBy: 'Suivi par {{name}}',
-    ownerOnly: 'Seul le responsable peut modifier ces coordonnées.',
+    ownerOnly: 'Personne d’autre ne peut modifier ces coordonnées.',
     reassign: 'Réattribuer',
-    reassigned: 'Client réattribué à {{name}}',
+    reassigned: 'Fiche réattribuée à {{name}}',
   },
   customer: {
     add: 'Ajouter un client',
@@ -69,7 +70,8 @@ export const customers: Translation<typeof english> = {
     new: 'Nouvelle activité',
     edit: 'Modifier l’activité',
     loggedCall: 'Voir le détail de l’appel',
-    empty: 'Rien pour l’instant. Les appels s’ajoutent seuls\u00a0; ajoutez vos notes, rendez-vous et e-mails.',
+    empty:
+      'Rien pour l’instant. Les appels s’affichent automatiquement\u00a0; ajoutez vos notes, rendez-vous et e-mails.',
     showMore: 'Afficher les activités plus anciennes',
     delete: 'Supprimer l’activité',
     deleteTitle: 'Supprimer cette activité\u00a0?',
@@ -91,7 +93,7 @@ export const customers: Translation<typeof english> = {
     type: 'Type',
     text: 'Compte rendu',
     at: 'Quand',
-    owner: 'Responsable',
+    owner: 'Suivi par',
     deleted: 'Élément',
   },
   hints: {
@@ -112,7 +114,7 @@ export const customers: Translation<typeof english> = {
     title: 'Saisissez un intitulé.',
     text: 'Décrivez ce qui s’est passé.',
     amount: {
-      required: 'Saisissez un montant. Il peut être nul.',
+      required: 'Saisissez un montant. Il peut être égal à 0.',
       negative: 'Le montant ne peut pas être négatif.',
       ambiguous: 'Ce séparateur peut indiquer des milliers ou des décimales. Écrivez par exemple 12500 ou 12,50.',
       tooPrecise: 'Deux décimales au maximum, comme dans 1\u00a0250,50.',
@@ -121,11 +123,10 @@ export const customers: Translation<typeof english> = {
     },
   },
   form: {
-    claimTitle: 'En enregistrant, vous en devenez responsable',
-    claimMessage:
-      'Personne ne suit encore cet élément. Après votre modification, personne d’autre ne pourra le modifier.',
+    claimTitle: 'En enregistrant, vous en assurez le suivi',
+    claimMessage: 'Personne ne suit encore cet élément. Après l’enregistrement, il ne sera modifiable que par vous.',
     lockedTitle: 'Modification impossible',
-    lockedMessage: 'Cet élément appartient à un collègue ou a été supprimé.',
+    lockedMessage: 'Cet élément est suivi par un collègue ou a été supprimé.',
   },
   conflict: { deleted: 'Supprimé', kept: 'Conservé' },
 };

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const department: Translation<typeof english> = {
   title: 'Service',
-  reassign: 'Réattribuer {{name}}',
+  reassign: 'Réattribuer\u00a0: {{name}}',
   chats: { title: 'Chats en attente', empty: 'Aucun visiteur n’attend.' },
   calls: { title: 'À rappeler', empty: 'Personne n’attend d’être rappelé.' },
   leads: { title: 'Prospects non traités', empty: 'Aucun prospect n’attend un premier contact.' },
@@ -14,6 +14,6 @@ export const department: Translation<typeof english> = {
   },
   noDepartment: {
     title: 'Vous n’êtes dans aucun service',
-    message: 'Votre administrateur peut vous y ajouter dans le portail web.',
+    message: 'Votre administrateur peut vous ajouter à un service dans le portail web.',
   },
 };

@@ -29,7 +29,8 @@ export const leads: Translation<typeof english> = {
     },
     noDepartment: {
       title: 'Vous n’êtes dans aucun service',
-      message: 'Les prospects sont adressés aux services. Un administrateur peut vous y ajouter dans le portail web.',
+      message:
+        'Les prospects sont adressés aux services. Votre administrateur peut vous ajouter à l’un d’eux dans le portail web.',
     },
     noSelection: {
       title: 'Aucun prospect sélectionné',
@@ -58,10 +59,10 @@ export const leads: Translation<typeof english> = {
     closed: 'Marquer comme gagné ou perdu',
   },
   confirm: {
-    won: { title: 'Marquer {{name}} comme gagné\u00a0?', message: 'Le prospect sera définitivement clôturé.' },
+    won: { title: 'Marquer le prospect {{name}} comme gagné\u00a0?', message: 'Sa fiche sera définitivement close.' },
     lost: {
-      title: 'Marquer {{name}} comme perdu\u00a0?',
-      message: 'Le prospect sera clôturé. Seul un responsable pourra le rouvrir.',
+      title: 'Marquer le prospect {{name}} comme perdu\u00a0?',
+      message: 'Sa fiche sera close. Seul un responsable pourra la rouvrir.',
     },
   },
   reopen: 'Rouvrir le prospect',
@@ -72,7 +73,7 @@ export const leads: Translation<typeof english> = {
     claim: 'Me l’attribuer',
     reassign: 'Réattribuer',
     reassignTitle: 'Réattribuer à',
-    reassigned: 'Réattribué à {{name}}',
+    reassigned: 'Prospect réattribué à {{name}}',
   },
   duplicate: { tag: 'Doublon', title: 'Doublon possible', open: 'Original' },
   call: {
@@ -85,7 +86,7 @@ export const leads: Translation<typeof english> = {
       missed: 'manqué',
       busy: 'occupé',
       unreachable: 'injoignable',
-      not_found: 'numéro inexistant',
+      not_found: 'n°\u00a0introuvable',
       transferred: 'transféré',
       no_answer: 'sans réponse',
       cancelled: 'annulé',
@@ -103,7 +104,7 @@ export const leads: Translation<typeof english> = {
     overdueTitle: 'Relance en retard',
     presets: { inOneHour: 'Dans une heure', tomorrow: 'Demain matin', inOneWeek: 'Dans une semaine' },
     otherTime: 'Autre moment',
-    past: 'Choisissez un moment à venir.',
+    past: 'Choisissez une date et une heure à venir.',
     remove: 'Supprimer la relance',
   },
   notes: {
@@ -140,7 +141,7 @@ export const leads: Translation<typeof english> = {
     errors: {
       name: 'Saisissez un nom.',
       phone: 'Saisissez un numéro de téléphone complet.',
-      email: 'Saisissez une adresse e-mail comme nom@example.com.',
+      email: 'Saisissez une adresse e-mail du type nom@example.com.',
       tooLong: 'Ce texte est trop long.',
     },
   },

@@ -6,7 +6,7 @@ export const link: Translation<typeof english> = {
   introduction: 'Ouvrez votre poste dans le portail web et scannez son code QR. Vos appels sonneront ici.',
   language: 'Langue',
   scanner: 'Lecteur de code QR',
-  validity: 'Code à usage unique, valable 10 minutes',
+  validity: 'Code à usage unique, valable 10\u00a0minutes',
   cameraExplanation: 'Ahize n’utilise l’appareil photo que pour lire le code QR.',
   allowCamera: 'Scanner le code QR',
   cameraDenied:
@@ -24,7 +24,7 @@ export const link: Translation<typeof english> = {
     },
     expired: {
       title: 'Ce code a expiré',
-      message: 'Un code dure 10 minutes. Générez-en un autre dans le portail web.',
+      message: 'Un code est valable 10\u00a0minutes. Générez-en un autre dans le portail web.',
     },
     used: {
       title: 'Ce code a déjà été utilisé',
@@ -35,7 +35,7 @@ export const link: Translation<typeof english> = {
   revoked: {
     title: 'Ce téléphone a été dissocié',
     message:
-      'Votre poste est passé sur un autre téléphone, ou votre administrateur a retiré l’accès. Ses données ont été effacées.',
+      'Votre poste est passé sur un autre téléphone, ou votre administrateur a retiré l’accès. Les données d’Ahize ont été effacées de ce téléphone.',
   },
   confirmation: {
     title: 'Est-ce bien vous\u00a0?',
@@ -43,7 +43,8 @@ export const link: Translation<typeof english> = {
     extension: 'Poste',
     replacesDevice: 'Tout autre téléphone associé à ce poste sera dissocié.',
     replacesSession: 'Ce téléphone est associé à {{name}}',
-    replacesSessionMessage: 'Continuer ferme sa session et supprime ses brouillons et ses modifications en attente.',
+    replacesSessionMessage:
+      'En continuant, vous fermez sa session et supprimez ses brouillons et modifications en attente.',
     cancel: 'Ce n’est pas moi',
   },
 };

@@ -26,10 +26,10 @@ export const more: Translation<typeof english> = {
     title: 'Postes',
     caption: 'Tous les postes et leur état',
     subtitle: 'Gérés dans le portail web',
-    empty: { title: 'Pas encore de poste', message: 'Créez-les dans le portail web.' },
+    empty: { title: 'Aucun poste pour l’instant', message: 'Créez-les dans le portail web.' },
     notAdmin: {
       title: 'Cet écran est réservé aux administrateurs',
-      message: 'L’état de votre poste se trouve dans les Réglages.',
+      message: 'L’état de votre poste se trouve dans Réglages.',
     },
   },
 };

@@ -18,7 +18,7 @@ export const phone: Translation<typeof english> = {
     lastActivity: 'Dernière activité',
     openProposals: 'Devis en cours',
     addCustomer: 'Ajouter un client',
-    noMatch: 'Ce numéro ne figure ni dans vos clients ni dans vos prospects.',
+    noMatch: 'Ce numéro ne correspond à aucun client ni prospect.',
     wantsToTransfer: 'Souhaite vous transférer',
     unlock: 'Déverrouiller pour voir la fiche',
   },
@@ -74,15 +74,15 @@ export const phone: Translation<typeof english> = {
       title: 'Numéro introuvable',
       spoken: 'Le numéro demandé est introuvable. Veuillez le vérifier et réessayer.',
     },
-    no_answer: { title: 'Pas de réponse', spoken: 'Votre correspondant ne répond pas. Veuillez rappeler plus tard.' },
+    no_answer: { title: 'Sans réponse', spoken: 'Votre correspondant ne répond pas. Veuillez rappeler plus tard.' },
   },
   notices: {
     dropped: 'L’appel avec {{name}} a été coupé.',
     transferred: 'Appel transféré à {{name}}.',
     transferFailed: 'Le transfert à {{name}} n’a pas abouti.',
-    teammateLeft: '{{name}} a raccroché. Vous reprenez l’appelant.',
-    teammateBusy: '{{name}} n’est pas disponible. Vous reprenez l’appelant.',
-    teammateAway: '{{name}} n’a pas répondu. Vous reprenez l’appelant.',
+    teammateLeft: '{{name}} a raccroché. Vous reprenez l’appel.',
+    teammateBusy: '{{name}} n’est pas disponible. Vous reprenez l’appel.',
+    teammateAway: '{{name}} n’a pas répondu. Vous reprenez l’appel.',
   },
   refusals: {
     invalidNumber: 'Ce numéro ne peut pas être composé. Vérifiez-le et réessayez.',
@@ -91,7 +91,7 @@ export const phone: Translation<typeof english> = {
     offline: 'Impossible d’appeler hors ligne. Vérifiez votre connexion.',
     notConfigured: 'Votre entreprise n’a pas encore configuré les appels.',
     unregistered: 'Le standard est injoignable. Réessayez dans un instant.',
-    noDialer: 'Cet appareil ne peut pas appeler les secours. Utilisez un portable ou un fixe.',
+    noDialer: 'Cet appareil ne peut pas appeler les secours. Utilisez un téléphone mobile ou fixe.',
   },
   microphone: {
     undetermined: {

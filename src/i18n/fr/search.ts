@@ -10,6 +10,6 @@ export const search: Translation<typeof english> = {
   openChats: 'Chats ouverts',
   teammates: 'Collègues',
   offline: 'La recherche se limite aux données enregistrées sur ce téléphone.',
-  noOfflineMatch: 'Rien ne correspond sur ce téléphone. Reconnectez-vous pour chercher partout.',
-  truncated: 'D’autres résultats peuvent exister. Complétez le nom pour affiner la recherche.',
+  noOfflineMatch: 'Rien ne correspond sur ce téléphone. La recherche complète nécessite une connexion.',
+  truncated: 'Il peut y avoir d’autres résultats. Complétez le nom pour affiner la recherche.',
 };

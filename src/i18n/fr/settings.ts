@@ -20,7 +20,7 @@ export const settings: Translation<typeof english> = {
     title: 'Dissocier cet appareil',
     confirmTitle: 'Dissocier cet appareil\u00a0?',
     confirmMessage:
-      'Votre poste ne sonnera plus ici, et les données et brouillons seront effacés de ce téléphone. Pour l’associer de nouveau, il vous faudra un nouveau code du portail web.',
+      'Votre poste ne sonnera plus ici, et les données et brouillons seront effacés de ce téléphone. Pour le réassocier, il vous faudra un nouveau code du portail web.',
     confirm: 'Dissocier',
     failed: 'Cet appareil est toujours associé. {{cause}}',
   },

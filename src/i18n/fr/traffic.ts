@@ -27,7 +27,7 @@ export const traffic: Translation<typeof english> = {
   chart: { label: 'Visiteurs par jour', todayShort: 'auj.', notReported: 'Aucune donnée' },
   pages: { title: 'Pages les plus vues', views: 'Vues', empty: 'Aucune page n’a été transmise pour cette période.' },
   empty: {
-    title: 'Pas encore de trafic',
+    title: 'Aucun trafic pour l’instant',
     wholeSite:
       'Les visites s’affichent dès que le portail web les transmet. Demandez à votre administrateur de connecter le site.',
     department:
@@ -36,8 +36,10 @@ export const traffic: Translation<typeof english> = {
   caption: {
     none: 'Visiteurs et pages les plus vues',
     live_one: '{{count, number}} visiteur sur le site',
+    live_many: '{{count, number}} de visiteurs sur le site',
     live_other: '{{count, number}} visiteurs sur le site',
     stale_one: '{{count, number}} visiteur {{age}}',
+    stale_many: '{{count, number}} de visiteurs {{age}}',
     stale_other: '{{count, number}} visiteurs {{age}}',
   },
 };

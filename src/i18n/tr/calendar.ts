@@ -43,7 +43,7 @@ export const calendar: Translation<typeof english> = {
     title: 'Etkinlik reddedilsin mi?',
     message: 'Etkinlik takviminizden çıkar ve oluşturan kişiye ({{name}}) döner.',
     confirm: 'Etkinliği reddet',
-    offline: 'Etkinliği reddetmek için yeniden bağlanın.',
+    offline: 'Etkinliği reddetmek için internete bağlanın.',
     by: '{{name}} bu etkinliği reddetti',
     byYou: 'Bu etkinliği reddettiniz',
   },
@@ -56,7 +56,7 @@ export const calendar: Translation<typeof english> = {
     noCustomer: 'Yok',
     removeCustomer: 'Müşteriyi kaldır',
     lockedTitle: 'Bu etkinlik düzenlenemez',
-    lockedMessage: 'Silinmiş ya da bir ekip arkadaşınız oluşturmuş.',
+    lockedMessage: 'Silinmiş veya bir ekip arkadaşınız tarafından oluşturulmuş.',
   },
   customerPicker: {
     search: 'Ad, şirket veya numara',

@@ -6,11 +6,11 @@ export const department: Translation<typeof english> = {
   reassign: 'Yeniden ata: {{name}}',
   chats: { title: 'Bekleyen sohbetler', empty: 'Bekleyen ziyaretçi yok.' },
   calls: { title: 'Geri aranacaklar', empty: 'Aranmayı bekleyen kimse yok.' },
-  leads: { title: 'İlgilenilmemiş adaylar', empty: 'İlk teması bekleyen aday yok.' },
+  leads: { title: 'Bekleyen adaylar', empty: 'İlk görüşmeyi bekleyen aday yok.' },
   members: { title: 'Kimler müsait', empty: 'Bu departmanın tek üyesi sizsiniz.' },
   notManager: {
     title: 'Bu ekran yöneticiler içindir',
-    message: 'Departmanınızın aramalarını, sohbetlerini ve adaylarını ilgili sekmelerde bulabilirsiniz.',
+    message: 'Departmanınızın çağrılarını, sohbetlerini ve adaylarını ilgili sekmelerde bulabilirsiniz.',
   },
   noDepartment: {
     title: 'Bir departmanda değilsiniz',

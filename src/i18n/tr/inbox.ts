@@ -7,6 +7,7 @@ export const inbox: Translation<typeof english> = {
   unread: 'Okunmadı',
   unreadCount_zero: 'Okunmamış ileti yok',
   unreadCount_one: '{{count}} okunmamış',
+  unreadCount_many: '{{count}} okunmamış',
   unreadCount_other: '{{count}} okunmamış',
   messageCount_one: '{{count}} ileti',
   messageCount_other: '{{count}} ileti',
@@ -37,8 +38,8 @@ export const inbox: Translation<typeof english> = {
     label: 'Yanıt yazın',
     send: 'Yanıtı gönder',
     sent: 'Yanıt gönderildi',
-    offline: 'Çevrimdışısınız. Taslağınız gönderene kadar saklanır.',
+    offline: 'Çevrimdışısınız. Taslağınız siz gönderene kadar saklanır.',
     recipientRefused: 'Posta sunucusu bu adresi reddetti.',
-    draftKept: 'Taslağınız duruyor.',
+    draftKept: 'Taslağınız saklandı.',
   },
 };

@@ -29,9 +29,12 @@ export const leads: Translation<typeof english> = {
     },
     noDepartment: {
       title: 'Bir departmanda değilsiniz',
-      message: 'Adaylar departmanlara gelir. Bir yönetici sizi web panelinden bir departmana ekleyebilir.',
+      message: 'Adaylar departmanlara gelir. Sistem yöneticiniz sizi web panelinden bir departmana ekleyebilir.',
     },
-    noSelection: { title: 'Aday seçilmedi', message: 'Aramak, not eklemek veya ilerletmek için bir aday seçin.' },
+    noSelection: {
+      title: 'Aday seçilmedi',
+      message: 'Aramak, not eklemek veya durumunu güncellemek için bir aday seçin.',
+    },
   },
   detail: {
     title: 'Aday',
@@ -41,7 +44,7 @@ export const leads: Translation<typeof english> = {
     noPhone: 'Telefon numarası yok',
     sendEmail: 'E-posta gönder: {{email}}',
     openChat: 'Sohbeti aç',
-    openChatHint: 'Bu adayın geldiği konuşma',
+    openChatHint: 'Bu adayın geldiği sohbet',
     missing: { title: 'Aday bulunamadı', message: 'Bağlantı hatalı olabilir. Geri dönüp listeden bir aday seçin.' },
   },
   markAs: {
@@ -55,7 +58,7 @@ export const leads: Translation<typeof english> = {
     won: { title: '{{name}} kazanıldı olarak işaretlensin mi?', message: 'Aday kapanır ve bu işlem geri alınamaz.' },
     lost: {
       title: '{{name}} kaybedildi olarak işaretlensin mi?',
-      message: 'Aday kapanır. Yalnızca departman müdürü yeniden açabilir.',
+      message: 'Aday kapanır. Yalnızca departman yöneticisi yeniden açabilir.',
     },
   },
   reopen: 'Adayı yeniden aç',
@@ -72,8 +75,8 @@ export const leads: Translation<typeof english> = {
   call: {
     label: 'Ara: {{name}}',
     noNumber: 'Bu aday telefon numarası bırakmamış.',
-    invalidNumber: 'Bu adayın telefon numarası eksik olduğu için aranamıyor.',
-    last: 'Son arama: {{outcome}}',
+    invalidNumber: 'Telefon numarası eksik olduğu için bu aday aranamıyor.',
+    last: 'Son çağrı: {{outcome}}',
     outcomes: {
       answered: 'yanıtlandı',
       missed: 'cevapsız',
@@ -112,12 +115,12 @@ export const leads: Translation<typeof english> = {
   convert: {
     action: 'Müşteriye dönüştür',
     openCustomer: 'Müşteriyi aç',
-    hint: 'Notlara ve aramalara müşteri kartından ulaşabilirsiniz.',
-    offline: 'Dönüştürmek için bağlantı gerekir. Çevrimiçi olunca yeniden deneyin.',
+    hint: 'Notlara ve çağrılara müşteri kartından ulaşabilirsiniz.',
+    offline: 'Dönüştürmek için internet gerekir. Bağlantı gelince yeniden deneyin.',
     existing: 'Aynı telefon veya e-posta',
     link: 'Bağla',
     linkTo: 'Bu müşteriye bağla: {{name}}',
-    orCreate: 'Ya da yeni müşteri oluşturun',
+    orCreate: 'Veya yeni müşteri oluşturun',
     create: 'Müşteri oluştur',
     leadAndNotes: 'Aday ve notları',
   },

@@ -9,8 +9,8 @@ export const link: Translation<typeof english> = {
   validity: 'Kod tek kullanımlıktır, 10 dakika geçerlidir',
   cameraExplanation: 'Ahize kamerayı yalnızca QR kodunu okumak için kullanır.',
   allowCamera: 'QR kodunu okut',
-  cameraDenied: 'Kamera erişimi kapalı. Ayarlardan izin verin veya kodu aşağıya yazın.',
-  cameraFailed: 'Kamera açılamadı. Kodu aşağıya yazın.',
+  cameraDenied: 'Kamera erişimi kapalı. Ayarlar’dan izin verin veya kodu aşağıya girin.',
+  cameraFailed: 'Kamera açılamadı. Kodu aşağıya girin.',
   manualEntry: 'Veya kodu girin',
   codeLabel: 'Bağlantı kodu',
   submit: 'Bu telefonu bağla',
@@ -24,7 +24,8 @@ export const link: Translation<typeof english> = {
   },
   revoked: {
     title: 'Bu telefonun bağlantısı kaldırıldı',
-    message: 'Dahiliniz başka bir telefona taşındı veya yöneticiniz erişimi kapattı. Telefondaki veriler silindi.',
+    message:
+      'Dahiliniz başka bir telefona taşındı veya sistem yöneticiniz erişimi kapattı. Telefondaki veriler silindi.',
   },
   confirmation: {
     title: 'Bu siz misiniz?',

@@ -5,7 +5,7 @@ export const notifications: Translation<typeof english> = {
   types: { calls: 'Çağrılar', chats: 'Sohbetler', leads: 'Adaylar', team: 'Ekip mesajları' },
   titles: {
     chat_new: 'Yeni sohbet · {{name}}',
-    chat_waiting: 'Temsilci bekliyor · {{name}}',
+    chat_waiting: 'Temsilci bekleniyor · {{name}}',
     chat_message: 'Yeni mesaj · {{name}}',
     chat_assigned: 'Sohbet size aktarıldı · {{name}}',
     lead_new: 'Yeni aday · {{name}}',
@@ -36,7 +36,7 @@ export const notifications: Translation<typeof english> = {
     menu: 'Durumunuz',
     label: 'Durum: {{status}}',
     extension: 'Dahili {{number}}',
-    offlineNote: 'Çevrimdışıyken size çağrı gelmez. Durumunuzu değiştirmek için yeniden bağlanın.',
+    offlineNote: 'Çevrimdışıyken size çağrı gelmez. Durumunuzu değiştirmek için internete bağlanın.',
     confirmTitle: 'Mesai bitirilsin mi?',
     confirmMessage_one: 'Açık sohbetiniz sıraya döner ve departmanınıza haber verilir.',
     confirmMessage_other: '{{count}} açık sohbetiniz sıraya döner ve departmanınıza haber verilir.',

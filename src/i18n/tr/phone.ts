@@ -15,10 +15,10 @@ export const phone: Translation<typeof english> = {
     ringsFor: 'Yanıtlamak için kalan süre',
   },
   record: {
-    lastActivity: 'Son etkinlik',
+    lastActivity: 'Son aktivite',
     openProposals: 'Açık teklifler',
     addCustomer: 'Müşteri ekle',
-    noMatch: 'Bu numara müşterilerde ya da adaylarda kayıtlı değil.',
+    noMatch: 'Bu numara müşterilerde veya adaylarda kayıtlı değil.',
     wantsToTransfer: 'Aktarmak istediği çağrı',
     unlock: 'Kaydı görmek için kilidi açın',
   },
@@ -81,36 +81,36 @@ export const phone: Translation<typeof english> = {
   },
   notices: {
     dropped: '{{name}} ile görüşme kesildi.',
-    transferred: 'Çağrıyı {{name}} devraldı.',
-    transferFailed: 'Aktarma başarısız oldu; {{name}} çağrıyı devralamadı.',
+    transferred: 'Çağrı aktarıldı: {{name}}.',
+    transferFailed: 'Çağrı {{name}} adlı temsilciye aktarılamadı.',
     teammateLeft: '{{name}} kapattı. Arayana geri döndünüz.',
     teammateBusy: '{{name}} meşgul. Arayana geri döndünüz.',
     teammateAway: '{{name}} yanıt vermedi. Arayana geri döndünüz.',
   },
   refusals: {
-    invalidNumber: 'Bu, aranabilecek bir numara değil. Kontrol edip yeniden deneyin.',
+    invalidNumber: 'Bu numara geçerli değil. Kontrol edip yeniden deneyin.',
     ownExtension: 'Bu sizin dahili numaranız.',
-    lineBusy: 'Önce süren görüşmeyi bitirin.',
+    lineBusy: 'Önce mevcut görüşmeyi sonlandırın.',
     offline: 'Çevrimdışıyken arama yapamazsınız. Bağlantınızı kontrol edin.',
-    notConfigured: 'Şirketiniz aramaları henüz kurmamış.',
+    notConfigured: 'Şirketiniz çağrı özelliğini henüz etkinleştirmedi.',
     unregistered: 'Santrale ulaşılamıyor. Birazdan yeniden deneyin.',
-    noDialer: 'Bu cihaz acil arama yapamıyor. Cep telefonu ya da sabit hat kullanın.',
+    noDialer: 'Bu cihaz acil arama yapamıyor. Cep telefonu veya sabit hat kullanın.',
   },
   microphone: {
     undetermined: {
-      title: 'Aramalar için mikrofon gerekli',
-      message: 'Ahize onu yalnızca görüşmelerde kullanır. İzin verene kadar arayamazsınız, çağrılar da sizi atlar.',
+      title: 'Çağrılar için mikrofon gerekli',
+      message: 'Mikrofon yalnızca görüşmelerde kullanılır. İzin vermeden arama yapamaz, çağrı alamazsınız.',
       action: 'Devam',
     },
     denied: {
       title: 'Mikrofon engellendi',
-      message: 'Arama yapamazsınız, çağrılar da sizi atlar. Ayarlar’da Ahize’ye mikrofon izni verin.',
+      message: 'Arama yapamaz, çağrı alamazsınız. Ayarlar’da Ahize’ye mikrofon izni verin.',
       action: 'Ayarları aç',
     },
   },
   battery: {
     title: 'Pil tasarrufu çağrıları engelleyebilir',
-    message: 'Telefon beklemedeyken de çalması için Ahize’nin pil optimizasyonunu kapatın.',
+    message: 'Ekran kapalıyken de çağrı almak için Ahize’nin pil optimizasyonunu kapatın.',
     action: 'Ayarla',
   },
   service: {
@@ -121,7 +121,7 @@ export const phone: Translation<typeof english> = {
   },
   registration: {
     not_configured: {
-      title: 'Aramalar kurulmamış',
+      title: 'Santral kurulmadı',
       message: 'Sistem yöneticiniz santrali web panelinden bağlayabilir.',
     },
     unreachable: {
@@ -134,7 +134,7 @@ export const phone: Translation<typeof english> = {
     },
   },
   dialer: {
-    number: 'Numara ya da dahili',
+    number: 'Numara veya dahili',
     paste: 'Yapıştır',
     deleteDigit: 'Son rakamı sil',
     plusHint: 'Artı için basılı tutun',

@@ -6,7 +6,7 @@ export const search: Translation<typeof english> = {
   prompt: { title: 'Aradığınız kişiyi bulun', message: 'Müşterilerde, adaylarda, açık sohbetlerde ve ekipte arayın.' },
   openChats: 'Açık sohbetler',
   teammates: 'Ekip arkadaşları',
-  offline: 'Yalnızca bu telefonda kayıtlı olanlar aranıyor.',
-  noOfflineMatch: 'Bu telefonda eşleşen kayıt yok. Tümünde aramak için yeniden bağlanın.',
+  offline: 'Arama, bu telefondaki kayıtlarla sınırlı.',
+  noOfflineMatch: 'Bu telefonda eşleşen kayıt yok. Tümünde aramak için internete bağlanın.',
   truncated: 'Başka sonuçlar da olabilir. Aramayı daraltmak için adın devamını yazın.',
 };

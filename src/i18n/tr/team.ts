@@ -6,9 +6,9 @@ export const team: Translation<typeof english> = {
   views: { label: 'Göster', threads: 'Mesajlar', members: 'Üyeler' },
   unnamed: { user: 'Ekip arkadaşı', department: 'Departman' },
   caption: {
-    none: 'Ekibe yazın veya ekibi arayın',
-    available_one: '{{count}} favoriden {{availableCount}} kişi müsait',
-    available_other: '{{count}} favoriden {{availableCount}} kişi müsait',
+    none: 'Ekiple yazışın veya görüşün',
+    available_one: '{{count}} favoriden {{availableCount}} tanesi müsait',
+    available_other: '{{count}} favoriden {{availableCount}} tanesi müsait',
   },
   favorites: {
     title: 'Hızlı arama',

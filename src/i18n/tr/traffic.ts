@@ -28,14 +28,17 @@ export const traffic: Translation<typeof english> = {
   pages: { title: 'Popüler sayfalar', views: 'Görüntüleme', empty: 'Bu günler için sayfa verisi gelmedi.' },
   empty: {
     title: 'Henüz trafik verisi yok',
-    wholeSite: 'Ziyaretler, web paneli bildirdiğinde burada görünür. Yöneticinizden web sitesini bağlamasını isteyin.',
-    department: 'Web paneli bu departman için ziyaret bildirmedi. Tüm siteyi seçin ya da yöneticinize danışın.',
+    wholeSite:
+      'Ziyaretler, web paneli bildirdiğinde burada görünür. Sistem yöneticinizden web sitesini bağlamasını isteyin.',
+    department: 'Web paneli bu departman için ziyaret bildirmedi. Tüm siteyi seçin veya sistem yöneticinize danışın.',
   },
   caption: {
     none: 'Ziyaretçiler ve popüler sayfalar',
     live_one: 'Şu an sitede {{count, number}} ziyaretçi var',
+    live_many: 'Şu an sitede {{count, number}} ziyaretçi var',
     live_other: 'Şu an sitede {{count, number}} ziyaretçi var',
     stale_one: 'Sitede {{age}} {{count, number}} ziyaretçi vardı',
+    stale_many: 'Sitede {{age}} {{count, number}} ziyaretçi vardı',
     stale_other: 'Sitede {{age}} {{count, number}} ziyaretçi vardı',
   },
 };
