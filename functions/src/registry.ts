@@ -5,9 +5,10 @@ import type { SharedFunctionName } from './core/serverModule';
 import { linkingModule } from './linking/module';
 import { SUBJECT_MODULES } from './modules';
 import { panelModule } from './panel/module';
+import { retentionModule } from './retention/module';
 
 /** Linking comes first: the other modules' sweeps rely on the presence that its sweep updates. */
-const MODULES = [linkingModule, panelModule, ...SUBJECT_MODULES];
+const MODULES = [linkingModule, panelModule, retentionModule, ...SUBJECT_MODULES];
 
 export function listRoutes(scope: ApiScope) {
   return MODULES.flatMap((module) => module.routes?.[scope] ?? []);

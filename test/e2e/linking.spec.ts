@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import { runSweep } from '@dev/stack/sweep';
 import { getLinkCodeRef } from '@functions/linking/linkCodes';
 import {
   disconnectServer,
@@ -97,6 +98,22 @@ test('a used code says so', async ({ company, openDevice }) => {
   await page.goto(`/link?code=${code}`);
 
   await expect(page.getByText('This code was already used')).toBeVisible();
+});
+
+test('a code still says "expired" after 8 days, and is deleted after 31', async ({ company, openDevice }) => {
+  async function createExpiredCode(ageDays: number) {
+    const { code } = await company.createLinkCode('deniz');
+    await getLinkCodeRef(code).update({ expiresAt: new Date(Date.now() - ageDays * 24 * 3_600_000) });
+    return code;
+  }
+  const [recentCode, oldCode] = await Promise.all([createExpiredCode(8), createExpiredCode(31)]);
+
+  await runSweep();
+
+  const page = await openDevice();
+  await page.goto(`/link?code=${recentCode}`);
+  await expect(page.getByText('This code has expired')).toBeVisible();
+  await expect.poll(async () => (await getLinkCodeRef(oldCode).get()).exists).toBe(false);
 });
 
 test('a denied camera offers Open settings and manual entry', async ({ openDevice }) => {

@@ -129,7 +129,7 @@ export async function readAllPages<Item>(companyId: string, query: BoundQuery<It
   return snapshots.flatMap((snapshot) => parseSnapshot(snapshot, query.schema) ?? []);
 }
 
-function buildCollectionGroupQuery(query: BoundQuery<unknown>): Query {
+export function buildCollectionGroupQuery(query: BoundQuery<unknown>): Query {
   return applyConstraints(firestore.collectionGroup(query.path), query);
 }
 

@@ -1,25 +1,13 @@
-import { chunk } from 'es-toolkit';
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { NOTIFICATION_RETENTION_MS } from '@/domain/notifications/notification';
 import { queryExpiredNotifications, queryUserDepartmentNotifications } from '@/domain/notifications/queries';
 import { toTimeValue } from '@/domain/timeValue';
-import { firestore, getDocumentRef, readAllPages, readCollectionGroup } from '../core/firestore';
+import { deleteCollectionGroupPage, deleteDocuments } from '../core/deleteDocuments';
+import { getDocumentRef, readAllPages } from '../core/firestore';
 import type { MembershipLoss } from '../core/serverModule';
-
-const MAX_BATCH_SIZE = 500;
-
-async function deleteDocuments(refs: DocumentReference[]): Promise<void> {
-  for (const batchRefs of chunk(refs, MAX_BATCH_SIZE)) {
-    const batch = firestore.batch();
-    for (const ref of batchRefs) batch.delete(ref);
-    await batch.commit();
-  }
-}
 
 export async function deleteExpiredNotifications(now: number): Promise<void> {
   const before = toTimeValue(now - NOTIFICATION_RETENTION_MS);
-  const expired = await readCollectionGroup(queryExpiredNotifications({ before }));
-  await deleteDocuments(expired.map(({ companyId, item }) => getDocumentRef(companyId, `notifications/${item.id}`)));
+  await deleteCollectionGroupPage(queryExpiredNotifications({ before }));
 }
 
 /** A notification quotes its department's content, which a former member may no longer read. */
