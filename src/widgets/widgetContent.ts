@@ -36,8 +36,8 @@ function describeQuickDial({ favorites, now }: WidgetData): Partial<QuickDialWid
         initials: getFormatters(getLanguage()).toUpperCase(getInitials(user.name)),
         extensionNumber: user.extensionNumber ?? '',
         status: { text: translate(`common.presence.${presence}`), color: PRESENCE_COLORS[presence] },
-        // The dialer only prefills the number. A link never places a call.
-        url: user.extensionNumber ? `ahize://dialer?number=${user.extensionNumber}` : 'ahize://more/team',
+        // The link names the user, because the dialer reads an extension such as 112 as an emergency number.
+        url: `ahize://teammate/${encodeURIComponent(user.id)}`,
       };
     });
   return { members, timeText: formatAsOf(now), notice: members.length > 0 ? '' : translate('widgets.quickDial.empty') };

@@ -1,4 +1,4 @@
-import { expect, test } from '@test/support/browserTest';
+import { expect, getButton, test, VIEWPORTS } from '@test/support/browserTest';
 
 const readWidgets = (page) => page.evaluate(() => window.widgetContent);
 const followWidgetLink = (page, url: string) => page.goto(url.replace('ahize://', '/'));
@@ -39,19 +39,21 @@ test('leaving a department removes its leads from the widget', async ({ company,
   await expect.poll(() => readWidgets(page)).toMatchObject({ Leads: { countText: '0', leads: [] } });
 });
 
-test('a quick dial link opens the dialer and places no call', async ({ company, openApp }) => {
-  const page = await openApp('deniz');
-  await company.getRef('users/deniz').update({ favoriteIds: ['emre'] });
-  await expect
-    .poll(() => readWidgets(page))
-    .toMatchObject({ QuickDial: { members: [{ firstName: 'Emre', status: { text: 'Offline' } }] } });
+for (const device of ['phone', 'tablet']) {
+  test(`a quick dial link opens the teammate on a ${device} and places no call`, async ({ company, openApp }) => {
+    const page = await openApp('deniz', { viewport: VIEWPORTS[device] });
+    await company.getRef('users/deniz').update({ favoriteIds: ['emre'] });
+    await expect
+      .poll(() => readWidgets(page))
+      .toMatchObject({ QuickDial: { members: [{ firstName: 'Emre', status: { text: 'Offline' } }] } });
 
-  await followWidgetLink(page, (await readWidgets(page)).QuickDial.members[0].url);
+    await followWidgetLink(page, (await readWidgets(page)).QuickDial.members[0].url);
 
-  await expect(page.getByRole('button', { name: 'Emre Koç' })).toBeVisible();
-  await expect.poll(async () => (await company.readDocument('extensions/deniz')).status).toBe('registered');
-  expect(await company.readCollection('calls')).toEqual([]);
-});
+    await expect(getButton(page, 'Call Emre Koç')).toBeVisible();
+    await expect.poll(async () => (await company.readDocument('extensions/deniz')).status).toBe('registered');
+    expect(await company.readCollection('calls')).toEqual([]);
+  });
+}
 
 test.describe('with traffic', () => {
   test.use({ sampleSets: 'traffic' });

@@ -21,7 +21,7 @@ test.each([
 });
 
 test.each([
-  ['QuickDial', ['ahize://more/team', 'ahize://dialer?number=102']],
+  ['QuickDial', ['ahize://more/team', 'ahize://teammate/emre']],
   ['Leads', ['ahize://leads', 'ahize://lead/lea']],
   ['Visitors', ['ahize://more/traffic']],
 ])('%s links to its screens', async (name, expectedUrls) => {

@@ -4,7 +4,7 @@ const NOW = new Date(2027, 0, 5, 14, 32).getTime();
 
 export const buildLinkedWidgetContent = () =>
   buildWidgetContent({
-    favorites: [{ name: 'Emre Kaya', extensionNumber: '102', isOnline: false, availability: 'available' }],
+    favorites: [{ id: 'emre', name: 'Emre Kaya', extensionNumber: '102', isOnline: false, availability: 'available' }],
     snapshots: [
       { newLeadCount: 4, latestLeads: [{ id: 'lea', name: 'Léa Fontaine', source: 'web_form', createdAt: NOW }] },
     ],
