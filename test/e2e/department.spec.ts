@@ -60,3 +60,12 @@ test('a failed section recovers on Retry, and stays without Reassign offline', a
   await disconnectServer(page);
   await expect(getButton(page, 'Reassign Elif Kaya')).toBeDisabled();
 });
+
+test('a department’s only member sees an empty member list', async ({ company, openApp }) => {
+  await Promise.all(['deniz', 'emre', 'burak'].map((id) => company.putUser(id, { departmentIds: ['support'] })));
+  const page = await openApp('selin');
+
+  await openHubCard(page, 'Department');
+
+  await expect(getSection(page, 'Who is free')).toContainText('You’re this department’s only member.');
+});

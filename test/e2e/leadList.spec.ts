@@ -30,6 +30,20 @@ test('the badge and the overdue order reach beyond the loaded page', async ({ co
     .toEqual([expect.stringMatching(/^Oldest Lead, Contacted, Overdue/), expect.stringMatching(/^Visitor 25/)]);
 });
 
+test('scrolling reaches leads beyond the first page', async ({ company, openApp }) => {
+  await putLead(company, { name: 'Oldest Lead' });
+  for (const index of range(26)) await putLead(company, { name: `Visitor ${index}` });
+  const page = await openApp('deniz');
+  await openTab(page, 'Leads');
+  await getLeadRows(page, 'Visitor 24').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getLeadRows(page, 'Oldest Lead')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(page.getByRole('tab', { name: 'Leads' })).toContainText('27');
+});
+
 test('status, source and search narrow the list', async ({ company, openApp }) => {
   await putLead(company, { name: 'İpek Işık', phone: '+905551112233' }, { status: 'contacted', assigneeId: 'deniz' });
   await putLead(company, { name: 'Éloïse Lecœur', source: 'chatbot' }, { assigneeId: 'emre' });

@@ -30,6 +30,18 @@ test('the captions and badges follow the data and the connection', async ({ comp
   await expect(getRow(page, 'Team')).toContainText('Selin: Samples are here');
 });
 
+test('a card whose read failed keeps a neutral caption, and opens a screen that offers Retry', async ({ openApp }) => {
+  const page = await openApp('deniz');
+  await refuseReads(page, 'events');
+  await openHubCard(page, 'Calendar');
+  await expect(getVisibleText(page, 'This didn’t load')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Calendar, Who does what, and when').click();
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
 test('the Inbox card shows the latest mail, and the notice once the add-on is off', async ({ company, openApp }) => {
   await setMailEnabled(company, true);
   await deliverMail(company, { from: 'Alice Moreau <alice@rive.example>', subject: 'Devis', text: 'Bonjour' });

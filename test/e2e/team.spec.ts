@@ -91,6 +91,27 @@ test('quick dial shows live presence and rings the teammate', async ({ company, 
   await expect(getIncomingCall(emre)).toContainText('Deniz Aksoy');
 });
 
+test('a widget’s link rings a teammate whose extension equals an emergency number', async ({ company, openPhone }) => {
+  await company.callApi('panel', 'PUT', '/v1/extensions/emre', { userId: 'emre', number: '112' });
+  const [deniz, emre] = await Promise.all([openPhone('deniz'), openPhone('emre')]);
+  await deniz.goto('/teammate/emre');
+
+  await getButton(deniz, 'Call Emre Koç').click();
+
+  await expect(getIncomingCall(emre)).toContainText('Deniz Aksoy');
+});
+
+test('the member list of a company’s only user is empty', async ({ company, openApp }) => {
+  await Promise.all(
+    ['emre', 'selin', 'burak', 'zeynep', 'mina'].map((id) => company.getRef(`users/${id}`).update({ deleted: true })),
+  );
+  const page = await openApp('deniz');
+
+  await openMembers(page);
+
+  await expect(getVisibleText(page, 'No teammates yet')).toBeVisible();
+});
+
 test('presence is followed only while the screen is focused', async ({ company, openApp }) => {
   const page = await openApp('deniz');
   await page.clock.install();
