@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { AppError } from '@/domain/errors';
 import { registerServices } from '@/services/services';
 import { openUserStorage, readUserEntry, writeUserEntry } from '@/session/userStorage';
-import { countUnsentMessages, createOutbox } from './outbox';
+import { createOutbox } from './outbox';
 
 beforeEach(async () => {
   registerServices({
@@ -91,12 +91,11 @@ test('a restart fails unacknowledged messages and drops acknowledged ones', asyn
 });
 
 test('only unacknowledged messages count as unsent', async () => {
-  const initialCount = countUnsentMessages();
   const outbox = startOutbox();
   outbox.enqueueEntry('a', 'one');
   outbox.enqueueEntry('a', 'two');
   await outbox.acknowledgeAttempt();
-  expect(countUnsentMessages()).toBe(initialCount + 1);
+  expect(outbox.countUnsentEntries()).toBe(1);
 });
 
 test('a corrupt stored entry does not lose the others', async () => {

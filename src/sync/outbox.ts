@@ -35,13 +35,6 @@ interface OutboxOptions<Content> {
   deliverEntry(entry: OutboxEntry<Content>, signal: AbortSignal): Promise<void>;
 }
 
-const outboxStores: { getState(): { entries: OutboxEntry<unknown>[] } }[] = [];
-
-/** Counts the messages of every outbox that would be lost if the session ended now. */
-export function countUnsentMessages(): number {
-  return outboxStores.flatMap((store) => store.getState().entries).filter(({ delivery }) => delivery !== 'sent').length;
-}
-
 /** After a restart, every message that the server did not acknowledge is failed: a stale reply is never sent unasked. */
 function createStoredStateSchema<Content>(contentSchema: z.ZodType<Content>) {
   const entrySchema = z.object({
@@ -63,11 +56,14 @@ function createStoredStateSchema<Content>(contentSchema: z.ZodType<Content>) {
 export function createOutbox<Content>({ name, contentSchema, deliverEntry }: OutboxOptions<Content>) {
   type Entry = OutboxEntry<Content>;
   const useStore = createPersistedStore(name, createStoredStateSchema(contentSchema), { entries: [] });
-  outboxStores.push(useStore);
   const attemptsByThreadId = new Map<string, { entryId: string; controller: AbortController }>();
 
   function listEntries(threadId: string): Entry[] {
     return useStore.getState().entries.filter((entry) => entry.threadId === threadId);
+  }
+
+  function countUnsentEntries(): number {
+    return useStore.getState().entries.filter(({ delivery }) => delivery !== 'sent').length;
   }
 
   function updateEntries(isMatch: (entry: Entry) => boolean, changes: Partial<Entry>): void {
@@ -148,6 +144,7 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
     discardEntry,
     discardFailedEntries,
     listEntries,
+    countUnsentEntries,
     usePendingEntries,
     useHasFailedEntries,
   };

@@ -6,10 +6,10 @@ import { requestConfirmation } from '@/lib/dialog';
 import { describeError, showToast } from '@/lib/toast';
 import { endSession } from '@/session/sessionLifecycle';
 import { useEditQueueStore } from '@/sync/editQueue';
-import { countUnsentMessages } from '@/sync/outbox';
 import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 import { CardList, CardRow } from '../Card';
+import { countUnsentMessages } from './unsentMessages';
 
 const END_MODES = [
   { mode: 'unlink', icon: 'unlink-outline' },
