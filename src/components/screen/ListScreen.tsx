@@ -74,6 +74,7 @@ export function ListScreen<Item extends Entity>({
             contentContainerStyle={contentContainerStyle}
             maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             onScroll={handleScroll}
             onEndReached={list.loadMore}
             onEndReachedThreshold={0.5}
