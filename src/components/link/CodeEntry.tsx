@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LINK_CODE_LENGTH, normalizeLinkCode, parseLinkCode } from '@/domain/linking/linkCode';
 import { useSessionStore } from '@/session/sessionStore';
@@ -23,7 +24,15 @@ interface CodeEntryProps {
 export function CodeEntry({ codeText, isBusy, failure, onChangeCodeText, onSubmit }: CodeEntryProps) {
   const { t } = useTranslation();
   const wasRevoked = useSessionStore((state) => state.wasRevoked);
-  const submitTypedCode = () => onSubmit(codeText);
+  const [wasCodeTyped, setWasCodeTyped] = useState(false);
+
+  function submitTypedCode(): void {
+    setWasCodeTyped(true);
+    onSubmit(codeText);
+  }
+
+  // A short screen cannot show both the scanner and the field, so the failure appears where the code came from.
+  const failureBanner = failure && <LinkFailureBanner failure={failure} onRetry={() => onSubmit(codeText)} />;
 
   return (
     <>
@@ -38,13 +47,15 @@ export function CodeEntry({ codeText, isBusy, failure, onChangeCodeText, onSubmi
       {wasRevoked && (
         <Banner icon="unlink-outline" title={t('link.revoked.title')} message={t('link.revoked.message')} />
       )}
+      {!wasCodeTyped && failureBanner}
       <QrScanner
         onScan={(text) => {
+          setWasCodeTyped(false);
           onChangeCodeText(parseLinkCode(text) ?? codeText);
           onSubmit(text);
         }}
       />
-      {failure && <LinkFailureBanner failure={failure} onRetry={submitTypedCode} />}
+      {wasCodeTyped && failureBanner}
       <Section
         title={t('link.manualEntry')}
         trailing={<Text variant="figure">{`${normalizeLinkCode(codeText).length}/${LINK_CODE_LENGTH}`}</Text>}
