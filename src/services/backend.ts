@@ -54,6 +54,7 @@ export interface Backend {
   database: Database;
   callFunction(name: CallableName, body: unknown, timeoutMs: number): Promise<unknown>;
   signIn(customToken: string): Promise<void>;
+  isSignedIn(): boolean;
   /** Signs out and discards the SDK's cached documents and unsent writes. */
   signOut(): Promise<void>;
 }

@@ -58,7 +58,7 @@ function watchAccess(): Unsubscribe {
   function handleError(error: unknown): void {
     if (isStopped) return;
     if (['forbidden', 'unauthenticated'].includes(getErrorCode(error))) {
-      closeSession({ wasRevoked: true }).catch(reportUnexpectedError);
+      closeRefusedSession().catch(reportUnexpectedError);
       return;
     }
     reportUnexpectedError(error);
@@ -118,6 +118,12 @@ async function closeSession({ wasRevoked, keptUid }: { wasRevoked: boolean; kept
   const wipe = wipeUserStorage(keptUid).catch(reportUnexpectedError);
   reloadScopedStores();
   await Promise.all([wipe, secretStorage.removeItem(SESSION_KEY), backend.signOut()]);
+}
+
+/** A phone that has lost its stored credentials is refused too. It keeps its unsent work for the next link. */
+async function closeRefusedSession(): Promise<void> {
+  if (getServices().backend.isSignedIn()) await closeSession({ wasRevoked: true });
+  else await Promise.all([clearMirror(), closeSession({ wasRevoked: false, keptUid: getSession().uid })]);
 }
 
 /** Opens the stored session, if any, without waiting for the network. */

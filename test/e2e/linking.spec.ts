@@ -6,10 +6,12 @@ import {
   dropReply,
   expect,
   getVisibleText,
+  openTab,
   reconnectServer,
   test,
   VIEWPORTS,
 } from '@test/support/browserTest';
+import { getChatRow, getComposer, openOwnChat } from '@test/support/chatScreens';
 import { buildLaunchOptions } from '@test/support/chromium';
 import { writeQrVideo } from '@test/support/qrVideo';
 
@@ -214,4 +216,21 @@ test('a linked phone can be relinked to another user, which ends the first sessi
   await expect(page.getByRole('tablist')).toBeVisible();
   await expect.poll(async () => (await company.readDocument('users/deniz')).isOnline).toBe(true);
   expect((await company.readDocument('extensions/emre')).status).toBe('unlinked');
+});
+
+test('a phone that has lost its credentials keeps its drafts for the next link', async ({ company, openApp }) => {
+  const page = await openOwnChat({ company, openApp });
+  await getComposer(page).fill('Half a reply');
+  await page.evaluate(() => {
+    for (const key of Object.keys(sessionStorage))
+      if (key.startsWith('firebase:authUser')) sessionStorage.removeItem(key);
+  });
+
+  await page.reload();
+  await submitCode(page, (await company.createLinkCode('deniz')).code);
+  await page.getByRole('button', { name: CONFIRM_LABEL }).click();
+
+  await openTab(page, 'Chats');
+  await getChatRow(page, 'Oliver Bennett').click();
+  await expect(getComposer(page)).toHaveValue('Half a reply');
 });

@@ -37,6 +37,8 @@ export function createFirebaseBackend({ auth, functions, firestoreSettings = {} 
       await signInWithCustomToken(auth, customToken).catch(rethrowAsAppError);
     },
 
+    isSignedIn: () => auth.currentUser !== null,
+
     async signOut() {
       const termination = terminate(firestore);
       firestore = initializeFirestore(auth.app, firestoreSettings);
