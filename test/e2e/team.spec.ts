@@ -160,6 +160,21 @@ test('a failed message is kept and is sent once on Retry', async ({ company, ope
   expect(await company.readCollection(`threads/${threadId}/messages`)).toHaveLength(2);
 });
 
+test('signing out warns of a message that failed to send', async ({ company, openApp }) => {
+  const threadId = await postTeamMessage(company, 'emre', DENIZ_RECIPIENT, 'Lunch?');
+  const page = await openApp('deniz');
+  await page.goto(`/thread/${threadId}`);
+  await expect(getThread(page)).toContainText('Lunch?');
+  await page.route(COMMIT_URL_PATTERN, (route) => route.abort());
+  await sendText(page, 'At one');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await page.goto('/more/settings');
+  await getButton(page, 'Sign out').click();
+
+  await expect(page.getByRole('alertdialog')).toContainText('1 message hasn’t been sent yet');
+});
+
 test('offline, a thread stays readable and keeps its draft until sending is possible', async ({ company, openApp }) => {
   await postTeamMessage(company, 'emre', DENIZ_RECIPIENT, 'Lunch?');
   const page = await openApp('deniz');
