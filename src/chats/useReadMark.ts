@@ -8,6 +8,9 @@ import { updateDocument } from '@/sync/companyDatabase';
 import { useConnectivityStore } from '@/sync/connectivity';
 import { getChatPath } from './chatPath';
 
+/** The write renders the chat again, so it waits until the new message has been painted. */
+const READ_MARK_DELAY_MS = 50;
+
 /** Clears the chat's unread count while its owner has it on screen. */
 export function useReadMark(chat: Chat, areMessagesLoaded: boolean): void {
   const isOwner = isChatOwner(chat, useAccess().userId);
@@ -17,6 +20,9 @@ export function useReadMark(chat: Chat, areMessagesLoaded: boolean): void {
   const shouldMarkRead = chat.unread > 0 && isOwner && isVisible && isOnline && areMessagesLoaded;
 
   useEffect(() => {
-    if (shouldMarkRead) updateDocument(getChatPath(chat.id), buildMarkReadFields()).catch(reportUnexpectedError);
+    if (!shouldMarkRead) return;
+    const markRead = () => updateDocument(getChatPath(chat.id), buildMarkReadFields()).catch(reportUnexpectedError);
+    const timer = setTimeout(markRead, READ_MARK_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [shouldMarkRead, chat.id, chat.lastMessageAt]);
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { canTakeOverChat, type Chat } from '@/domain/chats/chat';
@@ -35,7 +36,7 @@ function TakeOverButton({ chatId }: { chatId: string }) {
 }
 
 /** The owner's composer. Everyone else is told why they cannot write, and gets Take over when the chat is free. */
-export function ChatFooter({ chat }: { chat: Chat }) {
+export const ChatFooter = memo(function ChatFooter({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const status = getViewerStatus(chat, useAccess().userId);
@@ -63,4 +64,4 @@ export function ChatFooter({ chat }: { chat: Chat }) {
       {canTakeOverChat(chat) && <TakeOverButton chatId={chat.id} />}
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Chat } from '@/domain/chats/chat';
 import { useDepartment } from '@/session/directory';
@@ -16,7 +16,7 @@ import { requestClose } from './chatActions';
 import { showChatMenu } from './chatMenu';
 import { getViewerStatus, STATUS_STYLES } from './chatStatus';
 
-export function ChatHeader({ chat }: { chat: Chat }) {
+export const ChatHeader = memo(function ChatHeader({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
   const { userId, departmentIds } = useAccess();
   const isInPane = use(DetailPaneContext);
@@ -53,4 +53,4 @@ export function ChatHeader({ chat }: { chat: Chat }) {
       }
     />
   );
-}
+});
