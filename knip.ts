@@ -10,6 +10,8 @@ export default {
     'dev/panel/page/main.js',
     'dev/website/page/{storefront,chatWidget}.js',
     '**/*.{test,spec}.{ts,tsx}',
+    // The bench bundles or loads these by path.
+    'test/bench/{pages/*,functions/index,support/summaryReporter}.ts',
   ],
   // Exists only with a platform extension.
   ignoreUnresolved: [/\/widgetHost$/],
