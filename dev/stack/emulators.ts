@@ -23,11 +23,8 @@ function formatDotenv(groups: (Record<string, string> | undefined)[]): string {
   return groups.flatMap((group) => Object.entries(group ?? {}).map(([name, value]) => `${name}=${value}\n`)).join('');
 }
 
-/**
- * Bundles the Functions and writes the settings that point them at the stand-ins. A running emulator reloads them.
- * @public
- */
-export async function prepareFunctions(): Promise<void> {
+/** Bundles the Functions and writes the settings that point them at the stand-ins. */
+async function prepareFunctions(): Promise<void> {
   await writeFile('functions/.env.local', formatDotenv(STAND_INS.map((standIn) => standIn.functionSettings)));
   await writeFile('functions/.secret.local', formatDotenv(STAND_INS.map((standIn) => standIn.functionSecrets)));
   await spawn('npm', ['run', '--silent', 'build:functions']);
@@ -44,8 +41,7 @@ async function createOfflineCliConfig(): Promise<string> {
   return configDirectory;
 }
 
-/** With `shouldInspect`, all Functions run one at a time in a single process that a debugger can attach to. */
-export async function startEmulators({ shouldInspect = false } = {}): Promise<void> {
+export async function startEmulators(): Promise<void> {
   await prepareFunctions();
   await writeFile(EMULATOR_CONFIG_PATH, (await readFile('firebase.json', 'utf8')).replaceAll('127.0.0.1', HOST));
   await startBackgroundProcess({
@@ -56,7 +52,6 @@ export async function startEmulators({ shouldInspect = false } = {}): Promise<vo
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
       `--config=${EMULATOR_CONFIG_PATH}`,
-      ...(shouldInspect ? ['--inspect-functions'] : []),
     ],
     env: {
       XDG_CONFIG_HOME: await createOfflineCliConfig(),
