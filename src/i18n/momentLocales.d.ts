@@ -1,0 +1,2 @@
+// moment ships no typings for its locale files, which are imported only for their side effect.
+declare module 'moment/locale/*';
