@@ -11,6 +11,7 @@ import { createBrowserPhone } from './phone/browserPhone';
 import { createBrowserPush } from './push/browserPush';
 import { serveQrDecoderLocally } from './qrDecoder';
 import { tabSecretStorage, tabStorage } from './tabStorage';
+import { skipVibrationUntilFirstTap } from './vibration';
 import { createBrowserWidgets } from './widgets/browserWidgets';
 import './page.css';
 
@@ -22,6 +23,7 @@ const auth = initializeAuth(app, { persistence: browserSessionPersistence });
 const backend = createEmulatorBackend({ auth, functions: getFunctions(app, FUNCTIONS_REGION) }, host);
 
 serveQrDecoderLocally();
+skipVibrationUntilFirstTap();
 
 startApp({
   backend,

@@ -36,8 +36,6 @@ export const test = phoneTest.extend({
     provide(async (contextOptions) => {
       const page = await openDevice(contextOptions);
       await page.clock.install();
-      // Chromium logs an error for a vibration before the first tap, which a warning at startup causes.
-      await page.addInitScript(() => void (navigator.vibrate = () => true));
       return page;
     }),
 
