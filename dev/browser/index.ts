@@ -37,7 +37,7 @@ startApp({
   watchNetwork(onChange) {
     const controller = new AbortController();
     for (const type of ['online', 'offline'])
-      window.addEventListener(type, () => onChange(navigator.onLine), { signal: controller.signal });
+      window.addEventListener(type, () => onChange(type === 'online'), { signal: controller.signal });
     return () => controller.abort();
   },
   openSystemSettings: async () => showToast('In a browser, change this site’s permissions from the address bar.'),
