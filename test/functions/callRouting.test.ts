@@ -128,3 +128,12 @@ test('10 simultaneous callers and 5 agents never ring one phone twice at once', 
   );
   expect(ringing.sort()).toEqual(reserved.sort());
 });
+
+test('a national number is read in the country that the company has just moved to', async () => {
+  const movedCompany = await createTestCompany();
+  const movedPbx = createPbxClient(movedCompany);
+  await movedCompany.callApi('panel', 'PUT', '/v1/customers/alice', { name: 'Alice', phones: ['+33612345678'] });
+  await movedPbx.createIncomingCall().requestNext(0);
+  await movedCompany.callApi('panel', 'PATCH', '/v1/settings', { defaultCountry: 'FR' });
+  expect(await movedPbx.createIncomingCall('06 12 34 56 78').requestNext(0)).toMatchObject({ callerName: 'Alice' });
+});

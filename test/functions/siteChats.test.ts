@@ -6,6 +6,7 @@ import { selectSearchToken } from '@/domain/search';
 import { createTestChat } from '@test/support/chats';
 import { createTestCompany } from '@test/support/company';
 import { linkPhoneClient } from '@test/support/phoneClient';
+import { rotateApiKey } from '@functions/core/apiKeys';
 
 const LAMP = { name: 'Işık masa lambası', price: '1250.5', currency: 'try', url: 'https://lodosofis.example/lamp' };
 
@@ -56,6 +57,21 @@ test('a message that is sent three times at once is stored and counted once', as
   const replies = await Promise.all(range(3).map(() => chat.sendVisitorText('Hello', 'm1')));
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
   expect([(await chat.listMessages()).length, (await chat.readChat()).unread]).toEqual([1, 1]);
+});
+
+test('simultaneous messages are all stored and counted', async () => {
+  const chat = await createTestChat(company);
+  await Promise.all(range(8).map((index) => chat.sendVisitorText('Hello', `m${index}`)));
+  expect([(await chat.listMessages()).length, (await chat.readChat()).unread]).toEqual([8, 8]);
+});
+
+test('a key that was in use is refused as soon as it is rotated, and stores nothing', async () => {
+  const otherCompany = await createTestCompany();
+  const chat = await createTestChat(otherCompany);
+  await chat.sendVisitorText('Before');
+  await rotateApiKey(otherCompany.companyId, 'site');
+  expect((await chat.sendVisitorText('After')).status).toBe(401);
+  expect(await chat.listMessages()).toHaveLength(1);
 });
 
 test.each([

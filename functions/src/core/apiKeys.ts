@@ -22,10 +22,26 @@ export async function rotateApiKey(companyId: string, scope: ApiScope): Promise<
   return key;
 }
 
+/** The keys that this instance found valid at their last use. It grants nothing: every request reads its key again. */
+const knownKeysByHash = new Map<string, z.infer<typeof apiKeySchema>>();
+
+function hashBearerKey(authorization: string | undefined): string {
+  const key = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  return key ? hashSecret(key) : '';
+}
+
+/** Returns the company of a known key, without a read. The key may since have been revoked, but never changes company. */
+export function findKnownCompanyId(authorization: string | undefined, scope: ApiScope): string | null {
+  const record = knownKeysByHash.get(hashBearerKey(authorization));
+  return record?.scope === scope ? record.companyId : null;
+}
+
 /** Returns the id of the company that owns the bearer key in `authorization`, or throws `unauthenticated`. */
 export async function authenticateApiKey(authorization: string | undefined, scope: ApiScope): Promise<string> {
-  const key = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const record = key ? await readDocument(firestore.doc(`apiKeys/${hashSecret(key)}`), apiKeySchema) : null;
+  const hash = hashBearerKey(authorization);
+  const record = hash ? await readDocument(firestore.doc(`apiKeys/${hash}`), apiKeySchema) : null;
+  if (record) knownKeysByHash.set(hash, record);
+  else knownKeysByHash.delete(hash);
   if (record?.scope !== scope) throw new AppError('unauthenticated', `Authorization: expected a valid ${scope} key`);
   return record.companyId;
 }

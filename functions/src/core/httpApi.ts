@@ -1,8 +1,9 @@
+import { noop } from 'es-toolkit';
 import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { FUNCTIONS_REGION } from '@/domain/action';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import { authenticateApiKey, type ApiScope } from './apiKeys';
+import { authenticateApiKey, findKnownCompanyId, type ApiScope } from './apiKeys';
 import { createRateLimiter } from './rateLimit';
 import type { Route } from './route';
 
@@ -25,8 +26,7 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
 
 const tryAcquire = createRateLimiter(MAX_REQUESTS_PER_MINUTE, 60_000);
 
-async function dispatchRequest(scope: ApiScope, routes: readonly Route[], request: Request) {
-  const companyId = await authenticateApiKey(request.get('authorization'), scope);
+async function prepareRequest(scope: ApiScope, routes: readonly Route[], request: Request, companyId: string) {
   if (!tryAcquire(`${companyId}/${scope}`, Date.now())) {
     throw new AppError('rate_limited', `requests: more than ${MAX_REQUESTS_PER_MINUTE} in one minute`);
   }
@@ -37,10 +37,23 @@ async function dispatchRequest(scope: ApiScope, routes: readonly Route[], reques
     const params = route.method === request.method ? route.matchPath(request.path) : null;
     if (params) {
       const { body, query } = request;
-      return route.handle({ companyId, params, body, query, contentType: request.get('content-type') });
+      return route.prepare({ companyId, params, body, query, contentType: request.get('content-type') });
     }
   }
   throw new AppError('not_found', `path: no route for ${request.method} ${request.path}`);
+}
+
+/** A known key is checked while the request is prepared, which saves a round trip. Nothing is handled before the check. */
+async function dispatchRequest(scope: ApiScope, routes: readonly Route[], request: Request) {
+  const authorization = request.get('authorization');
+  const knownCompanyId = findKnownCompanyId(authorization, scope);
+  const preparation = knownCompanyId ? prepareRequest(scope, routes, request, knownCompanyId) : null;
+  // Its error is thrown below, and only to the holder of a valid key.
+  preparation?.catch(noop);
+
+  const companyId = await authenticateApiKey(authorization, scope);
+  const handleRequest = await (preparation ?? prepareRequest(scope, routes, request, companyId));
+  return handleRequest();
 }
 
 /** Creates the HTTP Function that serves `routes` to holders of a `scope` key. */

@@ -2,6 +2,7 @@ import { match } from 'path-to-regexp';
 import { z } from 'zod';
 import { AppError, parseInput } from '@/domain/errors';
 import { idSchema } from '@/domain/fields';
+import { OptimisticTransaction } from './optimisticTransaction';
 import { parseRequestInput } from './requestInput';
 
 type Method = 'GET' | 'PUT' | 'PATCH' | 'POST' | 'DELETE';
@@ -23,7 +24,8 @@ export interface Route {
   path: string;
   /** Returns the path parameters, or null when `requestPath` belongs to another route. */
   matchPath(requestPath: string): object | null;
-  handle(request: RouteRequest): Promise<RouteReply>;
+  /** Validates the request and runs its prefetch, which changes nothing. Returns the function that handles it. */
+  prepare(request: RouteRequest): Promise<() => Promise<RouteReply>>;
 }
 
 /** The parameters of a path that has a single `:id`. */
@@ -44,7 +46,9 @@ export function defineRoute<Params = unknown, Body = unknown, Query = unknown>(d
   params?: z.ZodType<Params>;
   body?: z.ZodType<Body>;
   query?: z.ZodType<Query>;
-  handle(request: RouteRequest<Params, Body, Query>): Promise<RouteReply>;
+  /** Reads into the transaction that `handle` receives. It runs while the key is checked, so it must not write. */
+  prefetch?(request: RouteRequest<Params, Body, Query>, transaction: OptimisticTransaction): Promise<unknown>;
+  handle(request: RouteRequest<Params, Body, Query>, prefetched: OptimisticTransaction): Promise<RouteReply>;
 }): Route {
   const { method, path, params = z.custom<Params>(), body = z.custom<Body>(), query = z.custom<Query>() } = definition;
   const matchPattern = match(path, { decode: decodeSegment });
@@ -55,12 +59,16 @@ export function defineRoute<Params = unknown, Body = unknown, Query = unknown>(d
       const result = matchPattern(requestPath);
       return result ? result.params : null;
     },
-    handle: (request) =>
-      definition.handle({
-        ...request,
-        params: parseInput(params, request.params),
-        body: parseRequestInput(body, request.body),
-        query: parseInput(query, request.query),
-      }),
+    async prepare(rawRequest) {
+      const request = {
+        ...rawRequest,
+        params: parseInput(params, rawRequest.params),
+        body: parseRequestInput(body, rawRequest.body),
+        query: parseInput(query, rawRequest.query),
+      };
+      const transaction = new OptimisticTransaction();
+      await definition.prefetch?.(request, transaction);
+      return () => definition.handle(request, transaction);
+    },
   };
 }

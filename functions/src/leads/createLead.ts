@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { chatSchema } from '@/domain/chats/chat';
+import type { Company } from '@/domain/directory/company';
 import { emailSchema } from '@/domain/fields';
 import { createLeadFromChatAction } from '@/domain/leads/actions';
 import { getLeadSearchFields, leadInputSchema, leadSchema, type Lead, type LeadInput } from '@/domain/leads/lead';
@@ -54,17 +55,17 @@ async function findFirstLeadId(
   return minBy(matches.flat(), (lead) => lead.createdAt)?.id ?? null;
 }
 
-/** Creates and counts a lead, and returns it. When `leadId` exists, the stored lead is returned unchanged. */
-async function createLead(companyId: string, leadId: string, input: NewLead): Promise<NewLead> {
+/** Creates a lead, and returns it. When `leadId` exists, the stored lead is returned unchanged. */
+async function createLead(company: Company, leadId: string, input: NewLead): Promise<NewLead> {
   const { departmentId } = input;
-  const { defaultCountry } = await readCompany(companyId);
+  const { id: companyId, defaultCountry } = company;
   // Only a valid phone or email identifies a person: many visitors type "-" or "none".
   const phone = input.phone && parsePhoneNumber(input.phone, defaultCountry);
   const email = emailSchema.safeParse(input.email).data ?? null;
   const fields = { ...input, phone: phone ?? input.phone, email: email ?? input.email };
   const ref = getLeadRef(companyId, leadId);
 
-  const lead = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const storedLead = await readDocument(ref, leadSchema, transaction);
     if (storedLead) return storedLead;
     const [duplicateOfId] = await Promise.all([
@@ -74,8 +75,6 @@ async function createLead(companyId: string, leadId: string, input: NewLead): Pr
     transaction.create(ref, buildStoredLead(fields, duplicateOfId));
     return fields;
   });
-  await recountLeads(companyId, lead.departmentId, 'new');
-  return lead;
 }
 
 export const putLeadRoute = defineRoute({
@@ -83,10 +82,14 @@ export const putLeadRoute = defineRoute({
   path: '/v1/leads/:id',
   params: idParamsSchema,
   body: leadInputSchema,
-  async handle({ companyId, params: { id }, body }) {
-    const lead = await createLead(companyId, id, { ...body, assigneeId: null });
+  prefetch: ({ companyId }, transaction) => transaction.readCompany(companyId),
+  async handle({ companyId, params: { id }, body }, prefetched) {
+    const lead = await createLead(await prefetched.readCompany(companyId), id, { ...body, assigneeId: null });
     // Also on a repeated request, which then finishes what a failed one began.
-    if (lead.assigneeId === null) await sendLeadAlert(companyId, { ...lead, id }, 'lead_new', 'created');
+    await Promise.all([
+      recountLeads(companyId, lead.departmentId, 'new'),
+      lead.assigneeId === null && sendLeadAlert(companyId, { ...lead, id }, 'lead_new', 'created'),
+    ]);
     return { id };
   },
 });
@@ -95,6 +98,8 @@ export const createLeadFromChat = handleAction(createLeadFromChatAction, async (
   const { companyId, userId } = caller;
   const { departmentId } = await requireDocument(getDocumentRef(companyId, `chats/${input.chatId}`), chatSchema);
   assertDepartmentMember(caller, departmentId);
-  await createLead(companyId, leadId, { ...input, departmentId, source: 'chatbot', assigneeId: userId });
+  const company = await readCompany(companyId);
+  const lead = await createLead(company, leadId, { ...input, departmentId, source: 'chatbot', assigneeId: userId });
+  await recountLeads(companyId, lead.departmentId, 'new');
   return null;
 });

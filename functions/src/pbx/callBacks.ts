@@ -6,8 +6,8 @@ import { queryCallBacks, queryCallBacksByNumber } from '@/domain/calls/queries';
 import { saveCounts } from '../core/counts';
 import { getDocumentRef, readQuery } from '../core/firestore';
 import { deriveId } from '../core/hash';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { clearNotifications } from '../notifications/notify';
-import { runOptimisticTransaction } from './optimisticTransaction';
 
 const MAX_CALL_IDS = 99;
 

@@ -3,7 +3,7 @@ import { findStepAttempt } from '@/domain/calls/ringOrder';
 import { toSipDisplayName } from '@/domain/calls/sipHeaders';
 import { defineRoute } from '../core/route';
 import { followUpCall } from './followUp';
-import { routeIncomingCall } from './incomingCalls';
+import { prefetchIncomingCall, routeIncomingCall } from './incomingCalls';
 import { startOutgoingCall } from './outgoingCalls';
 import { saveReport } from './reports';
 import { answeredRequestSchema, endedRequestSchema, nextRequestSchema, startedRequestSchema } from './requests';
@@ -43,8 +43,9 @@ export const callRoutes = [
     method: 'POST',
     path: '/v1/next',
     body: nextRequestSchema,
-    async handle({ companyId, body }) {
-      const call = await routeIncomingCall(companyId, body);
+    prefetch: ({ companyId, body }, transaction) => prefetchIncomingCall(transaction, companyId, body),
+    async handle({ companyId, body }, prefetched) {
+      const call = await routeIncomingCall(companyId, body, prefetched);
       await followUpCall(companyId, call);
       return buildRingReply(call, body.step, call.contact?.name ?? '');
     },

@@ -5,8 +5,8 @@ import { getReservation, listReservedUserIds } from '@/domain/calls/reservation'
 import { userSchema } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { getDocumentRef } from '../core/firestore';
+import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
 import { getUserRef } from '../core/users';
-import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 import { toStoredCall } from './storedCall';
 
 export function getCallRef(companyId: string, callId: string): DocumentReference {

@@ -7,8 +7,8 @@ import { userSchema } from '@/domain/directory/user';
 import { accessSchema } from '@/domain/linking/access';
 import { getAccessRef } from '../core/access';
 import { getDocumentRef, readQuery } from '../core/firestore';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { getUserRef } from '../core/users';
-import type { OptimisticTransaction } from './optimisticTransaction';
 
 /** How long a call to one extension rings. A department sets its own time. */
 const DIRECT_RING_TIMEOUT_SEC = 30;

@@ -4,13 +4,13 @@ import type { Company } from '@/domain/directory/company';
 import { userSchema, type User } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { normalizePhoneNumber } from '@/domain/phoneNumber';
+import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
 import { getUserRef } from '../core/users';
 import { findCustomerByPhone } from '../customers/callerRecord';
 import { listOpenCallBacks } from './callBacks';
 import { getCallRef, saveCall } from './callStore';
 import { findExtension, ringCallee } from './extensions';
 import { describeCustomer, matchLead } from './matchContact';
-import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 import { readOrBuildCall } from './reports';
 import type { StartedRequest } from './requests';
 

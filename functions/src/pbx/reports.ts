@@ -2,12 +2,11 @@ import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
 import { callSchema, type Call } from '@/domain/calls/call';
 import { callReportSchema, type CallReport } from '@/domain/calls/report';
 import { answerCall, endCall } from '@/domain/calls/transitions';
-import { companySchema, type Company } from '@/domain/directory/company';
-import { AppError } from '@/domain/errors';
+import type { Company } from '@/domain/directory/company';
 import { getCompanyRef, getDocumentRef } from '../core/firestore';
+import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
 import { getCallRef, saveCall } from './callStore';
 import { findExtension } from './extensions';
-import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 
 export function getEarlyReportRef(companyId: string, callId: string): DocumentReference {
   return getDocumentRef(companyId, `earlyCallReports/${callId}`);
@@ -39,6 +38,15 @@ export function saveReport(companyId: string, callId: string, report: Partial<Ca
   });
 }
 
+/** Fetches what `readOrBuildCall` reads first. */
+export function prefetchCall(transaction: OptimisticTransaction, companyId: string, callId: string): Promise<void> {
+  return transaction.prefetch([
+    getCallRef(companyId, callId),
+    getEarlyReportRef(companyId, callId),
+    getCompanyRef(companyId),
+  ]);
+}
+
 /** Returns the stored call, or else the one that `buildCall` makes, with the reports that came before it applied. */
 export async function readOrBuildCall(
   transaction: OptimisticTransaction,
@@ -48,12 +56,11 @@ export async function readOrBuildCall(
 ): Promise<{ stored: Call | null; call: Call }> {
   const callRef = getCallRef(companyId, callId);
   const earlyReportRef = getEarlyReportRef(companyId, callId);
-  await transaction.prefetch([callRef, earlyReportRef, getCompanyRef(companyId)]);
+  await prefetchCall(transaction, companyId, callId);
   const stored = await transaction.read(callRef, callSchema);
   if (stored) return { stored, call: stored };
 
-  const company = await transaction.read(getCompanyRef(companyId), companySchema);
-  if (!company) throw new AppError('not_found', `Authorization: company ${companyId} does not exist`);
+  const company = await transaction.readCompany(companyId);
   const earlyReport = await transaction.read(earlyReportRef, callReportSchema);
   transaction.ensureAbsent(earlyReportRef);
   return { stored, call: await applyReport(companyId, await buildCall(company), earlyReport ?? {}) };

@@ -11,8 +11,9 @@ import { fileNameSchema } from '@/domain/files/fileRules';
 import { getMessageRef, readChat, type MessageAddress } from '../chats/chatDocuments';
 import { createMessageFileLink, createMessageUpload, saveFileMessage } from '../chats/chatFiles';
 import { firestore, getDocumentRef, readDocument, requireDocument } from '../core/firestore';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { defineRoute, idParamsSchema } from '../core/route';
-import { createBotMessage, createVisitorMessage, startVisitorWait } from './siteMessages';
+import { createSiteMessage, prefetchSiteMessage } from './siteMessages';
 
 const messageParamsSchema = idParamsSchema
   .extend({ messageId: idSchema })
@@ -43,12 +44,14 @@ async function buildContent(companyId: string, { body, productId }: MessageInput
   return buildProductContent(product);
 }
 
-async function saveMessage(address: MessageAddress, input: MessageInput) {
+/** Returns the chat's resulting status. */
+async function saveMessage(address: MessageAddress, input: MessageInput, prefetched: OptimisticTransaction) {
   const { companyId, chatId } = address;
-  if (input.sender === 'bot') return createBotMessage(address, await buildContent(companyId, input));
-  if (input.fileName) await saveFileMessage(address, input.fileName, (file) => createVisitorMessage(address, file));
-  else await createVisitorMessage(address, await buildContent(companyId, input));
-  return startVisitorWait(companyId, chatId);
+  const { sender, fileName } = input;
+  const createMessage = (content: MessageContent) => createSiteMessage(address, { ...content, sender }, prefetched);
+  if (!fileName) return (await createMessage(await buildContent(companyId, input))).status;
+  await saveFileMessage(address, fileName, async (file) => (await createMessage(file)).isCreated);
+  return (await readChat(companyId, chatId)).status;
 }
 
 /** A chat has one visitor, so a poll holds at most one vote. */
@@ -72,8 +75,9 @@ export const messageRoutes = [
     path: '/v1/chats/:id/messages/:messageId',
     params: messageParamsSchema,
     body: messageInputSchema,
-    async handle({ companyId, params, body }) {
-      return { id: params.messageId, status: await saveMessage({ companyId, ...params }, body) };
+    prefetch: ({ companyId, params }, transaction) => prefetchSiteMessage(transaction, { companyId, ...params }),
+    async handle({ companyId, params, body }, prefetched) {
+      return { id: params.messageId, status: await saveMessage({ companyId, ...params }, body, prefetched) };
     },
   }),
   defineRoute({

@@ -1,81 +1,54 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import { chatSchema, type Chat, type ChatStatus } from '@/domain/chats/chat';
-import { buildMessagePreview, type MessageContent } from '@/domain/chats/message';
+import { buildMessagePreview, chatMessageSchema, type MessageContent } from '@/domain/chats/message';
 import { AppError } from '@/domain/errors';
-import { getChatRef, getMessageRef, queueChatIf, readChat, type MessageAddress } from '../chats/chatDocuments';
-import { firestore, requireDocument } from '../core/firestore';
-import { hasGrpcStatus } from '../core/grpcStatus';
+import { buildQueueFields, getChatRef, getMessageRef, type MessageAddress } from '../chats/chatDocuments';
+import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
 
-function buildMessageWrites({ chatId, messageId }: MessageAddress, sender: 'visitor' | 'bot', content: MessageContent) {
-  const sentAt = FieldValue.serverTimestamp();
-  const messageFields = { ...content, chatId, sender, agentId: null, sentAt };
-  const chatFields = { preview: buildMessagePreview({ ...messageFields, id: messageId }), lastMessageAt: sentAt };
-  return { messageFields, chatFields };
+type SiteMessage = MessageContent & { sender: 'visitor' | 'bot' };
+type ChatChanges = DocumentData & { status?: ChatStatus };
+
+/** A visitor's message reopens a closed chat, and starts the reply clock unless it is running. */
+function buildVisitorChanges(chat: Chat): ChatChanges {
+  const unread = chat.unread + 1;
+  if (chat.status === 'closed') return { unread, ...buildQueueFields(null, null) };
+  return chat.unansweredSince === null ? { unread, unansweredSince: FieldValue.serverTimestamp() } : { unread };
+}
+
+function buildBotChanges(chat: Chat): ChatChanges {
+  if (chat.isBotStopped) throw new AppError('conflict', 'sender: an agent has taken this chat over from the bot');
+  // In the queue the visitor is waiting for a person, so a message from the bot answers nothing.
+  return chat.status === 'bot' ? { unread: 0, unansweredSince: null } : {};
+}
+
+export function prefetchSiteMessage(transaction: OptimisticTransaction, address: MessageAddress): Promise<void> {
+  return transaction.prefetch([getChatRef(address.companyId, address.chatId), getMessageRef(address)]);
 }
 
 /**
- * Stores the message in one round trip: the batch's preconditions replace the reads that would find a missing chat
- * or a repeated message. Resolves to false for a repeated message.
+ * Stores the message and its effect on the chat in one commit, so that listeners and triggers see one change.
+ * Returns the chat's resulting status. A repeated message changes nothing.
  */
-export async function createVisitorMessage(address: MessageAddress, content: MessageContent): Promise<boolean> {
-  const { messageFields, chatFields } = buildMessageWrites(address, 'visitor', content);
-  try {
-    await firestore
-      .batch()
-      .create(getMessageRef(address), messageFields)
-      .update(getChatRef(address.companyId, address.chatId), { ...chatFields, unread: FieldValue.increment(1) })
-      .commit();
-    return true;
-  } catch (error) {
-    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
-    if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) {
-      throw new AppError('not_found', `id: chats/${address.chatId} does not exist`);
-    }
-    throw error;
-  }
-}
-
-/** Closing resets `unread`, so an unread message in a closed chat was written after the closing. */
-function needsReopening(chat: Chat): boolean {
-  return chat.status === 'closed' && chat.unread > 0;
-}
-
-function needsReplyClock(chat: Chat): boolean {
-  return chat.status !== 'closed' && chat.unansweredSince === null && chat.preview?.sender === 'visitor';
-}
-
-/** Checks again in a transaction, because a reply or a closing may have come since the caller read the chat. */
-function startReplyClock(companyId: string, chatId: string): Promise<void> {
+export function createSiteMessage(
+  address: MessageAddress,
+  message: SiteMessage,
+  prefetched: OptimisticTransaction,
+): Promise<{ isCreated: boolean; status: ChatStatus }> {
+  const { companyId, chatId, messageId } = address;
   const chatRef = getChatRef(companyId, chatId);
-  return firestore.runTransaction(async (transaction) => {
-    const chat = await requireDocument(chatRef, chatSchema, transaction);
-    if (needsReplyClock(chat)) transaction.update(chatRef, { unansweredSince: new Date(chat.lastMessageAt) });
-  });
-}
-
-/** Reopens the chat and starts its reply clock, as its stored state requires. Returns the resulting status. */
-export async function startVisitorWait(companyId: string, chatId: string): Promise<ChatStatus> {
-  const chat = await readChat(companyId, chatId);
-  if (needsReopening(chat)) return queueChatIf(companyId, chatId, needsReopening);
-  if (needsReplyClock(chat)) await startReplyClock(companyId, chatId);
-  return chat.status;
-}
-
-/** Throws `conflict` once an agent has taken the chat over. Returns the chat's status. */
-export function createBotMessage(address: MessageAddress, content: MessageContent): Promise<ChatStatus> {
-  const { messageFields, chatFields } = buildMessageWrites(address, 'bot', content);
-  const chatRef = getChatRef(address.companyId, address.chatId);
   const messageRef = getMessageRef(address);
-  return firestore.runTransaction(async (transaction) => {
-    const [chat, message] = await Promise.all([
-      requireDocument(chatRef, chatSchema, transaction),
-      transaction.get(messageRef),
-    ]);
-    if (message.exists) return chat.status;
-    if (chat.isBotStopped) throw new AppError('conflict', 'sender: an agent has taken this chat over from the bot');
-    transaction.create(messageRef, messageFields);
-    // In the queue the visitor is waiting for a person, so a message from the bot answers nothing.
-    transaction.update(chatRef, { ...chatFields, ...(chat.status === 'bot' && { unread: 0, unansweredSince: null }) });
-    return chat.status;
-  });
+  const messageFields = { ...message, chatId, agentId: null, sentAt: FieldValue.serverTimestamp() };
+  const preview = buildMessagePreview({ ...messageFields, id: messageId });
+
+  return runOptimisticTransaction(async (transaction) => {
+    await prefetchSiteMessage(transaction, address);
+    const chat = await transaction.read(chatRef, chatSchema);
+    if (!chat) throw new AppError('not_found', `id: chats/${chatId} does not exist`);
+    if (await transaction.read(messageRef, chatMessageSchema)) return { isCreated: false, status: chat.status };
+
+    const changes = message.sender === 'bot' ? buildBotChanges(chat) : buildVisitorChanges(chat);
+    transaction.write(messageRef, messageFields);
+    transaction.write(chatRef, { ...changes, preview, lastMessageAt: messageFields.sentAt });
+    return { isCreated: true, status: changes.status ?? chat.status };
+  }, prefetched);
 }

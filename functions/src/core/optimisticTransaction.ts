@@ -1,8 +1,10 @@
 import { GrpcStatus, type DocumentData, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import type { z } from 'zod';
+import { companySchema, type Company } from '@/domain/directory/company';
+import { AppError } from '@/domain/errors';
 import type { BoundQuery } from '@/domain/query';
-import { buildQuery, firestore, parseSnapshot } from '../core/firestore';
+import { buildQuery, firestore, getCompanyRef, parseSnapshot } from './firestore';
 
 /**
  * Commits its writes together, and only if none of the written documents has changed since it was read.
@@ -11,6 +13,7 @@ import { buildQuery, firestore, parseSnapshot } from '../core/firestore';
  */
 export class OptimisticTransaction {
   private readonly snapshotsByPath = new Map<string, DocumentSnapshot>();
+  private readonly resultsByQuery = new Map<string, DocumentSnapshot[]>();
   private readonly batch = firestore.batch();
   private hasWrites = false;
 
@@ -26,8 +29,18 @@ export class OptimisticTransaction {
     return parseSnapshot(this.snapshotsByPath.get(ref.path), schema);
   }
 
+  async readCompany(companyId: string): Promise<Company> {
+    const company = await this.read(getCompanyRef(companyId), companySchema);
+    if (!company) throw new AppError('not_found', `Authorization: company ${companyId} does not exist`);
+    return company;
+  }
+
+  /** Returns the first result of `query`. Repeating a query costs nothing. */
   async readFirst<Item>(companyId: string, query: BoundQuery<Item>): Promise<Item | null> {
-    const [snapshot] = (await buildQuery(companyId, query).limit(1).get()).docs;
+    const key = JSON.stringify([companyId, query.path, query.filters, query.orderBy]);
+    const results = this.resultsByQuery.get(key) ?? (await buildQuery(companyId, query).limit(1).get()).docs;
+    this.resultsByQuery.set(key, results);
+    const [snapshot] = results;
     if (snapshot) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
     return parseSnapshot(snapshot, query.schema);
   }
@@ -59,13 +72,14 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-/** Runs `operate` and commits its writes, and starts again after each conflict. */
+/** Runs `operate` and commits its writes, and starts again after each conflict. `firstAttempt` may hold prefetched reads. */
 export function runOptimisticTransaction<Result>(
   operate: (transaction: OptimisticTransaction) => Promise<Result>,
+  firstAttempt = new OptimisticTransaction(),
 ): Promise<Result> {
   return pRetry(
-    async () => {
-      const transaction = new OptimisticTransaction();
+    async (attemptNumber) => {
+      const transaction = attemptNumber === 1 ? firstAttempt : new OptimisticTransaction();
       const result = await operate(transaction);
       await transaction.commit();
       return result;
