@@ -369,6 +369,10 @@ service cloud.firestore {
           && isCrmWrite() && isValidEvent(getNewData()) && changesOnly(listEditableFields().concat(['operationIds']));
       }
 
+      match /eventSummaries/{summaryId} {
+        allow read: if isMember();
+      }
+
       // Team
 
       function isThreadMember(thread) {

@@ -25,6 +25,7 @@ export const sweep = onSchedule(
 );
 
 export * from './analysis/triggers';
+export * from './calendar/triggers';
 export * from './chats/triggers';
 export * from './leads/triggers';
 export * from './team/triggers';

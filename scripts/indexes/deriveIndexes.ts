@@ -21,6 +21,7 @@ const LARGE_FIELDS_BY_COLLECTION = {
   chats: ['preview', 'searchTokens', 'visitorPage'],
   customers: ['searchTokens'],
   departments: ['savedReplies'],
+  eventSummaries: ['events'],
   leads: ['message', 'searchTokens'],
   messages: ['body', 'text'],
   notes: ['text'],

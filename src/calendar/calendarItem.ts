@@ -1,4 +1,5 @@
 import type { CalendarEvent } from '@/domain/calendar/event';
+import type { EventCopy } from '@/domain/calendar/eventSummary';
 import type { Lead } from '@/domain/leads/lead';
 
 /** What the grid draws: an event, or the follow-up of a lead, which has the lead's id. */
@@ -7,10 +8,12 @@ export interface CalendarItem extends Pick<
   'id' | 'title' | 'start' | 'end' | 'assigneeId' | 'customerId' | 'declinedBy'
 > {
   kind: 'event' | 'follow_up';
+  /** The assignee's identity, when it is known without a read. */
+  assignee?: EventCopy['assignee'];
 }
 
-export function toEventItem(event: CalendarEvent): CalendarItem {
-  return { ...event, kind: 'event' };
+export function toEventItem(event: CalendarEvent, assignee?: CalendarItem['assignee']): CalendarItem {
+  return { ...event, assignee, kind: 'event' };
 }
 
 export function toFollowUpItem({ id, name, followUpAt, assigneeId }: Lead): CalendarItem | null {

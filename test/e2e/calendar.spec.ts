@@ -1,7 +1,17 @@
 import { range } from 'es-toolkit';
 import moment from 'moment';
+import { queryLastChangedEvents } from '@/domain/calendar/queries';
+import { getSummaryPeriod } from '@functions/calendar/summaryPeriod';
 import { firestore } from '@functions/core/firestore';
-import { disconnectServer, expect, getButton, getVisibleText, reconnectServer, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  reconnectServer,
+  test,
+  waitUntilStored,
+} from '@test/support/browserTest';
 import { refuseReads } from '@test/support/refuseReads';
 
 /** In the test devices' default zone, Europe/Istanbul. */
@@ -128,6 +138,24 @@ test('an offline edit is kept, and conflicts with a change made meanwhile', asyn
   await expect.poll(() => company.readDocument('events/visit')).toMatchObject({ title: 'Factory visit' });
 });
 
+test('an event that the phone knows only from the team’s summary is edited offline', async ({ company, openApp }) => {
+  await putEvent(company, 'visit', { assigneeId: 'emre', createdBy: 'deniz' });
+  const pastTimes = { start: '2020-01-01T09:00:00Z', end: '2020-01-01T10:00:00Z' };
+  for (const index of range(queryLastChangedEvents({}).pageSize)) await putEvent(company, `past-${index}`, pastTimes);
+  const page = await openCalendar(openApp);
+  await selectOption(page, 'Team');
+  await waitUntilStored(page, 'Site visit');
+
+  await disconnectServer(page);
+  await getButton(page, /^Site visit.*Emre Koç$/).click();
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Title').fill('Factory visit');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, /^Factory visit.*Emre Koç, Change queued$/)).toBeVisible();
+  await reconnectServer(page);
+  await expect(getButton(page, /^Factory visit.*Emre Koç$/)).toBeVisible();
+});
+
 test('a week that cannot be loaded says why, and recovers', async ({ openApp }) => {
   const page = await openCalendar(openApp);
   await expect(getVisibleText(page, 'Nothing planned for you')).toBeVisible();
@@ -150,13 +178,22 @@ test('a week of 500 events among 200 members mounts only the blocks near the vie
   openApp,
 }) => {
   const batch = firestore.batch();
+  // The summaries are written directly, because 500 triggers would delay the tests that run beside this one.
   for (const index of range(500)) {
     const start = getToday()
       .startOf('isoWeek')
-      .add({ days: index % 7, minutes: 480 + index });
-    const assigneeId = `member-${index % 200}`;
-    const times = { start: start.toDate(), end: start.add(1, 'hour').toDate(), updatedAt: new Date() };
-    batch.set(company.getRef(`events/${index}`), { title: `Meeting ${index}`, assigneeId, deleted: false, ...times });
+      .add({ days: index % 7, minutes: 480 + index })
+      .valueOf();
+    const times = { start, end: start + 3_600_000, updatedAt: start };
+    const event = {
+      id: `${index}`,
+      title: `Meeting ${index}`,
+      assigneeId: `member-${index % 200}`,
+      deleted: false,
+      ...times,
+    };
+    const summary = { ...getSummaryPeriod(event), events: { [event.id]: event } };
+    batch.set(company.getRef(`eventSummaries/${summary.periodId}_${index % 20}`), summary, { merge: true });
   }
   await batch.commit();
   const page = await openCalendar(openApp);

@@ -25,6 +25,8 @@ const documents = {
   'events/stale': { ...event, assigneeId: 'former', customerId: 'former' },
   'events/deleted': { ...event, deleted: true },
   'events/new': null,
+  'eventSummaries/day': { events: {} },
+  'eventCopyLocations/owned': { summaryId: 'day' },
 };
 
 const createEvent = ({ getRef }, changes) =>
@@ -49,8 +51,18 @@ test.each([
   ['an event', ({ getRef }) => getDoc(getRef('events/owned'))],
   ['an event that does not exist yet', ({ getRef }) => getDoc(getRef('events/new'))],
   ['the list of events', ({ getCollection }) => getDocs(getCollection('events'))],
+  ['the list of summaries', ({ getCollection }) => getDocs(getCollection('eventSummaries'))],
 ])('the whole company reads %s', async (_, operate) => {
   expect(await listAllowedPersonas(documents, operate)).toEqual(COMPANY_MEMBERS);
+});
+
+test.each(['eventSummaries/day', 'eventCopyLocations/owned'])('nobody writes %s', async (path) => {
+  expect(await listAllowedPersonas(documents, ({ getRef }) => setDoc(getRef(path), documents[path]))).toEqual(NOBODY);
+});
+
+test('nobody reads the location of an event’s copy', async () => {
+  const operate = ({ getRef }) => getDoc(getRef('eventCopyLocations/owned'));
+  expect(await listAllowedPersonas(documents, operate)).toEqual(NOBODY);
 });
 
 test('any member creates an event of their own', async () => {

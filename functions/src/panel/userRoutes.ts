@@ -5,6 +5,7 @@ import { userInputSchema, userSchema } from '@/domain/directory/user';
 import { languageSchema } from '@/domain/fields';
 import { buildSearchTokens } from '@/domain/search';
 import { foldText } from '@/domain/text';
+import { summarizeUserEvents } from '../calendar/eventSummaries';
 import { getAccessRef } from '../core/access';
 import { firestore, getDocumentRef, readDocument } from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
@@ -18,6 +19,8 @@ const storedUserSchema = userSchema.extend({
   panelLanguage: languageSchema.optional(),
   /** Departments that the user has left and still owns documents in. A repeated request finishes the release. */
   unreleasedDepartmentIds: z.array(z.string()).default([]),
+  /** True until the calendar's summaries have the user's new name or avatar. A repeated request finishes that too. */
+  hasStaleSummaries: z.boolean().default(false),
 });
 
 const NEW_USER_FIELDS = {
@@ -38,8 +41,13 @@ async function releaseOwnership(loss: MembershipLoss): Promise<void> {
   await getUserRef(loss.companyId, loss.userId).update({ unreleasedDepartmentIds: FieldValue.delete() });
 }
 
-/** Creates or updates a user. Returns the departments that the user has left. */
-function saveUser(companyId: string, userId: string, input: z.infer<typeof userInputSchema>): Promise<string[]> {
+async function refreshSummaries(companyId: string, userId: string): Promise<void> {
+  await summarizeUserEvents(companyId, userId);
+  await getUserRef(companyId, userId).update({ hasStaleSummaries: false });
+}
+
+/** Creates or updates a user. Returns the work that the change leaves to do. */
+function saveUser(companyId: string, userId: string, input: z.infer<typeof userInputSchema>) {
   const userRef = getUserRef(companyId, userId);
   const departmentIds = uniq(input.departmentIds);
   const fields = {
@@ -54,7 +62,7 @@ function saveUser(companyId: string, userId: string, input: z.infer<typeof userI
     const stored = await readDocument(userRef, storedUserSchema, transaction);
     if (!stored || stored.deleted) {
       transaction.set(userRef, { ...NEW_USER_FIELDS, ...fields });
-      return [];
+      return { unreleasedDepartmentIds: [], hasStaleSummaries: stored !== null };
     }
     const access = await transaction.get(getAccessRef(companyId, userId));
     const language = stored.panelLanguage === input.language ? stored.language : input.language;
@@ -62,9 +70,11 @@ function saveUser(companyId: string, userId: string, input: z.infer<typeof userI
       union(stored.departmentIds, stored.unreleasedDepartmentIds),
       departmentIds,
     );
-    transaction.update(userRef, { ...fields, language, unreleasedDepartmentIds });
+    const hasStaleSummaries =
+      stored.hasStaleSummaries || stored.name !== input.name || stored.avatarUrl !== input.avatarUrl;
+    transaction.update(userRef, { ...fields, language, unreleasedDepartmentIds, hasStaleSummaries });
     if (access.exists) transaction.update(access.ref, { role: input.role, departmentIds });
-    return unreleasedDepartmentIds;
+    return { unreleasedDepartmentIds, hasStaleSummaries };
   });
 }
 
@@ -91,8 +101,9 @@ export const userRoutes = [
     params: idParamsSchema,
     body: userInputSchema,
     async handle({ companyId, params: { id }, body }) {
-      const departmentIds = await saveUser(companyId, id, body);
+      const { unreleasedDepartmentIds: departmentIds, hasStaleSummaries } = await saveUser(companyId, id, body);
       await releaseOwnership({ companyId, userId: id, departmentIds, isRemoved: false });
+      if (hasStaleSummaries) await refreshSummaries(companyId, id);
       return { id };
     },
   }),

@@ -1,3 +1,4 @@
+import type { CalendarItem } from '@/calendar/calendarItem';
 import type { GridColumn } from '@/calendar/gridLayout';
 import { useUserName } from '@/session/useUserName';
 import { SPACE } from '@/theme/metrics';
@@ -6,8 +7,8 @@ import { Row } from '../Flex';
 import { Text } from '../Text';
 import { DayButton } from './DayStrip';
 
-function PersonHeader({ userId }: { userId: string }) {
-  const { identity, shortLabel } = useUserName(userId);
+function PersonHeader({ userId, item }: { userId: string; item?: CalendarItem }) {
+  const { identity, shortLabel } = useUserName(userId, item?.assignee);
   return (
     <Row fill gap={SPACE.xs} style={{ paddingHorizontal: SPACE.xs }}>
       <Avatar name={identity?.name ?? null} imageUrl={identity?.avatarUrl} size={26} />
@@ -18,10 +19,10 @@ function PersonHeader({ userId }: { userId: string }) {
   );
 }
 
-export function ColumnHeader({ column: { userId, day, left, width } }: { column: GridColumn }) {
+export function ColumnHeader({ column: { userId, blocks, day, left, width } }: { column: GridColumn }) {
   return (
     <Row style={{ position: 'absolute', top: 0, bottom: 0, left, width }}>
-      {userId ? <PersonHeader userId={userId} /> : <DayButton day={day} />}
+      {userId ? <PersonHeader userId={userId} item={blocks[0]?.entries[0]} /> : <DayButton day={day} />}
     </Row>
   );
 }

@@ -42,7 +42,7 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
   const isDetailed = frame.width >= MIN_DETAILED_WIDTH;
   const lineCount = Math.floor((frame.height - VERTICAL_INSET) / LINE_HEIGHT);
 
-  const assignee = useUserName(item.assigneeId);
+  const assignee = useUserName(item.assigneeId, item.assignee);
   const customerPath = item.customerId && isDetailed && !showsAssignee ? `customers/${item.customerId}` : null;
   const customer = useDocumentOnce(customerPath, customerNameSchema).item;
   const syncState = useSyncState(isFollowUp ? getLeadPath(item.id) : getEventPath(item.id));
