@@ -20,8 +20,6 @@ export interface CallRequest {
   number: string;
   /** Shown on the call screen until the server has matched the number. */
   name?: string;
-  /** Set for a teammate, whose extension may equal an emergency number. */
-  isExtension?: boolean;
 }
 
 type Refusal =
@@ -63,11 +61,11 @@ async function openEmergencyDialer(number: string): Promise<boolean> {
 }
 
 /** Starts a call. Resolves to false, after telling the user why, when it cannot be placed. */
-export async function placeCall({ number, name, isExtension }: CallRequest): Promise<boolean> {
+export async function placeCall({ number, name }: CallRequest): Promise<boolean> {
   const { company, user } = getSession();
   const target = parseDialTarget(number, company.defaultCountry);
   if (!target) return refuseCall('invalidNumber');
-  if (target.kind === 'emergency' && !isExtension) return openEmergencyDialer(target.number);
+  if (target.kind === 'emergency') return openEmergencyDialer(target.number);
   if (target.number === user.extensionNumber) return refuseCall('ownExtension');
 
   if (!findLineRefusal()) {

@@ -36,7 +36,6 @@ function describeQuickDial({ favorites, now }: WidgetData): Partial<QuickDialWid
         initials: getFormatters(getLanguage()).toUpperCase(getInitials(user.name)),
         extensionNumber: user.extensionNumber ?? '',
         status: { text: translate(`common.presence.${presence}`), color: PRESENCE_COLORS[presence] },
-        // The link names the user, because the dialer reads an extension such as 112 as an emergency number.
         url: `ahize://teammate/${encodeURIComponent(user.id)}`,
       };
     });

@@ -54,6 +54,27 @@ test.each([
   });
 });
 
+test.each(['110', '112'])('the emergency number %s is refused as an extension', async (number) => {
+  const reply = await company.sendRequest('panel', 'PUT', '/v1/extensions/deniz', { userId: 'deniz', number });
+  expect(reply).toMatchObject({
+    status: 400,
+    body: { error: { message: `number: ${number} is an emergency number in TR` } },
+  });
+});
+
+test('a country is refused until no extension has one of its emergency numbers', async () => {
+  const movingCompany = await createTestCompany();
+  const moveToFrance = () => movingCompany.sendRequest('panel', 'PATCH', '/v1/settings', { defaultCountry: 'FR' });
+  await movingCompany.putUser('emre', { extension: '115' });
+  expect(await moveToFrance()).toMatchObject({
+    status: 409,
+    body: { error: { message: 'defaultCountry: extension emre has 115, an emergency number in FR' } },
+  });
+
+  await movingCompany.putUser('emre', { extension: '215' });
+  expect(await moveToFrance()).toMatchObject({ status: 200, body: { defaultCountry: 'FR' } });
+});
+
 test('a body over 1 MB gets 413', async () => {
   const { status } = await company.sendRequest('panel', 'PATCH', '/v1/settings', { name: 'a'.repeat(1024 * 1024) });
   expect(status).toBe(413);

@@ -1,9 +1,11 @@
 import type { z } from 'zod';
+import { companySchema } from '@/domain/directory/company';
 import { extensionInputSchema, extensionSchema } from '@/domain/directory/extension';
 import { queryExtensionByNumber } from '@/domain/directory/queries';
 import { userSchema } from '@/domain/directory/user';
+import { listEmergencyNumbers } from '@/domain/emergencyNumbers';
 import { AppError } from '@/domain/errors';
-import { firestore, getDocumentRef, readDocument, readQuery, requireDocument } from '../core/firestore';
+import { firestore, getCompanyRef, getDocumentRef, readDocument, readQuery, requireDocument } from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
 import { getUserRef } from '../core/users';
 import { revokeDeviceAccess } from '../linking/devices';
@@ -15,6 +17,10 @@ async function saveExtension(companyId: string, id: string, { userId, number }: 
   const extensionRef = getDocumentRef(companyId, `extensions/${id}`);
   const userRef = getUserRef(companyId, userId);
   await firestore.runTransaction(async (transaction) => {
+    const { defaultCountry } = await requireDocument(getCompanyRef(companyId), companySchema, transaction);
+    if (listEmergencyNumbers(defaultCountry).includes(number)) {
+      throw new AppError('invalid_argument', `number: ${number} is an emergency number in ${defaultCountry}`);
+    }
     const user = await readDocument(userRef, userSchema, transaction);
     if (!user || user.deleted) throw new AppError('invalid_argument', `userId: users/${userId} does not exist`);
     if (user.extensionId && user.extensionId !== id) {

@@ -28,7 +28,7 @@ test('the agent who loses the claim is told so and places no call', async () => 
 test('a claim that times out does not block the call', async () => {
   callAction.mockRejectedValue(new AppError('unavailable', 'No reply'));
   await returnMissedCall('callBack1', party);
-  expect(placeCall).toHaveBeenCalledWith({ number: party.number, name: party.name, isExtension: false });
+  expect(placeCall).toHaveBeenCalledWith({ number: party.number, name: party.name });
 });
 
 test('a phone that cannot dial makes no claim', async () => {

@@ -13,8 +13,8 @@ import type { RemoteParty } from './useRemoteParty';
 /** A claim only prevents a duplicate call, so a slow one must not keep the customer waiting. */
 const CLAIM_TIMEOUT_MS = 3_000;
 
-export function dialParty({ kind, number, name }: RemoteParty): Promise<boolean> {
-  return placeCall({ number, name: name ?? undefined, isExtension: kind === 'teammate' });
+export function dialParty({ number, name }: RemoteParty): Promise<boolean> {
+  return placeCall({ number, name: name ?? undefined });
 }
 
 function isReadyToDial(): boolean {

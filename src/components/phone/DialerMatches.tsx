@@ -4,6 +4,7 @@ import { useDialerMatches } from '@/calls/useDialerMatches';
 import { getPresence } from '@/domain/directory/presence';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { getNow } from '@/lib/clock';
+import { callTeammate } from '@/team/callTeammate';
 import { Avatar } from '../Avatar';
 import { CardList, CardRow } from '../Card';
 import { Icon } from '../Icon';
@@ -24,7 +25,7 @@ export function DialerMatches({ dialString }: { dialString: string }) {
           label={t('phone.dialer.callParty', { name: user.name })}
           leading={<Avatar name={user.name} imageUrl={user.avatarUrl} size={36} />}
           trailing={<PresenceLabel presence={getPresence(user, getNow())} />}
-          onPress={() => placeCall({ number: user.extensionNumber ?? '', name: user.name, isExtension: true })}
+          onPress={() => callTeammate(user)}
         />
       ))}
       {customerNumbers.map(({ customer: { id, name }, number }) => (

@@ -15,8 +15,7 @@ import { PartyIdentity } from './PartyIdentity';
 export function FailedCall({ leg, failure }: { leg: Leg; failure: DialFailure }) {
   const { t } = useTranslation();
   const party = useCallParty(leg);
-  // The number has been through the PBX once, so it is not an emergency number.
-  const callAgain = () => placeCall({ number: leg.number, name: party.name ?? undefined, isExtension: true });
+  const callAgain = () => placeCall({ number: leg.number, name: party.name ?? undefined });
   const title = t(`phone.failures.${failure}.title`);
   useHardwareBack(endCall);
 

@@ -39,6 +39,11 @@ export const queryExtensionByNumber = defineQuery({
   pageSize: 1,
 });
 
+export const queryExtensionsByNumbers = defineQuery({
+  ...queryExtensionByNumber.declaration,
+  parameters: { numbers: ['number', 'in'] },
+});
+
 export const queryStaleHeartbeats = defineQuery({
   path: 'heartbeats',
   schema: heartbeatSchema,
