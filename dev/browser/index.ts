@@ -6,6 +6,7 @@ import { showToast } from '@/lib/toast';
 import { startApp } from '@/startApp';
 import { createEmulatorBackend, EMULATOR_OPTIONS } from '../emulatorBackend';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { suppressClicksAfterDrags } from './dragClicks';
 import { createBrowserFiles } from './files/browserFiles';
 import { createBrowserPhone } from './phone/browserPhone';
 import { createBrowserPush } from './push/browserPush';
@@ -24,6 +25,7 @@ const backend = createEmulatorBackend({ auth, functions: getFunctions(app, FUNCT
 
 serveQrDecoderLocally();
 skipVibrationUntilFirstTap();
+suppressClicksAfterDrags();
 
 startApp({
   backend,

@@ -26,7 +26,10 @@ test('a note and a call on a new lead save the note and mark the lead contacted'
   await expect(page.getByRole('button', { name: 'Last call: answered' })).toBeVisible();
 });
 
-test('swiping a row calls the lead, and a busy line is kept as its last call', async ({ company, openPhone }) => {
+test('swiping a row calls the lead without opening it, and a busy line is kept as its last call', async ({
+  company,
+  openPhone,
+}) => {
   const id = await putLead(company, { phone: BUSY_NUMBER });
   const page = await openPhone('deniz');
   await openTab(page, 'Leads');
@@ -40,6 +43,7 @@ test('swiping a row calls the lead, and a busy line is kept as its last call', a
   await expect
     .poll(() => company.readDocument(`leads/${id}`))
     .toMatchObject({ status: 'contacted', lastCall: { outcome: 'busy', userId: 'deniz' } });
+  await expect(page).toHaveURL('/leads');
 });
 
 test('a call that cannot be placed says why and changes nothing', async ({ company, openApp }) => {
