@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastStore } from '@/lib/toast';
 import { handleAlertTap, hideBanner } from '@/notifications/alertStore';
 import type { AlertContent } from '@/services/push';
 import { SPACE } from '@/theme/metrics';
@@ -18,12 +17,10 @@ import { NOTIFICATION_ICONS } from './notificationIcons';
 const BANNER_DURATION_MS = 5_000;
 /** Under the top bar, so that a run of alerts never covers Back, the status menu or search. */
 const TOP_OFFSET = 52;
-const TOP_OFFSET_BELOW_TOAST = 128;
 
 export function NotificationBanner({ alert }: { alert: AlertContent }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasToast = useToastStore(({ toast }) => toast !== null);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(alert.title);
@@ -32,10 +29,7 @@ export function NotificationBanner({ alert }: { alert: AlertContent }) {
   }, [alert]);
 
   return (
-    <Animated.View
-      entering={FADE_IN}
-      style={[styles.host, { top: insets.top + (hasToast ? TOP_OFFSET_BELOW_TOAST : TOP_OFFSET) }]}
-    >
+    <Animated.View entering={FADE_IN} style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
       <FloatingCard style={styles.card}>
         <Touchable
           role="link"

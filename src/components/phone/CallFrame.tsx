@@ -7,6 +7,7 @@ import type { ColorName } from '@/theme/palette';
 import { defineStyles, useTheme } from '@/theme/theme';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { Row } from '../Flex';
+import { ToastSlot } from '../overlays/ToastHost';
 import { useCallLayout } from './useCallLayout';
 
 const COLUMN_MAX_WIDTH = 480;
@@ -26,8 +27,15 @@ function Glow({ color }: { color: ColorName }) {
   );
 }
 
+interface CallPanesProps {
+  controls: ReactNode;
+  /** True while another screen covers the panes, which then leave the toast to it. */
+  isCovered?: boolean;
+  children: ReactNode;
+}
+
 /** Scrolling `children` above fixed `controls`, or beside them in a short, wide window. */
-export function CallPanes({ controls, children }: { controls: ReactNode; children: ReactNode }) {
+export function CallPanes({ controls, isCovered, children }: CallPanesProps) {
   const styles = useStyles();
   const { isCompact, isSideBySide } = useCallLayout();
   return (
@@ -36,6 +44,7 @@ export function CallPanes({ controls, children }: { controls: ReactNode; childre
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <ErrorBoundary>{children}</ErrorBoundary>
         </ScrollView>
+        {!isCovered && <ToastSlot />}
       </View>
       <View style={[styles.controls, isCompact && styles.compactControls, isSideBySide && styles.sideControls]}>
         {controls}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DIAL_LENGTH, toDialString } from '@/calls/dialTarget';
 import { placeCall } from '@/calls/placeCall';
+import { useIsScreenVisible } from '@/calls/useIsScreenVisible';
 import { showErrorToast, showToast } from '@/lib/toast';
 import { useCompany } from '@/session/sessionStore';
 import { useIsOffline } from '@/sync/connectivity';
@@ -27,6 +28,7 @@ export function DialerScreen({ initialNumber }: { initialNumber: string }) {
   const { defaultCountry } = useCompany();
   const { isCompact } = useCallLayout();
   const isOffline = useIsOffline();
+  const isVisible = useIsScreenVisible();
   const [dialString, setDialString] = useState(() => toDialString(initialNumber, defaultCountry));
   const dial = () => placeCall({ number: dialString });
 
@@ -42,6 +44,7 @@ export function DialerScreen({ initialNumber }: { initialNumber: string }) {
         <TopBar title={t('phone.controls.keypad')} isCollapsed />
       </ContentColumn>
       <CallPanes
+        isCovered={!isVisible}
         controls={
           <>
             <Keypad hasPlus onKey={(key) => setDialString((keys) => `${keys}${key}`.slice(0, MAX_DIAL_LENGTH))} />
