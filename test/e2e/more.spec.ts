@@ -95,3 +95,13 @@ test('the extension list reports being offline and failing, and recovers', async
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('group', { name: 'Deniz Aksoy, 101' })).toBeVisible();
 });
+
+test('Back names the screen that it returns to', async ({ openApp }) => {
+  const page = await openApp('deniz');
+  await openHubCard(page, 'Calendar');
+  await expect(getButton(page, 'Back')).toContainText('More');
+
+  await getButton(page, 'New event').click();
+
+  await expect(getButton(page, 'Back')).toContainText('Calendar');
+});

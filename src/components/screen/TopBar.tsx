@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated from 'react-native-reanimated';
-import { goBack, usePreviousTab } from '@/navigation/goBack';
+import { goBack, usePreviousTitle } from '@/navigation/goBack';
 import { useCompany } from '@/session/sessionStore';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { FADE_IN } from '@/theme/motion';
@@ -18,14 +18,14 @@ export const DetailPaneContext = createContext(false);
 export function BackButton({ hasText = true }: { hasText?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const previousTab = usePreviousTab();
+  const previousTitle = usePreviousTitle();
   if (use(DetailPaneContext)) return null;
   return (
     <Touchable label={t('common.actions.back')} onPress={goBack} style={styles.back}>
       <Icon name="chevron-back" size={24} color="accent" />
       {hasText && (
         <Text variant="rowTitle" color="accentText" isChrome numberOfLines={1}>
-          {previousTab ? t(`common.tabs.${previousTab}`) : t('common.actions.back')}
+          {previousTitle ?? t('common.actions.back')}
         </Text>
       )}
     </Touchable>
