@@ -1,10 +1,13 @@
 import { CALL_RENEWAL_INTERVAL_MS } from '@/domain/calls/actions';
 import { callSchema, type Call } from '@/domain/calls/call';
-import { getCallView } from '@/domain/calls/callView';
+import { getCallView, getConnectedTeammateId } from '@/domain/calls/callView';
+import { userSchema } from '@/domain/directory/user';
 import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
+import { reportUnexpectedError } from '@/services/errorReporting';
 import type { SipParty } from '@/services/sip/sipClient';
 import { getSession } from '@/session/sessionStore';
+import { fetchDocument } from '@/sync/companyDatabase';
 import { watchDocument } from '@/sync/watchDocument';
 import { renewCall } from './callReports';
 import { dispatchCallEvent } from './dispatchCallEvent';
@@ -21,10 +24,20 @@ function identifyParty(callLog: Call): Partial<SipParty> {
   return { departmentId, number: remoteNumber, ...(contact && { name: contact.name }) };
 }
 
+function identifyLeg(legId: string, callLog: Call): void {
+  const setParty = (party: Partial<SipParty>) => dispatchCallEvent({ type: 'identified', legId, party });
+  // The log has only the id of a teammate who joined an internal call by transfer.
+  const teammateId = callLog.transferredToId && getConnectedTeammateId(callLog, getSession().user.id);
+  if (!teammateId) return setParty(identifyParty(callLog));
+  fetchDocument(`users/${teammateId}`, userSchema)
+    .then((user) => user && setParty({ name: user.name, number: user.extensionNumber ?? '' }))
+    .catch(reportUnexpectedError);
+}
+
 function watchCallLog(legId: string, callId: string): Unsubscribe {
   const stopWatching = watchDocument(`calls/${callId}`, callSchema, (callLog) => {
     usePhoneStore.setState({ callLog });
-    if (callLog) dispatchCallEvent({ type: 'identified', legId, party: identifyParty(callLog) });
+    if (callLog) identifyLeg(legId, callLog);
   });
   return combineCleanups(stopWatching, () => usePhoneStore.setState({ callLog: null }));
 }

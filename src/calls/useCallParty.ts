@@ -1,5 +1,6 @@
 import { useCustomersByPhone } from '@/customers/useCustomersByPhone';
-import { getCallView } from '@/domain/calls/callView';
+import type { Call } from '@/domain/calls/call';
+import { getConnectedTeammateId } from '@/domain/calls/callView';
 import type { Contact } from '@/domain/calls/contact';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
@@ -16,7 +17,7 @@ export interface CallParty {
   customerId: string | null;
   leadId: string | null;
   /** The caller whom the teammate on this call wants to transfer. */
-  waitingCaller: { number: string; contact: Contact | null } | null;
+  waitingCaller: Call['heldCall'];
   canAddCustomer: boolean;
 }
 
@@ -25,7 +26,7 @@ export function useCallParty({ name, number, hasStaleLog }: Leg): CallParty {
   const { userId } = useAccess();
   const loadedLog = usePhoneStore((state) => (state.isOverLockScreen ? null : state.callLog));
   const callLog = hasStaleLog ? null : loadedLog;
-  const teammateId = callLog && getCallView(callLog, userId).teammateId;
+  const teammateId = callLog && getConnectedTeammateId(callLog, userId);
   const teammate = useUserIdentity(teammateId);
   const { contact = null, customerId = null, leadId = null, heldCall = null } = callLog ?? {};
   // The log is matched once, so a customer who is added or transferred in during the call is looked up here.
@@ -39,7 +40,7 @@ export function useCallParty({ name, number, hasStaleLog }: Leg): CallParty {
     contact,
     customerId: currentCustomer?.id ?? customerId,
     leadId,
-    waitingCaller: heldCall && { number: heldCall.remoteNumber, contact: heldCall.contact },
+    waitingCaller: heldCall,
     canAddCustomer: isUnmatched && !currentCustomer,
   };
 }

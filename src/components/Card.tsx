@@ -44,6 +44,7 @@ export function FloatingCard({ style, ...viewProps }: ViewProps) {
 export interface CardRowProps extends Partial<Omit<TouchableProps, 'children'>> {
   title: string;
   titleVariant?: TextVariant;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
   /** Colors the icon and the title. */
@@ -58,6 +59,7 @@ export interface CardRowProps extends Partial<Omit<TouchableProps, 'children'>> 
 export function CardRow({
   title,
   titleVariant = 'rowTitle',
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   color,
@@ -74,7 +76,7 @@ export function CardRow({
       {icon && <Icon name={icon} size={18} color={color} />}
       {leading}
       <Column fill gap={2}>
-        <Text variant={titleVariant} color={color}>
+        <Text variant={titleVariant} color={color} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? (

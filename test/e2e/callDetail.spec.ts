@@ -1,6 +1,6 @@
 import { getCallerScript } from '@dev/pbx/callerScripts';
 import { PORTS } from '@dev/ports';
-import { disconnectServer, expect, getButton, getVisibleText } from '@test/support/browserTest';
+import { disconnectServer, expect, getButton, getVisibleText, openTab } from '@test/support/browserTest';
 import { AYSE, getCallRow, logCall, logMissedCall, observeRecordingAudio } from '@test/support/callLog';
 import { answerCall, getIncomingCall, ringIn, test, waitUntilRoutable } from '@test/support/phoneTest';
 
@@ -152,6 +152,20 @@ test('a call that is opened before the PBX reports it appears by itself', async 
   await expect(getVisibleText(page, SUMMARY)).toBeVisible();
 });
 
+test('the last call’s summary is on the customer’s timeline and on their next incoming call', async ({
+  company,
+  openPhone,
+}) => {
+  const [page] = await Promise.all([openPhone('deniz'), logCall(company, 'logged')]);
+  await openTab(page, 'Customers');
+  await getButton(page, /^Ayşe Demir/).click();
+  await expect(getButton(page, /, Call, You/)).toContainText(SUMMARY);
+
+  await ringIn(company);
+
+  await expect(getIncomingCall(page)).toContainText(SUMMARY);
+});
+
 test('a timeline entry for another department’s call says that the call cannot be opened', async ({
   company,
   openApp,
@@ -160,7 +174,7 @@ test('a timeline entry for another department’s call says that the call cannot
   const page = await openApp('deniz');
   await page.goto('/customer/ayse');
 
-  await getButton(page, /, Call, /).click();
+  await getButton(page, /^View call details, Call, /).click();
 
   await expect(getVisibleText(page, 'You can’t open this call')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expectHeardTones, expectMediaReleased, TONES_HZ } from '@test/support/callAudio';
+import { verifyInternalTransfer } from '@test/support/internalTransfer';
 import {
   answerCall,
   createCaller,
@@ -99,3 +100,5 @@ test('Complete is disabled once the caller has left, and the teammate stays on t
   await expect.poll(call.readLog).toMatchObject({ outcome: 'answered', isEndReported: true });
   await expectMediaReleased(page);
 });
+
+test('a call between two phones is transferred to a third, and each end shows the other', verifyInternalTransfer);

@@ -13,7 +13,7 @@ test('a tapped number is called, and the timeline links to that call', async ({ 
   await expect.poll(() => company.readCollection('activities')).toHaveLength(1);
 
   await page.goto('/customer/ayse');
-  await getButton(page, /^View call details, Call, You/).click();
+  await getButton(page, /, Call, You/).click();
   const [call] = await company.readCollection('calls');
   await expect(page).toHaveURL(`/call/${call.id}`);
 });

@@ -1,4 +1,5 @@
 import { expectHeardTones, expectMediaReleased, TONES_HZ } from '@test/support/callAudio';
+import { verifyInternalTransfer } from '@test/support/internalTransfer';
 import {
   answerCall,
   createCaller,
@@ -65,3 +66,5 @@ test('a cancelled transfer releases the teammate and brings the caller back', as
   await expectTwoWayAudio(page, customer);
   await expectCustomerCall(company, { outcome: 'answered', endedAt: null });
 });
+
+test('a call between two phones is transferred to a third, and each end shows the other', verifyInternalTransfer);

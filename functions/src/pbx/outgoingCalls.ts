@@ -1,11 +1,12 @@
 import { callSchema, type Call } from '@/domain/calls/call';
+import { getConnectedTeammateId } from '@/domain/calls/callView';
 import { renewLease } from '@/domain/calls/transitions';
 import type { Company } from '@/domain/directory/company';
 import { userSchema, type User } from '@/domain/directory/user';
 import { AppError } from '@/domain/errors';
 import { normalizePhoneNumber } from '@/domain/phoneNumber';
 import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
-import { getUserRef } from '../core/users';
+import { getUserRef, readUser } from '../core/users';
 import { findCustomerByPhone } from '../customers/callerRecord';
 import { listOpenCallBacks } from './callBacks';
 import { getCallRef, saveCall } from './callStore';
@@ -39,7 +40,9 @@ async function describeHeldCall(
   if (!held || held.endedAt !== null) return null;
   // The teammate may be in another department, which sees only a lead's name.
   const contact = held.contact && { ...held.contact, lead: null };
-  return { id: held.id, remoteNumber: held.remoteNumber, contact, isTransferred: false };
+  const teammate = await readUser(companyId, getConnectedTeammateId(held, user.id));
+  const remoteNumber = teammate?.extensionNumber ?? held.remoteNumber;
+  return { id: held.id, remoteNumber, contact, teammateId: teammate?.id ?? null, isTransferred: false };
 }
 
 async function buildOutgoingCall(

@@ -141,9 +141,15 @@ describe('an attended transfer', () => {
     expect(effects).toContainEqual(TRANSFER_REPORT);
   });
 
-  test.each(['failed', 'unconfirmed'])('can be tried again when its result is %s and both legs are up', (result) => {
-    const { call, effects } = applyEvents(...COMPLETING, buildResult(result));
-    expect(canCompleteTransfer(call)).toBe(true);
-    expect(effects).toMatchObject([{ type: 'notify', notice: 'transferFailed' }]);
-  });
+  test.each(['failed', 'unconfirmed'])(
+    'brings the caller back when its result is %s and both legs are up',
+    (result) => {
+      const { call, effects } = applyEvents(...COMPLETING, buildResult(result));
+      expect(call).toMatchObject({ leg: { phase: 'connected' }, consultation: null, isHeld: false });
+      expect(effects).toMatchObject([
+        { type: 'end', legId: 'teammate' },
+        { type: 'notify', notice: 'transferFailed' },
+      ]);
+    },
+  );
 });

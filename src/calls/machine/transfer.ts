@@ -43,16 +43,11 @@ export function settleTransfer(call: LiveCall, result: TransferResult): Transiti
   if (!consultation || !call.isCompletingTransfer) return { call, effects: [] };
 
   // Without a final NOTIFY, the only sign of success is that the PBX has released the consultation leg.
-  const isConsultationEnded = consultation.phase === 'ended';
-  if (result === 'succeeded' || (result === 'unconfirmed' && isConsultationEnded)) {
+  if (result === 'succeeded' || (result === 'unconfirmed' && consultation.phase === 'ended')) {
     const report: CallEffect[] = leg.callId
       ? [{ type: 'reportTransfer', callId: leg.callId, consultationCallId: consultation.id }]
       : [];
     return closeCall(call, true, [...report, { type: 'notify', notice: 'transferred', party: consultation }]);
   }
-  if (isConsultationEnded) return abandonTransfer(call, 'transferFailed');
-  return {
-    call: { ...call, isCompletingTransfer: false },
-    effects: [{ type: 'notify', notice: 'transferFailed', party: consultation }],
-  };
+  return abandonTransfer(call, 'transferFailed');
 }

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCallDescription } from '@/calls/history/useCallDescription';
 import { useActivities } from '@/customers/useCustomerRecords';
 import { canEditActivity, type Activity } from '@/domain/customers/activity';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -18,6 +19,8 @@ import { Touchable } from '../Touchable';
 import { ActivityIcon } from './ActivityIcon';
 import { RecordSection } from './RecordSection';
 
+const MAX_SUMMARY_LINE_COUNT = 2;
+
 function getActivityHref(activity: Activity, userId: string): Href | null {
   const { id, customerId, callId } = activity;
   if (callId) return getRecordHref('call', callId);
@@ -31,7 +34,8 @@ function TimelineRow({ activity, isLast }: { activity: Activity; isLast: boolean
   const author = useUserName(activity.userId);
   const syncState = useSyncState(`activities/${activity.id}`);
   const time = useFormatters().formatRowTime(activity.at);
-  const text = activity.text || t('customers.activity.loggedCall');
+  const description = useCallDescription(activity.callId) ?? activity.text;
+  const text = description || t('customers.activity.loggedCall');
   const byline = compact([t(`customers.activityTypes.${activity.type}`), author.identity && author.label]);
   const href = getActivityHref(activity, userId);
 
@@ -42,7 +46,11 @@ function TimelineRow({ activity, isLast }: { activity: Activity; isLast: boolean
         {!isLast && <View style={styles.connector} />}
       </Column>
       <Column fill gap={2} style={styles.text}>
-        <Text selectable={!href} color={activity.callId ? 'accentText' : 'text'}>
+        <Text
+          selectable={!href}
+          color={description ? 'text' : 'accentText'}
+          numberOfLines={activity.callId ? MAX_SUMMARY_LINE_COUNT : undefined}
+        >
           {text}
         </Text>
         <Text variant="label">{byline.join(' · ')}</Text>

@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { requestUnlock } from '@/calls/callControls';
+import { useCallDescription } from '@/calls/history/useCallDescription';
 import { useIsOverLockScreen } from '@/calls/useCallOverlay';
 import type { CallParty } from '@/calls/useCallParty';
 import type { Contact } from '@/domain/calls/contact';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
-import { toPreview } from '@/domain/text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useUserIdentity } from '@/session/directory';
 import { Avatar } from '../Avatar';
@@ -18,20 +18,23 @@ import { Section } from '../SectionHeader';
 import { Text } from '../Text';
 
 const TALL_ROW = { minHeight: 64 };
+const MAX_TEXT_LINE_COUNT = 3;
 
 function LastActivity({ activity }: { activity: NonNullable<Contact['lastActivity']> }) {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
   const author = useUserIdentity(activity.userId);
+  const text = useCallDescription(activity.callId) ?? activity.text;
   const typeName = t(`customers.activityTypes.${activity.type}`);
   return (
     <Section title={t('phone.record.lastActivity')}>
       <CardList>
         <CardRow
           leading={<ActivityIcon type={activity.type} />}
-          title={toPreview(activity.text) || typeName}
+          title={text || typeName}
           titleVariant="message"
-          subtitle={compact([activity.text && typeName, formatRelativeDay(activity.at), author?.name]).join(' · ')}
+          titleLineCount={MAX_TEXT_LINE_COUNT}
+          subtitle={compact([text && typeName, formatRelativeDay(activity.at), author?.name]).join(' · ')}
           style={TALL_ROW}
         />
       </CardList>
@@ -61,8 +64,9 @@ export function LeadSummaryRow({ lead }: { lead: NonNullable<Contact['lead']> })
   const { t } = useTranslation();
   return (
     <CardRow
-      title={toPreview(lead.message) || t('phone.lead')}
+      title={lead.message || t('phone.lead')}
       titleVariant="message"
+      titleLineCount={MAX_TEXT_LINE_COUNT}
       subtitle={t(`leads.sources.${lead.source}`)}
       trailing={<LeadStatusTag status={lead.status} />}
       style={TALL_ROW}
@@ -89,16 +93,19 @@ export function CallerRecord({ contact }: { contact: Contact }) {
 }
 
 /** What a teammate sees before a transfer: who waits on hold, with their record. */
-export function WaitingCaller({ caller: { number, contact } }: { caller: NonNullable<CallParty['waitingCaller']> }) {
+export function WaitingCaller({ caller }: { caller: NonNullable<CallParty['waitingCaller']> }) {
   const { t } = useTranslation();
+  const { remoteNumber, contact, teammateId } = caller;
+  const name = (useUserIdentity(teammateId) ?? contact)?.name ?? null;
+  const number = teammateId ? t('phone.extension', { number: remoteNumber }) : formatPhoneNumber(remoteNumber);
   return (
     <>
       <Section title={t('phone.record.wantsToTransfer')}>
         <CardList>
           <CardRow
-            leading={<Avatar name={contact?.name ?? null} size={36} />}
-            title={contact?.name ?? t('phone.unknownCaller')}
-            subtitle={contact?.companyName ?? formatPhoneNumber(number)}
+            leading={<Avatar name={name} size={36} />}
+            title={name ?? t(teammateId ? 'common.teammate' : 'phone.unknownCaller')}
+            subtitle={contact?.companyName ?? number}
             style={TALL_ROW}
           />
         </CardList>

@@ -61,6 +61,8 @@ export const callSchema = z.object({
       id: z.string(),
       remoteNumber: z.string(),
       contact: makeNullable(contactSchema),
+      /** The user who waits, when the held call is internal. */
+      teammateId: makeNullable(z.string()),
       isTransferred: z.boolean(),
     }),
   ),

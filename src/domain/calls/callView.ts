@@ -7,11 +7,20 @@ export interface CallView extends Pick<Call, 'direction' | 'outcome' | 'remoteNu
   teammateId: string | null;
 }
 
+/** Returns the user who transferred `call` away. Either end of an internal call can. */
+export function getTransferorId(call: Call): string | null {
+  const isCallerConnected = call.connectedUserIds.some((userId) => userId === call.userId);
+  return isInternalCall(call) && isCallerConnected ? call.calleeId : call.userId;
+}
+
 /** Returns `call` as the user `viewerId` sees it: an internal call is incoming, and may be missed, for its callee. */
 export function getCallView(call: Call, viewerId: string | null): CallView {
   const { direction, outcome, remoteNumber } = call;
   if (!isInternalCall(call)) return { direction, outcome, remoteNumber, teammateId: null };
-  if (viewerId !== call.calleeId) return { direction, outcome, remoteNumber, teammateId: call.calleeId };
+  // The recipient of a transfer takes the transferor's end.
+  const isRecipient = viewerId !== null && viewerId !== call.userId && viewerId !== call.calleeId;
+  const endUserId = isRecipient ? getTransferorId(call) : viewerId;
+  if (endUserId !== call.calleeId) return { direction, outcome, remoteNumber, teammateId: call.calleeId };
   const isMissed = call.endedAt !== null && call.answeredAt === null;
   return {
     direction: 'in',
@@ -19,6 +28,12 @@ export function getCallView(call: Call, viewerId: string | null): CallView {
     remoteNumber: call.fromNumber,
     teammateId: call.userId,
   };
+}
+
+/** Returns the other end of a live internal call, which a transfer changes. */
+export function getConnectedTeammateId(call: Call, viewerId: string): string | null {
+  const { teammateId } = getCallView(call, viewerId);
+  return teammateId && (call.connectedUserIds.find((userId) => userId !== viewerId) ?? teammateId);
 }
 
 export type CallFilter = 'all' | 'incoming' | 'outgoing' | 'missed';

@@ -10,7 +10,7 @@ export const contactSchema = z.object({
   kind: z.enum(['customer', 'lead']),
   name: z.string(),
   companyName: makeNullable(z.string()),
-  lastActivity: makeNullable(activitySchema.pick({ type: true, text: true, at: true, userId: true })),
+  lastActivity: makeNullable(activitySchema.pick({ type: true, text: true, at: true, userId: true, callId: true })),
   /** The latest ten. The count and the totals cover them all. */
   openProposals: z
     .array(proposalSchema.pick({ id: true, title: true, amount: true, currency: true, status: true }))

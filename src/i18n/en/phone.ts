@@ -68,7 +68,7 @@ export const phone = {
   notices: {
     dropped: 'The call with {{name}} was cut off.',
     transferred: 'Transferred to {{name}}.',
-    transferFailed: 'The transfer to {{name}} didn’t go through.',
+    transferFailed: 'The transfer to {{name}} didn’t go through. You’re back with the caller.',
     teammateLeft: '{{name}} hung up. You’re back with the caller.',
     teammateBusy: '{{name}} is busy. You’re back with the caller.',
     teammateAway: '{{name}} didn’t answer. You’re back with the caller.',

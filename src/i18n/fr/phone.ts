@@ -79,7 +79,7 @@ export const phone: Translation<typeof english> = {
   notices: {
     dropped: 'L’appel avec {{name}} a été coupé.',
     transferred: 'Appel transféré à {{name}}.',
-    transferFailed: 'Le transfert à {{name}} n’a pas abouti.',
+    transferFailed: 'Le transfert à {{name}} n’a pas abouti. Vous reprenez l’appel.',
     teammateLeft: '{{name}} a raccroché. Vous reprenez l’appel.',
     teammateBusy: '{{name}} n’est pas disponible. Vous reprenez l’appel.',
     teammateAway: '{{name}} n’a pas répondu. Vous reprenez l’appel.',

@@ -82,7 +82,7 @@ export const phone: Translation<typeof english> = {
   notices: {
     dropped: '{{name}} ile görüşme kesildi.',
     transferred: 'Çağrı aktarıldı: {{name}}.',
-    transferFailed: 'Çağrı {{name}} adlı temsilciye aktarılamadı.',
+    transferFailed: 'Çağrı {{name}} adlı temsilciye aktarılamadı. Arayana geri döndünüz.',
     teammateLeft: '{{name}} kapattı. Arayana geri döndünüz.',
     teammateBusy: '{{name}} meşgul. Arayana geri döndünüz.',
     teammateAway: '{{name}} yanıt vermedi. Arayana geri döndünüz.',

@@ -7,14 +7,8 @@ import type { Unsubscribe } from '../backend';
 import { limitIceGathering } from './iceGathering';
 import { Renegotiator } from './Renegotiator';
 import type { LegEndCause, LegMedia, SipEvent } from './sipClient';
-import {
-  buildCallIdHeader,
-  getResponse,
-  readEndCause,
-  readParty,
-  retireReplacedSession,
-  terminateSession,
-} from './sipMessages';
+import { buildCallIdHeader, getResponse, readEndCause, readParty, terminateSession } from './sipMessages';
+import { followRefer, retireReplacedSession } from './sipTransfer';
 
 /** Covers opening the microphone, gathering candidates and sending the offer or answer. */
 const SETUP_TIMEOUT_MS = 10_000;
@@ -47,9 +41,8 @@ export class SipLeg {
 
   dial(number: string): void {
     void this.setUpMedia((options) => {
-      const session = this.context.userAgent.call(number, { ...options, extraHeaders: [buildCallIdHeader(this.id)] });
-      this.attachSession(session);
-      this.watchConnection(session);
+      const extraHeaders = [buildCallIdHeader(this.id)];
+      this.attachSession(this.context.userAgent.call(number, { ...options, extraHeaders }));
     });
   }
 
@@ -95,12 +88,22 @@ export class SipLeg {
 
   /** `invite` is the request that opened an incoming `session`. */
   attachSession(session: RTCSession, invite?: IncomingRequest): void {
-    const { userAgent, iceServers, onEvent } = this.context;
-    const handleEnd = (event: EndEvent) => session === this.session && this.finish(readEndCause(event));
+    this.selectSession(session);
+    this.watchSession(session, invite);
+  }
+
+  private selectSession(session: RTCSession): void {
     this.session = session;
-    this.renegotiator = new Renegotiator(session, () => userAgent.isRegistered());
+    this.renegotiator = new Renegotiator(session, () => this.context.userAgent.isRegistered());
+  }
+
+  private watchSession(session: RTCSession, invite?: IncomingRequest): void {
+    const { iceServers, onEvent } = this.context;
+    const handleEnd = (event: EndEvent) => session === this.session && this.finish(readEndCause(event));
     limitIceGathering(session, iceServers);
-    session.on('peerconnection', () => this.watchConnection(session));
+    // An outgoing session has its peer connection already.
+    if (invite) session.on('peerconnection', () => this.watchConnection(session));
+    else this.watchConnection(session);
     session.on('sending', () => clearTimeout(this.setupTimer));
     session.on('progress', (event: IncomingEvent | OutgoingEvent) => {
       if (!invite) onEvent({ type: 'progressed', legId: this.id, hasEarlyMedia: Boolean(getResponse(event)?.body) });
@@ -110,6 +113,12 @@ export class SipLeg {
       const isRecorded = (invite ?? getResponse(event))?.hasHeader(RECORDING_HEADER) ?? false;
       onEvent({ type: 'connected', legId: this.id, isRecorded });
     });
+    session.on('ended', handleEnd);
+    session.on('failed', handleEnd);
+    this.watchTransfers(session);
+  }
+
+  private watchTransfers(session: RTCSession): void {
     session.on('replaces', ({ request, accept }) => {
       // JsSIP calls back before it announces the new session, so the client knows not to ring.
       accept((replacement: RTCSession) => {
@@ -119,10 +128,17 @@ export class SipLeg {
       if (this.session === session) return;
       this.session?.answer(this.getMediaOptions());
       this.setMedia(this.media);
-      onEvent({ type: 'replaced', legId: this.id, party: readParty(request) });
+      this.context.onEvent({ type: 'replaced', legId: this.id, party: readParty(request) });
     });
-    session.on('ended', handleEnd);
-    session.on('failed', handleEnd);
+    session.on('refer', (event) =>
+      followRefer(session, event, this.getMediaOptions(), {
+        onCreated: (replacement) => this.watchSession(replacement),
+        onAccepted: (replacement) => {
+          this.selectSession(replacement);
+          this.setMedia(this.media);
+        },
+      }),
+    );
   }
 
   private getMediaOptions(): AnswerOptions {

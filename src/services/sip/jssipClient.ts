@@ -3,7 +3,8 @@ import type { SipAccount } from '@/domain/linking/actions';
 import { createId } from '../ids';
 import type { SipClient, SipEvent, SipListener, TransferResult } from './sipClient';
 import { SipLeg, type LegContext } from './SipLeg';
-import { isUnansweredInvite, readParty, sendRefer } from './sipMessages';
+import { isUnansweredInvite, readParty } from './sipMessages';
+import { sendRefer } from './sipTransfer';
 import { createUserAgent } from './userAgent';
 
 /** Registers `account` over WebSocket (RFC 7118). It needs the WebRTC globals. */
