@@ -11,6 +11,7 @@ import { readSavedProfile } from '@/session/profile';
 import { getListKey } from '@/sync/cachedItems';
 import { getDraft } from '@/sync/drafts';
 import { useEditQueueStore } from '@/sync/editQueue';
+import { getFormDraft } from '@/sync/formDrafts';
 import { readMirror } from '@/sync/mirror';
 import { teamOutbox } from '@/team/teamOutbox';
 import { startQueueSession } from '@test/doubles/queueSession';
@@ -30,6 +31,13 @@ test('the profile is restored', () => {
 
 test('the draft is restored', () => {
   expect(getDraft('chats/oliver')).toBe('Anything else?');
+});
+
+test('the form draft is restored', () => {
+  expect(getFormDraft('customers/ayse')).toEqual({
+    values: { phones: [{ number: '0555 111' }] },
+    base: { phones: ['+905551112233'] },
+  });
 });
 
 test('the queued edits are restored in order', () => {

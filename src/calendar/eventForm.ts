@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { endsAfterStart, type EventValues } from '@/domain/calendar/event';
+import { endsAfterStart, getEventPath, type CalendarEvent, type EventValues } from '@/domain/calendar/event';
 import { idSchema, isoTimeSchema, nameSchema } from '@/domain/fields';
 import { translate } from '@/i18n/i18n';
 import { getNow } from '@/lib/clock';
 import { createTextField } from '@/lib/formFields';
 import { getSession } from '@/session/sessionStore';
+import { useDraftedForm } from '@/sync/useDraftedForm';
 import { getDayRange, getDefaultEventStart } from './calendarTime';
 
 const DEFAULT_DURATION_MS = 3_600_000;
@@ -23,7 +22,7 @@ export const eventFormParamsSchema = z.object({
 });
 export type EventFormParams = z.infer<typeof eventFormParamsSchema>;
 
-export function buildNewEventValues(params: EventFormParams): EventValues {
+function buildNewEventValues(params: EventFormParams): EventValues {
   const start = params.start?.getTime() ?? getDefaultEventStart(getDayRange(getNow()), getNow());
   return {
     title: '',
@@ -34,7 +33,7 @@ export function buildNewEventValues(params: EventFormParams): EventValues {
   };
 }
 
-export function useEventForm(initialValues: EventValues) {
+export function useEventForm(params: EventFormParams, original: CalendarEvent | null) {
   const time = z
     .number()
     .refine(
@@ -51,8 +50,11 @@ export function useEventForm(initialValues: EventValues) {
     })
     .refine(endsAfterStart, { path: ['end'], message: translate('calendar.form.endBeforeStart') });
 
-  return useForm<EventValues>({
-    resolver: zodResolver(schema),
-    defaultValues: pick(initialValues, ['title', 'start', 'end', 'assigneeId', 'customerId']),
+  return useDraftedForm({
+    // The key omits `start`, which differs each time that the form is opened.
+    draftKey: original ? getEventPath(original.id) : `events?customerId=${params.customerId ?? ''}`,
+    schema,
+    initialValues: pick(original ?? buildNewEventValues(params), ['title', 'start', 'end', 'assigneeId', 'customerId']),
+    original,
   });
 }

@@ -1,13 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { compact } from 'es-toolkit';
 import type { CountryCode } from 'libphonenumber-js';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { customerInputSchema, isReachable, normalizeContact, type CustomerContact } from '@/domain/customers/customer';
+import {
+  customerInputSchema,
+  isReachable,
+  normalizeContact,
+  type Customer,
+  type CustomerContact,
+} from '@/domain/customers/customer';
 import { MAX_PHONE_LENGTH, formatPhoneNumber } from '@/domain/phoneNumber';
 import { translate } from '@/i18n/i18n';
 import { createTextField } from '@/lib/formFields';
 import { useCompany } from '@/session/sessionStore';
+import { useDraftedForm } from '@/sync/useDraftedForm';
 
 /** Empty, or at least three digits. An incomplete number is kept as typed, and the field warns about it. */
 const typedPhoneSchema = z
@@ -36,16 +41,19 @@ function createCustomerFormSchema(defaultCountry: CountryCode) {
 }
 
 /** The state of `CustomerFields`. `handleSubmit` receives a normalized `CustomerContact`. */
-export function useCustomerForm({ name, companyName, phones = [], email }: Partial<CustomerContact>) {
+export function useCustomerForm(draftKey: string, contact: Partial<CustomerContact>, original: Customer | null = null) {
+  const { name, companyName, phones = [], email } = contact;
   const { defaultCountry } = useCompany();
-  return useForm({
-    resolver: zodResolver(createCustomerFormSchema(defaultCountry)),
-    defaultValues: {
+  return useDraftedForm({
+    draftKey,
+    schema: createCustomerFormSchema(defaultCountry),
+    initialValues: {
       name: name ?? '',
       companyName: companyName ?? '',
       phones: (phones.length > 0 ? phones : ['']).map((phone) => ({ number: formatPhoneNumber(phone) })),
       email: email ?? '',
     },
+    original,
   });
 }
 

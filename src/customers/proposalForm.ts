@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { CountryCode } from 'libphonenumber-js';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { proposalInputSchema, type Proposal } from '@/domain/customers/proposal';
 import { formatTypedAmount, parseTypedAmount } from '@/domain/customers/typedAmount';
@@ -9,6 +7,7 @@ import { translate } from '@/i18n/i18n';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createTextField } from '@/lib/formFields';
 import { useCompany } from '@/session/sessionStore';
+import { useDraftedForm } from '@/sync/useDraftedForm';
 
 const CURRENCY_BY_COUNTRY: Partial<Record<CountryCode, string>> = {
   TR: 'TRY',
@@ -38,16 +37,18 @@ function createProposalFormSchema(language: Language) {
     }));
 }
 
-export function useProposalForm(original: Proposal | null) {
+export function useProposalForm(customerId: string, original: Proposal | null) {
   const { language } = useFormatters();
   const { defaultCountry } = useCompany();
-  return useForm({
-    resolver: zodResolver(createProposalFormSchema(language)),
-    defaultValues: {
+  return useDraftedForm({
+    draftKey: original ? `proposals/${original.id}` : `proposals?customerId=${customerId}`,
+    schema: createProposalFormSchema(language),
+    initialValues: {
       title: original?.title ?? '',
       amount: original ? formatTypedAmount(original.amount, language) : '',
       currency: original?.currency ?? CURRENCY_BY_COUNTRY[defaultCountry] ?? 'EUR',
       status: original?.status ?? 'draft',
     },
+    original,
   });
 }

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { revealEvent } from '@/calendar/calendarViewStore';
 import { saveEvent } from '@/calendar/eventEdits';
-import { useEventForm } from '@/calendar/eventForm';
+import { useEventForm, type EventFormParams } from '@/calendar/eventForm';
 import type { CalendarEvent, EventValues } from '@/domain/calendar/event';
 import { showErrorToast } from '@/lib/toast';
 import { goBack } from '@/navigation/goBack';
@@ -15,12 +15,13 @@ interface EventEditorProps {
   eventId: string;
   /** Null for a new event. */
   original: CalendarEvent | null;
-  initialValues: EventValues;
+  params: EventFormParams;
 }
 
-export function EventEditor({ eventId, original, initialValues }: EventEditorProps) {
+export function EventEditor({ eventId, original, params }: EventEditorProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useEventForm(initialValues);
+  const form = useEventForm(params, original);
+  const { control, handleSubmit, formState, draft } = form;
   const { value: start, onChange: setStart } = useController({ control, name: 'start' }).field;
   const { value: end, onChange: setEnd } = useController({ control, name: 'end' }).field;
   const { value: assigneeId, onChange: setAssigneeId } = useController({ control, name: 'assigneeId' }).field;
@@ -34,11 +35,12 @@ export function EventEditor({ eventId, original, initialValues }: EventEditorPro
 
   async function submitValues(values: EventValues): Promise<void> {
     try {
-      await saveEvent(eventId, original, values);
+      await saveEvent(eventId, form.original, values);
     } catch (error) {
       showErrorToast(error);
       return;
     }
+    draft.closeDraft();
     revealEvent(values);
     goBack();
   }
@@ -46,7 +48,7 @@ export function EventEditor({ eventId, original, initialValues }: EventEditorPro
   return (
     <FormScreen
       title={t(original ? 'calendar.form.editTitle' : 'calendar.form.newTitle')}
-      isDirty={formState.isDirty}
+      draft={draft}
       isSubmitting={formState.isSubmitting}
       onSubmit={handleSubmit(submitValues)}
     >

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { buildNewEventValues, type EventFormParams } from '@/calendar/eventForm';
+import type { EventFormParams } from '@/calendar/eventForm';
 import { canEditEvent, eventSchema } from '@/domain/calendar/event';
 import { useEditedRecord } from '@/sync/useEditedRecord';
 import { RecordLoader } from '../screen/RecordLoader';
@@ -16,9 +16,7 @@ export function EventFormScreen(params: EventFormParams) {
       record={params.id ? event : null}
       canEdit={canEditEvent}
     >
-      {({ id, original }) => (
-        <EventEditor eventId={id} original={original} initialValues={original ?? buildNewEventValues(params)} />
-      )}
+      {({ id, original }) => <EventEditor eventId={id} original={original} params={params} />}
     </RecordLoader>
   );
 }

@@ -13,17 +13,16 @@ import { RecordFormScreen } from './RecordFormScreen';
 
 function ActivityEditor({ id, original, customerId }: FormTarget<Activity> & { customerId: string }) {
   const { t } = useTranslation();
-  const form = useActivityForm(original);
+  const form = useActivityForm(customerId, original);
   const { control } = form;
   const { value: time, onChange: setTime } = useController({ control, name: 'at' }).field;
 
   return (
     <RecordFormScreen
       kind="activity"
-      original={original}
       subtitle={useCustomer(customerId).item?.name}
       form={form}
-      onSave={(values) => saveActivity({ id, customerId }, original, values)}
+      onSave={(values) => saveActivity({ id, customerId }, form.original, values)}
       onDelete={deleteActivity}
     >
       <ChoiceField

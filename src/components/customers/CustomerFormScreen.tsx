@@ -13,13 +13,13 @@ import { CustomerFields } from './CustomerFields';
 import { RecordFormScreen } from './RecordFormScreen';
 
 function CustomerEditor({ id, original, prefill }: FormTarget<Customer> & { prefill: Partial<CustomerContact> }) {
-  const form = useCustomerForm(original ?? prefill);
+  const draftKey = original ? `customers/${id}` : `customers?phone=${prefill.phones?.[0] ?? ''}`;
+  const form = useCustomerForm(draftKey, original ?? prefill, original);
   return (
     <RecordFormScreen
       kind="customer"
-      original={original}
       form={form}
-      onSave={(contact) => saveCustomer(id, original, contact)}
+      onSave={(contact) => saveCustomer(id, form.original, contact)}
       onSaved={original ? undefined : () => router.replace(getRecordHref('customer', id))}
     >
       <CustomerFields form={form} customerId={id} />

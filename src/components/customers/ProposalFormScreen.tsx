@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { deleteProposal, saveProposal } from '@/customers/customerEdits';
 import { useProposalForm } from '@/customers/proposalForm';
@@ -14,17 +14,16 @@ import { RecordFormScreen } from './RecordFormScreen';
 
 function ProposalEditor({ id, original, customerId }: FormTarget<Proposal> & { customerId: string }) {
   const { t } = useTranslation();
-  const form = useProposalForm(original);
+  const form = useProposalForm(customerId, original);
   const { control } = form;
-  const currencies = uniq(compact([form.formState.defaultValues?.currency, ...COMMON_CURRENCIES]));
+  const currencies = uniq([form.initialValues.currency, ...COMMON_CURRENCIES]);
 
   return (
     <RecordFormScreen
       kind="proposal"
-      original={original}
       subtitle={useCustomer(customerId).item?.name}
       form={form}
-      onSave={(values) => saveProposal({ id, customerId }, original, values)}
+      onSave={(values) => saveProposal({ id, customerId }, form.original, values)}
       onDelete={deleteProposal}
     >
       <FormTextField

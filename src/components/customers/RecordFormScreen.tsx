@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { triggerHaptic } from '@/lib/haptics';
 import { showErrorToast } from '@/lib/toast';
 import { goBack } from '@/navigation/goBack';
+import type { DraftedForm } from '@/sync/useDraftedForm';
 import { SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
 import { CardList, CardRow } from '../Card';
@@ -12,10 +13,8 @@ import { confirmDeletion, type RecordKind } from './confirmDeletion';
 
 interface RecordFormScreenProps<Item, Values extends FieldValues, Output> {
   kind: RecordKind;
-  /** Null for a new record. */
-  original: Item | null;
   subtitle?: string;
-  form: UseFormReturn<Values, unknown, Output>;
+  form: DraftedForm<Values, Output, Item>;
   onSave(values: Output): Promise<void>;
   /** Leaves the form. It goes back by default. */
   onSaved?(): void;
@@ -25,7 +24,6 @@ interface RecordFormScreenProps<Item, Values extends FieldValues, Output> {
 
 export function RecordFormScreen<Item extends object, Values extends FieldValues, Output>({
   kind,
-  original,
   subtitle,
   form,
   onSave,
@@ -34,7 +32,8 @@ export function RecordFormScreen<Item extends object, Values extends FieldValues
   children,
 }: RecordFormScreenProps<Item, Values, Output>) {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { draft, original } = form;
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
   const [isDeleted, setIsDeleted] = useState(false);
   const isUnowned = original !== null && 'ownerId' in original && original.ownerId === null;
 
@@ -46,6 +45,7 @@ export function RecordFormScreen<Item extends object, Values extends FieldValues
   const submitForm = form.handleSubmit(
     async (values) => {
       await onSave(values);
+      draft.closeDraft();
       triggerHaptic('success');
       onSaved();
     },
@@ -56,7 +56,7 @@ export function RecordFormScreen<Item extends object, Values extends FieldValues
     <FormScreen
       title={t(original ? `customers.${kind}.edit` : `customers.${kind}.new`)}
       subtitle={subtitle}
-      isDirty={isDirty}
+      draft={draft}
       isSubmitting={isSubmitting || isSubmitSuccessful || isDeleted}
       onSubmit={() => submitForm().catch(showErrorToast)}
     >
@@ -75,7 +75,7 @@ export function RecordFormScreen<Item extends object, Values extends FieldValues
             icon="trash-outline"
             color="negative"
             title={t(`customers.${kind}.delete`)}
-            onPress={() => confirmDeletion(kind, () => onDelete(original)).then(setIsDeleted)}
+            onPress={() => confirmDeletion(kind, () => onDelete(original).then(draft.closeDraft)).then(setIsDeleted)}
           />
         </CardList>
       )}

@@ -24,13 +24,15 @@ import { Text } from '../Text';
 
 function ConversionForm({ lead, matchingCustomers }: { lead: Lead; matchingCustomers: Customer[] }) {
   const { t } = useTranslation();
-  const form = useCustomerForm({ name: lead.name, phones: compact([lead.phone]), email: lead.email });
+  const prefill = { name: lead.name, phones: compact([lead.phone]), email: lead.email };
+  const form = useCustomerForm(`customers?leadId=${lead.id}`, prefill);
   const [isConverting, setIsConverting] = useState(false);
 
   async function convertLead(target: ConversionTarget): Promise<void> {
     setIsConverting(true);
     try {
       const { customerId } = await callAction(convertLeadAction, { leadId: lead.id, target });
+      form.draft.closeDraft();
       triggerHaptic('success');
       router.replace(getRecordHref('customer', customerId));
     } catch (error) {
@@ -44,7 +46,7 @@ function ConversionForm({ lead, matchingCustomers }: { lead: Lead; matchingCusto
       title={t('leads.convert.action')}
       subtitle={t('leads.convert.hint')}
       submitLabel={t('leads.convert.create')}
-      isDirty={form.formState.isDirty}
+      draft={form.draft}
       isSubmitting={isConverting}
       onSubmit={form.handleSubmit((contact) => convertLead({ kind: 'new', contact }))}
     >

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { chatSchema, type Chat } from '@/domain/chats/chat';
 import type { ChatMessage } from '@/domain/chats/message';
@@ -14,6 +12,7 @@ import { getRecordHref } from '@/navigation/recordRoutes';
 import { createId } from '@/services/ids';
 import { useCompany } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
+import { useDraftedForm } from '@/sync/useDraftedForm';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { useLiveList } from '@/sync/useLiveList';
 import { FormTextField } from '../FormTextField';
@@ -26,18 +25,20 @@ function ChatLeadForm({ chat, messages }: { chat: Chat; messages: ChatMessage[] 
   const { t } = useTranslation();
   const { defaultCountry } = useCompany();
   const [leadId] = useState(createId);
-  const [defaultValues] = useState(() => prefillChatLead(chat.visitorName, messages, defaultCountry));
+  const [initialValues] = useState(() => prefillChatLead(chat.visitorName, messages, defaultCountry));
   const existingLeads = useLiveList(queryChatLeads({ departmentIds: [chat.departmentId], chatId: chat.id }), {
     isMirrored: false,
   });
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues,
-    resolver: zodResolver(createChatLeadSchema(defaultCountry)),
+  const { control, handleSubmit, formState, draft } = useDraftedForm({
+    draftKey: `leads?chatId=${chat.id}`,
+    schema: createChatLeadSchema(defaultCountry),
+    initialValues,
   });
 
   async function createLead(values: ChatLeadValues): Promise<void> {
     try {
       await callAction(createLeadFromChatAction, { ...values, leadId, chatId: chat.id });
+      draft.closeDraft();
       router.replace(getRecordHref('lead', leadId));
     } catch (error) {
       showErrorToast(error);
@@ -49,7 +50,7 @@ function ChatLeadForm({ chat, messages }: { chat: Chat; messages: ChatMessage[] 
       title={t('leads.fromChat.title')}
       subtitle={t('leads.fromChat.subtitle')}
       submitLabel={t('leads.fromChat.submit')}
-      isDirty={formState.isDirty}
+      draft={draft}
       isSubmitting={formState.isSubmitting}
       onSubmit={handleSubmit(createLead)}
     >

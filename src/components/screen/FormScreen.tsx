@@ -3,11 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 import { translate } from '@/i18n/i18n';
 import { requestConfirmation } from '@/lib/dialog';
+import type { DraftControls } from '@/sync/useDraftedForm';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ScrollScreen, type ScrollScreenProps } from './ScrollScreen';
 
 interface FormScreenProps extends Omit<ScrollScreenProps, 'footer'> {
-  isDirty: boolean;
+  draft: DraftControls;
   /** Leaving is allowed while this is true, so `onSubmit` can navigate away after saving. */
   isSubmitting: boolean;
   submitLabel?: string;
@@ -25,12 +27,19 @@ function confirmDiscard(): Promise<boolean> {
 }
 
 /** A form whose submit button stays above the keyboard. It asks before discarding unsaved input. */
-export function FormScreen({ isDirty, isSubmitting, submitLabel, onSubmit, ...screenProps }: FormScreenProps) {
+export function FormScreen({ draft, isSubmitting, submitLabel, onSubmit, children, ...screenProps }: FormScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  usePreventRemove(isDirty && !isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+  usePreventRemove(draft.isDirty && !isSubmitting, async ({ data }) => {
+    if (!(await confirmDiscard())) return;
+    draft.closeDraft();
+    navigation.dispatch(data.action);
   });
+
+  async function discardRestoredDraft(): Promise<void> {
+    if (await confirmDiscard()) draft.resetForm();
+  }
+
   return (
     <ScrollScreen
       {...screenProps}
@@ -42,6 +51,17 @@ export function FormScreen({ isDirty, isSubmitting, submitLabel, onSubmit, ...sc
           onPress={() => onSubmit()}
         />
       }
-    />
+    >
+      {draft.isRestored && (
+        <Banner
+          icon="time-outline"
+          color="accentText"
+          title={t('common.form.restoredTitle')}
+          message={t('common.form.restoredMessage')}
+          action={{ label: t('common.form.discardDraft'), onPress: discardRestoredDraft }}
+        />
+      )}
+      {children}
+    </ScrollScreen>
   );
 }

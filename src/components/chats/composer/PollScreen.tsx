@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { messageOutbox } from '@/chats/messageOutbox';
@@ -12,6 +11,7 @@ import { showToast } from '@/lib/toast';
 import { goBack } from '@/navigation/goBack';
 import { useAccess } from '@/session/sessionStore';
 import { isOffline } from '@/sync/connectivity';
+import { useDraftedForm } from '@/sync/useDraftedForm';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { Button } from '../../Button';
 import { FormTextField } from '../../FormTextField';
@@ -24,9 +24,10 @@ export function PollScreen({ chatId }: { chatId: string }) {
   const { t } = useTranslation();
   const { userId } = useAccess();
   const chat = useLiveDocument(getChatPath(chatId), chatSchema).item;
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createPollFormSchema(t)),
-    defaultValues: { question: '', options: [EMPTY_OPTION, EMPTY_OPTION] },
+  const { control, formState, handleSubmit, draft } = useDraftedForm({
+    draftKey: `polls?chatId=${chatId}`,
+    schema: createPollFormSchema(t),
+    initialValues: { question: '', options: [EMPTY_OPTION, EMPTY_OPTION] },
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
   // The screen stays under the user's finger while it slides away.
@@ -36,6 +37,7 @@ export function PollScreen({ chatId }: { chatId: string }) {
     if (isOffline()) return showToast(t('chats.notices.offlineOwner'), 'negative');
     if (!chat || !isChatOwner(chat, userId)) return showToast(t('chats.failures.notOwner'), 'negative');
     messageOutbox.enqueueEntry(chatId, buildPollContent(poll));
+    draft.closeDraft();
     setIsSent(true);
     goBack();
   }
@@ -44,7 +46,7 @@ export function PollScreen({ chatId }: { chatId: string }) {
     <FormScreen
       title={t('chats.poll.title')}
       subtitle={chat && t('chats.poll.recipient', { name: chat.visitorName || t('chats.visitor') })}
-      isDirty={formState.isDirty}
+      draft={draft}
       isSubmitting={formState.isSubmitting || isSent}
       submitLabel={t('chats.poll.send')}
       onSubmit={handleSubmit(sendPoll)}
