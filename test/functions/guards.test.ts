@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { lookUpLinkCodeAction, redeemLinkCodeAction } from '@/domain/linking/actions';
+import { FUNCTIONS_URL } from '@dev/addresses';
 import { sendApiRequest } from '@dev/companyApi';
 import { listActions, listRoutes } from '@functions/registry';
 import { createTestCompany } from '@test/support/company';
@@ -131,6 +132,15 @@ describe('malformed and oversized input', () => {
       );
     },
   );
+
+  test('in the form of invalid JSON gets 400 from the hosting platform', async () => {
+    const reply = await fetch(`${FUNCTIONS_URL}/panel/v1/settings`, {
+      method: 'PATCH',
+      headers: { authorization: `Bearer ${company.keys.panel}`, 'content-type': 'application/json' },
+      body: '{"name":',
+    });
+    expect(reply.status).toBe(400);
+  });
 
   test.each(ROUTES.filter(({ method, path }) => method === 'GET' || path.includes(':')))(
     'in the URL of $scope $method $path gets no server error',
