@@ -53,7 +53,7 @@ export function createMailSource<Item>(
           });
       }
 
-      function refreshPages(version: string | undefined): void {
+      function refreshPages(version: string | null | undefined): void {
         enqueueTask(async () => {
           if (pages.length === 0 || pages[0]?.version !== version) await loadPages([], pages.length);
         });

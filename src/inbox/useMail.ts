@@ -27,7 +27,7 @@ function createThreadSource(threadId: string) {
   );
 }
 
-/** Null without the mail add-on, and until the server has first read the mailbox. */
+/** Null without the mail add-on. */
 export function useMailboxSummary(): MailboxSummary | null {
   return useLiveDocument(useCompany().mailEnabled ? MAILBOX_SUMMARY_PATH : null, mailboxSummarySchema).item;
 }

@@ -1,3 +1,4 @@
+import { runSweep } from '@dev/stack/sweep';
 import { getButton } from '@test/support/browserTest';
 import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
 import { openHubCard } from '@test/support/team';
@@ -15,6 +16,17 @@ async function openInbox(company, openApp) {
   await page.waitForFunction(() => Object.keys(sessionStorage).some((key) => key.endsWith('mail?threads')));
   return page;
 }
+
+test('an idle Inbox learns from the sweep that the mailbox is down', async ({ company, openApp, setServiceMode }) => {
+  const page = await openInbox(company, openApp);
+
+  await setServiceMode('mailbox', 'down');
+  await runSweep();
+  await expect(getAlert(page, 'The mailbox can’t be reached')).toBeVisible();
+
+  await setServiceMode('mailbox', 'up');
+  await advanceUntilHidden(getAlert(page, 'The mailbox can’t be reached'));
+});
 
 for (const mode of FAILURE_MODES) {
   test.describe(`while the mailbox is ${mode}`, () => {

@@ -25,3 +25,9 @@ export async function refreshMailboxSummary(session: ImapSession): Promise<strin
   }
   return version;
 }
+
+/** Makes each open Inbox reload, and so learn why the mailbox fails. It writes once for an outage. */
+export async function clearMailboxVersion(companyId: string): Promise<void> {
+  const summaryRef = getDocumentRef(companyId, MAILBOX_SUMMARY_PATH);
+  if ((await readDocument(summaryRef, mailboxSummarySchema))?.version) await summaryRef.update({ version: null });
+}

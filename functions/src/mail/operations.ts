@@ -3,7 +3,7 @@ import type { Access } from '@/domain/linking/access';
 import type { getMailAttachmentLinkAction, sendMailReplyAction } from '@/domain/mail/actions';
 import { createAttachmentLink } from './attachmentLink';
 import { runImapSession } from './imapSession';
-import { refreshMailboxSummary } from './mailboxSummary';
+import { clearMailboxVersion, refreshMailboxSummary } from './mailboxSummary';
 import { sendReply } from './sendReply';
 import { readThreadPage } from './threadList';
 import { readThreadMessages } from './threadMessages';
@@ -34,6 +34,6 @@ export function getAttachmentLink(input: z.infer<typeof getMailAttachmentLinkAct
   return runImapSession(companyId, (session) => createAttachmentLink(session, input));
 }
 
-export function pollMailbox(companyId: string): Promise<string> {
-  return runImapSession(companyId, refreshMailboxSummary);
+export async function pollMailbox(companyId: string): Promise<void> {
+  await runImapSession(companyId, refreshMailboxSummary).catch(() => clearMailboxVersion(companyId));
 }

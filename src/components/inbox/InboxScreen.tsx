@@ -12,7 +12,7 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const { mailEnabled } = useCompany();
   const threads = useMailThreads();
-  const summary = useMailboxSummary();
+  const unreadCount = useMailboxSummary()?.unreadCount ?? null;
   const { selectedId, selectItem } = useSplitSelection('/mail');
   if (!mailEnabled) return <MailAddOnNotice />;
 
@@ -21,7 +21,7 @@ export function InboxScreen() {
       list={
         <ListScreen
           title={t('inbox.title')}
-          subtitle={summary && t('inbox.unreadCount', { count: summary.unreadCount })}
+          subtitle={unreadCount === null ? null : t('inbox.unreadCount', { count: unreadCount })}
           list={threads}
           staleMessage={t('inbox.unreachable')}
           empty={{ icon: 'mail-open-outline', title: t('inbox.empty.title'), message: t('inbox.empty.message') }}

@@ -86,7 +86,7 @@ export function InboxCard() {
           ? t('more.inbox.latestAt', { time: formatTime(updatedAt) })
           : t('more.inbox.latestOn', { date: formatDate(updatedAt) })
       }
-      unreadCount={summary.unreadCount}
+      unreadCount={summary.unreadCount ?? 0}
     />
   );
 }

@@ -43,8 +43,10 @@ export type MailMessage = z.infer<typeof mailMessageSchema>;
 /** What the server last saw in the mailbox. Phones listen to it for the badge, and reload when `version` changes. */
 export const mailboxSummarySchema = z.object({
   id: z.string(),
-  version: z.string(),
-  unreadCount: z.number(),
+  /** Null while the server cannot read the mailbox. */
+  version: makeNullable(z.string()),
+  /** Null until the server has first read the mailbox. */
+  unreadCount: makeNullable(z.number()),
   latestThread: makeNullable(mailThreadSchema),
 });
 export type MailboxSummary = z.infer<typeof mailboxSummarySchema>;
