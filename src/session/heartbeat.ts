@@ -1,6 +1,7 @@
 import { throttle } from 'es-toolkit';
 import { HEARTBEAT_INTERVAL_MS } from '@/domain/directory/presence';
 import { SERVER_TIME } from '@/domain/timeValue';
+import { watchForeground } from '@/lib/watchForeground';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { setDocument } from '@/sync/companyDatabase';
@@ -28,11 +29,13 @@ export function startHeartbeat(): Unsubscribe {
   const timer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   const sendProbe = throttle(() => void sendHeartbeat(), PROBE_THROTTLE_MS);
   const stopProbing = watchProbeRequests(sendProbe);
+  const stopWatchingForeground = watchForeground(sendProbe);
   const stopWatching = watchReconnect(() => void sendHeartbeat());
   return () => {
     clearInterval(timer);
     sendProbe.cancel();
     stopProbing();
+    stopWatchingForeground();
     stopWatching();
   };
 }

@@ -1,7 +1,9 @@
+import { REQUEST_TIMEOUT_MS } from '@/lib/timeout';
 import { getButton, getVisibleText, openTab } from '@test/support/browserTest';
 import { COMMIT_URL_PATTERN, getComposer, getThread, openOwnChat, readAgentMessages } from '@test/support/chatScreens';
 import { putLead } from '@test/support/leads';
 import { addNote, getLeadRows, getStepper, openLead } from '@test/support/leadScreens';
+import { setAppState } from '@test/support/notifications';
 import { advanceUntilHidden, advanceUntilVisible, expect, FAILURE_MODES, getAlert, test } from './faultTest';
 
 const OFFLINE_TEXT = 'Changes send when you reconnect';
@@ -39,6 +41,20 @@ for (const mode of FAILURE_MODES) {
     });
   });
 }
+
+test('a phone that returns to the foreground notices a hang before its next heartbeat', async ({
+  openPhone,
+  setServiceMode,
+}) => {
+  const page = await openPhone('deniz');
+  await setAppState(page, 'background');
+  await setServiceMode('firestore', 'hanging');
+
+  await setAppState(page, 'active');
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + REQUEST_TIMEOUT_MS + 1_000);
+
+  await expect(getAlert(page, OFFLINE_TEXT)).toBeVisible();
+});
 
 async function sendDuringOutage({ company, openApp, setServiceMode }, mode: string) {
   const page = await openOwnChat({ company, openApp });
