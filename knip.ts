@@ -16,8 +16,7 @@ export default {
   // Exists only with a platform extension.
   ignoreUnresolved: [/\/widgetHost$/],
   ignoreDependencies: [
-    // Native peer dependencies of Bugsnag's plugins. The app lists them so that they stay at Expo's versions.
-    'expo-application',
+    // A native peer dependency of Bugsnag's plugins. The app lists it so that it stays at Expo's version.
     'expo-device',
     // Tests use the copies that jest-expo and Expo's prebuild install.
     'babel-jest',

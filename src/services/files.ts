@@ -28,4 +28,6 @@ export interface FileServices {
   readLeadingBytes(file: PickedFile, byteCount: number): Promise<Uint8Array>;
   /** Sends the file as the body of a PUT and resolves to the HTTP status. Rejects on a network failure or an abort. */
   uploadFile(file: PickedFile, request: UploadRequest): Promise<number>;
+  /** Deletes the copies of picked files, and the downloaded images. */
+  clearCache(): Promise<void>;
 }

@@ -109,13 +109,19 @@ async function openSession(session: Session, { isNewLink }: { isNewLink: boolean
   if (isStorageCorrupt) showToast(translate('common.device.storageCorrupt'), 'negative');
 }
 
+async function wipeDeviceData(keptUid: string | undefined): Promise<void> {
+  const { hasKeptEntries } = await wipeUserStorage(keptUid);
+  // A kept outbox refers to picked files.
+  if (!hasKeptEntries) await getServices().files.clearCache();
+}
+
 /** Stops all work and wipes everything that the session stored on this device, except the storage of `keptUid`. */
 async function closeSession({ wasRevoked, keptUid }: { wasRevoked: boolean; keptUid?: string }): Promise<void> {
   const { backend, secretStorage } = getServices();
   for (const cleanUp of taskCleanups.splice(0).reverse()) cleanUp();
   useSessionStore.setState({ phase: 'unlinked', wasRevoked });
   stopLiveData();
-  const wipe = wipeUserStorage(keptUid).catch(reportUnexpectedError);
+  const wipe = wipeDeviceData(keptUid).catch(reportUnexpectedError);
   reloadScopedStores();
   await Promise.all([wipe, secretStorage.removeItem(SESSION_KEY), backend.signOut()]);
 }

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { AppError, STORAGE_FULL_REASON } from '@/domain/errors';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
@@ -51,11 +52,14 @@ export async function removeUserEntries(names: string[]): Promise<void> {
 }
 
 /** Deletes every user's cache, drafts and queue from this device, except those of `keptUid`. */
-export async function wipeUserStorage(keptUid?: string): Promise<void> {
+export async function wipeUserStorage(keptUid?: string): Promise<{ hasKeptEntries: boolean }> {
   openStorage = null;
   const { storage } = getServices();
-  const keys = (await storage.readEntries(ALL_USERS_PREFIX))
-    .map(([key]) => key)
-    .filter((key) => !keptUid || !key.startsWith(getUserPrefix(keptUid)));
-  if (keys.length > 0) await storage.removeEntries(keys);
+  const keys = (await storage.readEntries(ALL_USERS_PREFIX)).map(([key]) => key);
+  const [keptKeys, wipedKeys] = partition(
+    keys,
+    (key) => keptUid !== undefined && key.startsWith(getUserPrefix(keptUid)),
+  );
+  if (wipedKeys.length > 0) await storage.removeEntries(wipedKeys);
+  return { hasKeptEntries: keptKeys.length > 0 };
 }

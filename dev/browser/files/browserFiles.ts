@@ -1,8 +1,12 @@
 import { UNKNOWN_CONTENT_TYPE, type FileServices, type PickedFile, type UploadRequest } from '@/services/files';
 
+const objectUrls: string[] = [];
+
 function describeFile(file: File): PickedFile {
+  const uri = URL.createObjectURL(file);
+  objectUrls.push(uri);
   return {
-    uri: URL.createObjectURL(file),
+    uri,
     name: file.name,
     contentType: file.type || UNKNOWN_CONTENT_TYPE,
     byteCount: file.size,
@@ -45,5 +49,8 @@ export function createBrowserFiles(): FileServices {
     readLeadingBytes: async (file, byteCount) =>
       new Uint8Array(await (await readBlob(file)).slice(0, byteCount).arrayBuffer()),
     uploadFile: async (file, request) => uploadBlob(await readBlob(file), request),
+    async clearCache() {
+      for (const uri of objectUrls.splice(0)) URL.revokeObjectURL(uri);
+    },
   };
 }

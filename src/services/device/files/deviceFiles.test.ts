@@ -6,6 +6,7 @@ import { createDeviceFiles } from './deviceFiles';
 const { handle, upload } = vi.hoisted(() => ({ handle: { readBytes: vi.fn(), close: vi.fn() }, upload: vi.fn() }));
 
 vi.mock('expo-document-picker', () => ({ getDocumentAsync: vi.fn() }));
+vi.mock('expo-image', () => ({ Image: {} }));
 vi.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: vi.fn(),
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },

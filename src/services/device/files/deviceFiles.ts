@@ -1,7 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { UNKNOWN_CONTENT_TYPE, type FileServices, type PickedFile } from '@/services/files';
+
+/** Where the pickers put their copies. The rest of the cache holds files that are in use, such as fonts. */
+const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker'];
 
 /** The size comes from the cached copy: the pickers may omit it, and the upload URL signs the exact length. */
 function describeFile(uri: string, name: string | null | undefined, contentType: string | undefined): PickedFile {
@@ -47,6 +51,14 @@ export function createDeviceFiles(): FileServices {
         onProgress: ({ bytesSent }) => onProgress(bytesSent / byteCount),
       });
       return status;
+    },
+
+    async clearCache() {
+      for (const name of PICKER_DIRECTORY_NAMES) {
+        const directory = new Directory(Paths.cache, name);
+        if (directory.exists) directory.delete();
+      }
+      await Image.clearDiskCache();
     },
   };
 }
