@@ -7,8 +7,6 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: true,
   workers: 2,
-  // On the emulator, a listener occasionally misses the creation of its document. A retried test is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: { baseURL: APP_URL, launchOptions: buildLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },

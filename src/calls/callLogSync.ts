@@ -1,7 +1,7 @@
 import { CALL_RENEWAL_INTERVAL_MS } from '@/domain/calls/actions';
 import { callSchema, type Call } from '@/domain/calls/call';
 import { getCallView, getConnectedTeammateId } from '@/domain/calls/callView';
-import { userSchema } from '@/domain/directory/user';
+import { userSchema, type User } from '@/domain/directory/user';
 import { combineCleanups } from '@/lib/combineCleanups';
 import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
@@ -11,7 +11,7 @@ import { fetchDocument } from '@/sync/companyDatabase';
 import { watchDocument } from '@/sync/watchDocument';
 import { renewCall } from './callReports';
 import { dispatchCallEvent } from './dispatchCallEvent';
-import { listOpenLegs } from './machine/liveCall';
+import { listOpenLegs, type Leg } from './machine/liveCall';
 import { observePhone } from './observePhone';
 import { usePhoneStore } from './phoneStore';
 
@@ -42,6 +42,11 @@ function watchCallLog(legId: string, callId: string): Unsubscribe {
   return combineCleanups(stopWatching, () => usePhoneStore.setState({ callLog: null }));
 }
 
+/** The log of a dialed call exists once the server has reserved the user for it, or the PBX has replied. */
+function getLoggedCallId({ callId, phase }: Leg, user: User): string | null {
+  return phase !== 'dialing' || user.activeCall?.callId === callId ? callId : null;
+}
+
 function renewConnectedCalls(): void {
   for (const { callId, phase } of listOpenLegs(usePhoneStore.getState().call)) {
     if (callId && phase === 'connected') renewCall(callId);
@@ -51,7 +56,7 @@ function renewConnectedCalls(): void {
 /** Follows the server's log of the call in progress, and keeps the server from taking the call for ended. */
 export function startCallLogSync(): Unsubscribe {
   return observePhone(
-    ({ call }) => ({ legId: call?.leg.id, callId: call?.leg.callId }),
+    ({ call }, { user }) => ({ legId: call?.leg.id, callId: call && getLoggedCallId(call.leg, user) }),
     ({ legId, callId }) => {
       if (!legId || !callId) return;
       const renewalTimer = setInterval(renewConnectedCalls, CALL_RENEWAL_INTERVAL_MS);

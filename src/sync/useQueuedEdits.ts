@@ -33,6 +33,10 @@ export function useUnsentEdits(path: string): QueuedEdit[] {
   );
 }
 
+export function useIsCreationQueued(path: string | null): boolean {
+  return useEditQueueStore(({ edits }) => edits.some((edit) => edit.kind === 'create' && edit.path === path));
+}
+
 export function useSyncState(path: string): SyncState | null {
   const edits = useUnsentEdits(path);
   if (edits.length === 0) return null;

@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { CUSTOMER_COUNTS_PATH } from '@/domain/customers/customer';
 import {
   disconnectServer,
   expect,
@@ -36,8 +35,6 @@ function readRowNames(page) {
 }
 
 test('an import fills the empty directory in Turkish order', async ({ company, openApp }) => {
-  // On the emulator, a listener can miss the creation of its document, though not an update.
-  await company.getRef(CUSTOMER_COUNTS_PATH).set({ countByLetter: {} });
   const page = await openDirectory(openApp);
   await expect(getVisibleText(page, 'No customers yet')).toBeVisible();
   await importNames(company, ['Ömer', 'İpek', 'Çelik', 'Oya', 'Işık', 'Can']);

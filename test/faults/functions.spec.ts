@@ -1,3 +1,4 @@
+import { buildEmptyThread } from '@/domain/team/thread';
 import { CALL_RENEWAL_INTERVAL_MS } from '@/domain/calls/actions';
 import { getButton, getVisibleText } from '@test/support/browserTest';
 import { getThread, sendText } from '@test/support/chatScreens';
@@ -33,7 +34,7 @@ for (const mode of FAILURE_MODES) {
       await setServiceMode('functions', 'up');
       await getButton(page, 'Retry').click();
       await expect(getThread(page)).toContainText('Sent');
-      const [thread] = await company.readCollection('threads');
+      const thread = buildEmptyThread('deniz', { kind: 'user', id: 'emre' });
       expect(await company.readCollection(`threads/${thread.id}/messages`)).toMatchObject([
         { text: 'Are the chairs in?' },
       ]);

@@ -5,6 +5,7 @@ import { idSchema, languageSchema, nameSchema } from '@/domain/fields';
 import { countrySchema } from '@/domain/phoneNumber';
 import { rotateApiKey, type ApiScope } from '../core/apiKeys';
 import { firestore, getCompanyRef } from '../core/firestore';
+import { createInitialDocuments, listCompanyDocuments } from './initialDocuments';
 
 const newCompanySchema = z.object({
   id: idSchema,
@@ -24,6 +25,7 @@ export async function createCompany(input: unknown): Promise<CompanyCredentials>
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getCompanyRef(id))).exists)
       throw new AppError('conflict', `id: company ${id} already exists`);
+    await createInitialDocuments(transaction, id, listCompanyDocuments());
     transaction.create(getCompanyRef(id), { ...settings, mailEnabled: false });
   });
   const keys = {

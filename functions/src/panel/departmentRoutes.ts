@@ -5,6 +5,7 @@ import { AppError } from '@/domain/errors';
 import { normalizePhoneNumber } from '@/domain/phoneNumber';
 import { firestore, getDocumentRef, readCompany, readQuery } from '../core/firestore';
 import { defineRoute, idParamsSchema } from '../core/route';
+import { createInitialDocuments, listDepartmentDocuments } from './initialDocuments';
 
 export const departmentRoutes = [
   defineRoute({
@@ -19,6 +20,7 @@ export const departmentRoutes = [
         const departments = await readQuery(companyId, queryDepartmentsByNumbers({ numbers }), transaction);
         const other = departments.find((department) => department.id !== id);
         if (other) throw new AppError('conflict', `numbers: one already reaches department ${other.id}`);
+        await createInitialDocuments(transaction, companyId, listDepartmentDocuments(id));
         const department = { ...body, ringOrder: uniq(body.ringOrder), numbers, deleted: false };
         transaction.set(getDocumentRef(companyId, `departments/${id}`), department);
       });

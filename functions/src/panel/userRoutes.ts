@@ -13,6 +13,7 @@ import type { MembershipLoss } from '../core/serverModule';
 import { getUserRef } from '../core/users';
 import { revokeDeviceAccess } from '../linking/devices';
 import { SUBJECT_MODULES } from '../modules';
+import { createInitialDocuments, listUserDocuments } from './initialDocuments';
 
 const storedUserSchema = userSchema.extend({
   /** The language in the panel's last request. The user's own choice stands until the panel sends another. */
@@ -61,6 +62,7 @@ function saveUser(companyId: string, userId: string, input: z.infer<typeof userI
   return firestore.runTransaction(async (transaction) => {
     const stored = await readDocument(userRef, storedUserSchema, transaction);
     if (!stored || stored.deleted) {
+      await createInitialDocuments(transaction, companyId, listUserDocuments(userId));
       transaction.set(userRef, { ...NEW_USER_FIELDS, ...fields });
       return { unreleasedDepartmentIds: [], hasStaleSummaries: stored !== null };
     }

@@ -10,7 +10,7 @@ const THREAD_ID_NAMESPACE = '6f1c3a52-8d47-4b0e-9a65-2e7d90c4b813';
 export const recipientSchema = z.object({ kind: z.enum(['user', 'department']), id: idSchema });
 export type Recipient = z.infer<typeof recipientSchema>;
 
-/** `threads/{id}`. It does not exist before its first message. */
+/** `threads/{id}`. A direct thread does not exist before its first message. */
 export const teamThreadSchema = z.object({
   id: z.string(),
   /** Set for a department thread, whose members are the department's current ones. */
@@ -36,11 +36,17 @@ export function getThreadPath(threadId: string): string {
 }
 
 /** Every member derives the same id, so a thread opens without a round trip and is never created twice. */
-export function buildEmptyThread(userId: string, recipient: Recipient): TeamThread {
-  const departmentId = recipient.kind === 'department' ? recipient.id : null;
-  const memberIds = recipient.kind === 'user' ? [userId, recipient.id].sort() : [];
+function buildThread(departmentId: string | null, memberIds: string[]): TeamThread {
   const id = deriveUuid(JSON.stringify([departmentId, memberIds]), THREAD_ID_NAMESPACE);
   return { id, departmentId, memberIds, preview: null, lastMessageAt: null };
+}
+
+export function buildDepartmentThread(departmentId: string): TeamThread {
+  return buildThread(departmentId, []);
+}
+
+export function buildEmptyThread(userId: string, { kind, id }: Recipient): TeamThread {
+  return kind === 'department' ? buildDepartmentThread(id) : buildThread(null, [userId, id].sort());
 }
 
 export function getRecipient({ departmentId, memberIds }: TeamThread, userId: string): Recipient {
