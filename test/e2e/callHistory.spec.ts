@@ -78,6 +78,7 @@ test('swiping a call-back calls the number, and speaking to it clears the list',
   const page = await openPhone('deniz', { hasTouch: true });
   await expect(page.getByRole('tab', { name: 'Calls, 1' })).toBeVisible();
 
+  await expect(page.getByRole('heading', { name: 'To call back' })).toBeVisible();
   await swipeRight(getCallRow(page, 'Ayşe Demir'));
   await expect.poll(() => company.readDocument('callBackCounts/sales')).toMatchObject({ openCount: 0 });
   await page.getByRole('button', { name: 'Hang up' }).click();

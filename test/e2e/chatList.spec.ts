@@ -83,6 +83,7 @@ test('after a restart offline, the chat and its draft are back and sending waits
   const page = await openOwnChat({ company, openApp });
   await getComposer(page).fill('Half a reply');
   await waitUntilStored(page, 'mirror/chats/oliver/messages');
+  await waitUntilStored(page, '"status":"mine"');
   await disconnectServer(page);
   await page.reload();
 

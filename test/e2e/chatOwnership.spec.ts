@@ -49,10 +49,10 @@ test('taking over from the bot makes the chat mine, stops the bot and shows team
 
 test('of two agents who take over at once, the second is told the name of the first', async ({ company, openApp }) => {
   const [denizPage, emrePage] = await Promise.all([openApp('deniz'), openApp('emre'), startChat(company, 'Elif Kaya')]);
+  await Promise.all([openChat(denizPage, 'Elif Kaya'), openChat(emrePage, 'Elif Kaya')]);
   // Each commit is held until both transactions have read the chat as free.
   const heldCommits = [];
   for (const page of [denizPage, emrePage]) {
-    await openChat(page, 'Elif Kaya');
     await page.route(COMMIT_URL_PATTERN, (route) =>
       heldCommits.length < 2 ? heldCommits.push(route) : route.continue(),
     );
@@ -75,13 +75,15 @@ test('a manager’s reassignment refuses the agent’s messages and loses none o
   openApp,
 }) => {
   const [page, managerPage] = await Promise.all([openOwnChat({ company, openApp }), openApp('selin')]);
+  // The manager prepares first, because a held commit times out.
+  await openChat(managerPage, 'Oliver Bennett');
+  await chooseMenuItem(managerPage, 'Chat actions', 'Reassign');
   const heldCommits = [];
   await page.route(COMMIT_URL_PATTERN, (route) => heldCommits.push(route));
   await sendText(page, 'The price is 8,900.');
   await getComposer(page).fill('And delivery');
+  await expect.poll(() => heldCommits.length).toBe(1);
 
-  await openChat(managerPage, 'Oliver Bennett');
-  await chooseMenuItem(managerPage, 'Chat actions', 'Reassign');
   await managerPage.getByRole('button', { name: 'Emre Koç' }).click();
   await expect(getVisibleText(page, 'With Emre Koç')).toBeVisible();
   await heldCommits[0].continue();

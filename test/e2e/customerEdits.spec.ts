@@ -14,6 +14,7 @@ async function openCard(openApp, userId = 'deniz') {
   const page = await openApp(userId);
   await openTab(page, 'Customers');
   await getButton(page, /^Ayşe Demir/).click();
+  await expect(page.getByRole('heading', { name: 'Ayşe Demir' })).toBeVisible();
   return page;
 }
 
@@ -33,7 +34,9 @@ test('a new customer needs a name and a phone or an email', async ({ company, op
   await expect(page.getByRole('heading', { name: 'Oya Tekin' })).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, '1 customer')).toBeVisible();
-  expect(await company.readCollection('customers')).toMatchObject([{ email: 'oya@site.example', ownerId: 'deniz' }]);
+  await expect
+    .poll(() => company.readCollection('customers'))
+    .toMatchObject([{ email: 'oya@site.example', ownerId: 'deniz' }]);
 });
 
 test('an unknown caller’s number prefills the form', async ({ company, openApp }) => {

@@ -71,7 +71,9 @@ test('busy, unreachable and not found are shown and spoken in the user’s langu
   ]) {
     await dialNumber(page, number);
     await expect(getCallScreen(page).getByText(title, { exact: true })).toBeVisible();
-    expect((await listUtterances()).at(-1)).toEqual({ text: expect.stringContaining(spokenText), lang: 'en-GB' });
+    await expect
+      .poll(async () => (await listUtterances()).at(-1))
+      .toEqual({ text: expect.stringContaining(spokenText), lang: 'en-GB' });
     await getCallButton(page, 'Close').click();
   }
 

@@ -1,4 +1,12 @@
-import { disconnectServer, expect, getButton, getVisibleText, openTab, test } from '@test/support/browserTest';
+import {
+  disconnectServer,
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  test,
+  waitUntilStored,
+} from '@test/support/browserTest';
 import { getComposer, startChat } from '@test/support/chatScreens';
 import { putCustomer } from '@test/support/customers';
 import { putLead } from '@test/support/leads';
@@ -55,7 +63,7 @@ test('offline, a search covers what the phone has saved and says so', async ({ c
   await putCustomer(company);
   const page = await openApp('deniz');
   await openTab(page, 'Customers');
-  await expect(getRow(page, 'Ayşe Demir')).toBeVisible();
+  await waitUntilStored(page, 'Ayşe Demir');
   await startSearch(page, 'nobody');
   await expect(getVisibleText(page, 'Check the spelling, or try fewer words.')).toBeVisible();
 
