@@ -30,9 +30,14 @@ function useTeammatesOf(users: LiveList<User>): LiveList<User> {
   return { ...users, items };
 }
 
-/** Finds teammates by name or extension. Pass the text as typed: the query is debounced. */
+/** Finds users by name or extension, removed ones included. Pass the text as typed: the query is debounced. */
+export function useUserSearch(searchText: string, { isPaused = false } = {}): LiveList<User> {
+  return useTokenSearch(searchText, MEMBER_SOURCE, { isPaused });
+}
+
+/** Like `useUserSearch`, for a screen that lists current teammates. */
 export function useMemberSearch(searchText: string): LiveList<User> {
-  return useTeammatesOf(useTokenSearch(searchText, MEMBER_SOURCE, { isPaused: useIsScreenHidden() }));
+  return useTeammatesOf(useUserSearch(searchText, { isPaused: useIsScreenHidden() }));
 }
 
 /** Lists the teammates that match `searchText`, or all of them. Presence is live while the screen is shown. */

@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPresence, type Presence } from '@/domain/directory/presence';
 import { queryDepartmentMembers, queryUsers } from '@/domain/directory/queries';
 import type { User } from '@/domain/directory/user';
-import { matchesSearch } from '@/domain/text';
 import { getNow } from '@/lib/clock';
 import { useLiveList } from '@/sync/useLiveList';
+import { useUserSearch } from '@/team/useMembers';
 import { Avatar } from '../Avatar';
 import { CardRow } from '../Card';
 import { closeSheet, showSheet } from '../overlays/sheet';
@@ -26,17 +26,13 @@ interface TeammatePickerProps {
 function TeammatePicker({ departmentId, excludedUserIds = [], isSelectable, onPick }: TeammatePickerProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const users = useLiveList(departmentId ? queryDepartmentMembers({ departmentId }) : queryUsers({}));
-  const { hasMore, loadMore } = users;
-
-  useEffect(() => {
-    if (searchText && hasMore) loadMore();
-  }, [searchText, hasMore, loadMore]);
+  const listedUsers = useLiveList(departmentId ? queryDepartmentMembers({ departmentId }) : queryUsers({}));
+  const foundUsers = useUserSearch(searchText);
+  const users = searchText.trim() ? foundUsers : listedUsers;
 
   const matches = users.items
-    .filter(
-      (user) => !excludedUserIds.includes(user.id) && matchesSearch(searchText, [user.name, user.extensionNumber]),
-    )
+    .filter(({ id, deleted }) => !deleted && !excludedUserIds.includes(id))
+    .filter(({ departmentIds }) => !departmentId || departmentIds.includes(departmentId))
     .map((user) => ({ user, presence: getPresence(user, getNow()) }));
 
   return (
