@@ -28,6 +28,12 @@ test('a repeated option is reported on the repetition', () => {
   ]);
 });
 
+test('options that differ only in their spacing count as repeated', () => {
+  expect(listErrors(parseForm('Which?', 'Ocean blue', 'Ocean  blue'))).toEqual([
+    'options.1.text: This option is already in the poll.',
+  ]);
+});
+
 test('an option over the limit is refused with its length', () => {
   expect(listErrors(parseForm('Which?', 'Sand', 'x'.repeat(101)))).toEqual([
     'options.1.text: Too long: 101 of 100 characters.',

@@ -1,25 +1,17 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import {
-  MAX_POLL_OPTION_LENGTH,
-  MAX_POLL_QUESTION_LENGTH,
-  MIN_POLL_OPTION_COUNT,
-  pollInputSchema,
-} from '@/domain/chats/message';
+import { MIN_POLL_OPTION_COUNT, pollInputSchema } from '@/domain/chats/message';
+import { collapseWhitespace } from '@/domain/text';
+import { createTextField } from '@/lib/formFields';
 
-function createLineSchema(t: TFunction, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, { error: ({ input }) => t('common.form.tooLong', { length: String(input).length, maxLength }) });
-}
+const optionTextSchema = pollInputSchema.shape.options.element.or(z.literal(''));
 
 /** Validates the poll form, with a message for each field, and gives a `PollInput`. Spare empty options are dropped. */
 export function createPollFormSchema(t: TFunction) {
   const optionsSchema = z
-    .array(z.object({ text: createLineSchema(t, MAX_POLL_OPTION_LENGTH) }))
+    .array(z.object({ text: createTextField(optionTextSchema) }))
     .superRefine((options, context) => {
-      const texts = options.map(({ text }) => text.toLowerCase());
+      const texts = options.map(({ text }) => collapseWhitespace(text).toLowerCase());
       const hasEnoughOptions = texts.filter(Boolean).length >= MIN_POLL_OPTION_COUNT;
       texts.forEach((text, index) => {
         const addIssue = (message: string) => context.addIssue({ code: 'custom', path: [index, 'text'], message });
@@ -31,7 +23,7 @@ export function createPollFormSchema(t: TFunction) {
 
   return z
     .object({
-      question: createLineSchema(t, MAX_POLL_QUESTION_LENGTH).min(1, t('chats.poll.questionRequired')),
+      question: createTextField(pollInputSchema.shape.question, t('chats.poll.questionRequired')),
       options: optionsSchema,
     })
     .pipe(pollInputSchema);

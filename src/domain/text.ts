@@ -13,11 +13,15 @@ export function matchesSearch(searchText: string, fields: readonly (string | nul
     .every((word) => foldedFields.includes(word));
 }
 
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 const MAX_PREVIEW_LENGTH = 140;
 
 /** Collapses `text` to one short line without splitting a surrogate pair. */
 export function toPreview(text: string): string {
-  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_PREVIEW_LENGTH).join('');
+  return Array.from(collapseWhitespace(text)).slice(0, MAX_PREVIEW_LENGTH).join('');
 }
 
 export function getFirstName(fullName: string): string {

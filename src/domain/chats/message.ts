@@ -1,22 +1,18 @@
 import { z } from 'zod';
 import { makeNullable, timestampSchema } from '../fields';
-import { toPreview } from '../text';
+import { collapseWhitespace, toPreview } from '../text';
 import { productCardSchema } from './product';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_POLL_QUESTION_LENGTH = 200;
-export const MAX_POLL_OPTION_LENGTH = 100;
+const MAX_POLL_QUESTION_LENGTH = 200;
+const MAX_POLL_OPTION_LENGTH = 100;
 export const MIN_POLL_OPTION_COUNT = 2;
 export const MAX_POLL_OPTION_COUNT = 6;
 
 export const messageBodySchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
 function createLineSchema(maxLength: number) {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .min(1)
-    .max(maxLength);
+  return z.string().overwrite(collapseWhitespace).min(1).max(maxLength);
 }
 
 export const pollInputSchema = z.object({
