@@ -46,6 +46,11 @@ function normalizeValue(value: unknown): unknown {
   return timestampSchema.safeParse(value).data ?? value ?? null;
 }
 
+/** Returns the edit's `changes` in the form of a conflict's `serverValues`, so that one formatter shows both. */
+export function getOwnValues({ changes }: QueuedEdit): DocumentFields {
+  return mapValues(changes, normalizeValue);
+}
+
 export function createConflict(
   reason: EditConflict['reason'],
   edit: QueuedEdit,

@@ -1,13 +1,11 @@
-import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatTimeRange } from '@/calendar/formatTimeRange';
 import { useCustomer } from '@/customers/useCustomerRecords';
 import { eventSchema } from '@/domain/calendar/event';
-import { isTimeValue } from '@/domain/timeValue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DocumentFields } from '@/services/backend';
 import { useUserName } from '@/session/useUserName';
-import type { QueuedEdit } from '@/sync/queuedEdit';
+import { getOwnValues, type QueuedEdit } from '@/sync/queuedEdit';
 import { ConflictCard } from '../sync/ConflictCard';
 
 const COMPARED_FIELDS = ['title', 'time', 'assignee', 'customer'] as const;
@@ -17,7 +15,7 @@ const valuesSchema = eventSchema.pick({ title: true, start: true, end: true, ass
 /** Returns the display text of an event's `fields`, or null when they are not a whole event, as in a deletion. */
 function useFieldTexts(fields: DocumentFields = {}) {
   const formatters = useFormatters();
-  const values = valuesSchema.safeParse(mapValues(fields, (value) => (isTimeValue(value) ? value.$time : value))).data;
+  const values = valuesSchema.safeParse(fields).data;
   const assignee = useUserName(values?.assigneeId ?? null).label;
   const customer = useCustomer(values?.customerId ?? null).item?.name ?? '';
   return values ? { title: values.title, time: formatTimeRange(values, formatters), assignee, customer } : null;
@@ -25,7 +23,7 @@ function useFieldTexts(fields: DocumentFields = {}) {
 
 export function EventConflict({ edit }: { edit: QueuedEdit }) {
   const { t } = useTranslation();
-  const ownTexts = useFieldTexts(edit.changes);
+  const ownTexts = useFieldTexts(getOwnValues(edit));
   const currentTexts = useFieldTexts(edit.conflict?.serverValues);
   const fields = ownTexts
     ? COMPARED_FIELDS.map((field) => ({

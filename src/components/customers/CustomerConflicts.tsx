@@ -5,13 +5,12 @@ import { proposalStatusSchema } from '@/domain/customers/proposal';
 import { canEditRecord } from '@/domain/customers/record';
 import { formatTypedAmount } from '@/domain/customers/typedAmount';
 import { formatPhoneNumber } from '@/domain/phoneNumber';
-import { isTimeValue } from '@/domain/timeValue';
 import type { Formatters } from '@/i18n/formatters';
 import { translate } from '@/i18n/i18n';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useUserIdentity } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
-import type { QueuedEdit } from '@/sync/queuedEdit';
+import { getOwnValues, type QueuedEdit } from '@/sync/queuedEdit';
 import { useUnsentEdits } from '@/sync/useQueuedEdits';
 import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
 import { SyncMarker } from '../sync/SyncMarker';
@@ -43,7 +42,7 @@ function formatValue(field: (typeof COMPARED_FIELDS)[number], value: unknown, fo
     case 'type':
       return translate(`customers.activityTypes.${activityTypeSchema.parse(value)}`);
     case 'at':
-      return formatters.toMoment(Number(isTimeValue(value) ? value.$time : value)).format('lll');
+      return formatters.toMoment(Number(value)).format('lll');
     case 'deleted':
       return translate(value ? 'customers.conflict.deleted' : 'customers.conflict.kept');
     default:
@@ -54,14 +53,15 @@ function formatValue(field: (typeof COMPARED_FIELDS)[number], value: unknown, fo
 function RecordConflict({ edit }: { edit: QueuedEdit }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const ownValues = getOwnValues(edit);
   const serverValues = edit.conflict?.serverValues ?? {};
   const ownerId = typeof serverValues.ownerId === 'string' ? serverValues.ownerId : null;
   const canEdit = canEditRecord({ ownerId }, useAccess().userId);
   const owner = useUserIdentity(canEdit ? null : ownerId);
 
-  const fields = COMPARED_FIELDS.filter((field) => field in edit.changes).map((field): FieldComparison => ({
+  const fields = COMPARED_FIELDS.filter((field) => field in ownValues).map((field): FieldComparison => ({
     label: t(`customers.fields.${field}`),
-    ownValue: formatValue(field, edit.changes[field], formatters),
+    ownValue: formatValue(field, ownValues[field], formatters),
     currentValue: field in serverValues ? formatValue(field, serverValues[field], formatters) : undefined,
   }));
   const ownerField = {

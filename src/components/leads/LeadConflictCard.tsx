@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { leadStatusSchema, type Lead } from '@/domain/leads/lead';
-import { isTimeValue } from '@/domain/timeValue';
 import { canResendEdit } from '@/leads/leadEdits';
 import { useAccess } from '@/session/sessionStore';
 import { useUserName } from '@/session/useUserName';
-import type { QueuedEdit } from '@/sync/queuedEdit';
+import { getOwnValues, type QueuedEdit } from '@/sync/queuedEdit';
 import { ConflictCard, type FieldComparison } from '../sync/ConflictCard';
 import { useDayTimeFormatter } from './leadText';
 
@@ -14,10 +13,10 @@ export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serve
   const formatDayTime = useDayTimeFormatter();
   const { userId } = useAccess();
   const owner = useUserName(serverLead?.assigneeId ?? null);
-  const { changes } = edit;
+  const ownValues = getOwnValues(edit);
 
   if (edit.kind === 'create') {
-    const note = { label: t('leads.fields.note'), ownValue: String(changes.text) };
+    const note = { label: t('leads.fields.note'), ownValue: String(ownValues.text) };
     return <ConflictCard edit={edit} fields={[note]} canResend={serverLead !== null} />;
   }
 
@@ -26,13 +25,15 @@ export function LeadConflictCard({ edit, serverLead }: { edit: QueuedEdit; serve
     fields.push({ label, ownValue, currentValue: serverLead ? describeCurrent(serverLead) : undefined });
   }
 
-  const ownStatus = leadStatusSchema.safeParse(changes.status).data;
+  const ownStatus = leadStatusSchema.safeParse(ownValues.status).data;
   if (ownStatus) {
     addField(t('leads.fields.status'), t(`leads.statuses.${ownStatus}`), ({ status }) => t(`leads.statuses.${status}`));
   }
-  if ('followUpAt' in changes) {
-    const ownTime = isTimeValue(changes.followUpAt) ? formatDayTime(Number(changes.followUpAt.$time)) : '';
-    addField(t('leads.fields.followUp'), ownTime, ({ followUpAt }) => (followUpAt ? formatDayTime(followUpAt) : ''));
+  if ('followUpAt' in ownValues) {
+    const formatFollowUp = (time: unknown) => (time ? formatDayTime(Number(time)) : '');
+    addField(t('leads.fields.followUp'), formatFollowUp(ownValues.followUpAt), (lead) =>
+      formatFollowUp(lead.followUpAt),
+    );
   }
   if (serverLead?.assigneeId !== userId) {
     addField(t('leads.fields.owner'), t('common.you'), ({ assigneeId }) =>
