@@ -48,16 +48,23 @@ async function waitForMessage(messages: string[], pattern: RegExp) {
   return messages.find((message) => pattern.test(message));
 }
 
-/** Sends the phone a request of a new dialog with Mert Yılmaz. */
-function injectRequest(tap, method: string, { to = '<sip:101@pbx.test>', headers = [], sdp = '' } = {}) {
+const NEW_DIALOG = {
+  from: '"Mert Yılmaz" <sip:+905324445566@pbx.test>;tag=mert',
+  to: '<sip:101@pbx.test>',
+  sipCallId: 'injected',
+};
+
+/** Sends the phone a request, by default of a new dialog. */
+function injectRequest(tap, method: string, { headers = [], sdp = '', sequenceNumber = 1, ...dialog } = {}) {
+  const { from, to, sipCallId } = { ...NEW_DIALOG, ...dialog };
   const contactUri = /<(.*?)>/.exec(getHeader(tap.sentMessages[0], 'Contact'))[1];
   const lines = [
     `${method} ${contactUri} SIP/2.0`,
     `Via: SIP/2.0/WS pbx.test;branch=z9hG4bK${method}`,
-    'From: "Mert Yılmaz" <sip:+905324445566@pbx.test>;tag=mert',
+    `From: ${from}`,
     `To: ${to}`,
-    'Call-ID: injected',
-    `CSeq: 1 ${method}`,
+    `Call-ID: ${sipCallId}`,
+    `CSeq: ${sequenceNumber} ${method}`,
     'Contact: <sip:mert@pbx.test;transport=ws>',
     'Content-Type: application/sdp',
     `Content-Length: ${sdp.length}`,
@@ -104,6 +111,17 @@ test('an INVITE with Replaces takes over the call without ringing', async ({
   await getCallButton(page, 'Hang up').click();
   await waitForMessage(tap.sentMessages, /^BYE.*injected/s);
   await expectMediaReleased(page);
+});
+
+test('a REFER to an outside number is declined, and nothing is dialed', async ({ tapped: { tap } }) => {
+  const answer = await waitForMessage(tap.sentMessages, /^SIP\/2.0 200/);
+  const [from, to, sipCallId] = ['From', 'To', 'Call-ID'].map((name) => getHeader(answer, name));
+  const headers = ['Refer-To: <sip:+905329990011@pbx.test?Replaces=other>'];
+
+  injectRequest(tap, 'REFER', { from, to, sipCallId, sequenceNumber: 2, headers });
+
+  await waitForMessage(tap.sentMessages, /^NOTIFY.*SIP\/2.0 603/s);
+  expect(tap.sentMessages).not.toContainEqual(expect.stringMatching(/^INVITE/));
 });
 
 test('a transfer is logged even when its final NOTIFY never arrives', async ({

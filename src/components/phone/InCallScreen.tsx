@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -34,7 +33,7 @@ const MAX_VISIBLE_TONES = 16;
 function CallHeader({ departmentId }: { departmentId: string | null }) {
   const { t } = useTranslation();
   const department = useDepartment(departmentId);
-  const { extensionNumber } = useOwnUser();
+  const number = useOwnUser().extensionNumber ?? '';
   const isOverLockScreen = useIsOverLockScreen();
   useHardwareBack(isOverLockScreen ? requestUnlock : minimizeCall);
   return (
@@ -48,7 +47,7 @@ function CallHeader({ departmentId }: { departmentId: string | null }) {
         />
       )}
       <Text variant="label" isChrome numberOfLines={1} style={styles.lineName}>
-        {compact([department?.name, extensionNumber]).join(' · ')}
+        {department ? `${department.name} · ${number}` : t('phone.extension', { number })}
       </Text>
     </>
   );
