@@ -31,7 +31,7 @@ export function Banner({ icon, color = 'warning', title, message, action, style,
         style,
       ]}
     >
-      <Row justify="flex-end" style={{ flexWrap: 'wrap', columnGap: SPACE.md }}>
+      <Row justify="flex-end" style={{ flexWrap: 'wrap', columnGap: SPACE.md, rowGap: 2 }}>
         <Row gap={SPACE.md} style={{ flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH }}>
           <Icon name={icon} color={color} />
           <Column fill role="alert" aria-live="polite">

@@ -46,6 +46,7 @@ export interface CardRowProps extends Partial<Omit<TouchableProps, 'children'>> 
   titleVariant?: TextVariant;
   titleLineCount?: number;
   subtitle?: string;
+  subtitleVariant?: TextVariant;
   subtitleLineCount?: number;
   /** Colors the icon and the title. */
   color?: ColorName;
@@ -61,6 +62,7 @@ export function CardRow({
   titleVariant = 'rowTitle',
   titleLineCount,
   subtitle,
+  subtitleVariant = 'label',
   subtitleLineCount,
   color,
   icon,
@@ -80,7 +82,7 @@ export function CardRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" numberOfLines={subtitleLineCount}>
+          <Text variant={subtitleVariant} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
@@ -102,7 +104,7 @@ export function CardRow({
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, scheme }) => ({
   card: {
     backgroundColor: colors.card,
     borderWidth: 1,
@@ -112,7 +114,8 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   padded: { padding: CARD_PADDING, gap: SPACE.sm },
   floating: {
-    backgroundColor: colors.raised,
+    // In the light scheme, `raised` is also the color of the bubbles and keys that the card floats over.
+    backgroundColor: scheme === 'light' ? colors.page : colors.raised,
     borderWidth: 1,
     borderColor: colors.rim,
     borderRadius: RADIUS.lg,

@@ -78,7 +78,17 @@ export function StatusDot({ color }: { color: ColorName }) {
 }
 
 /** An icon on a tinted square, which leads a card's row. */
-export function IconTile({ icon, size = 36, isRound }: { icon: IconName; size?: number; isRound?: boolean }) {
+export function IconTile({
+  icon,
+  color,
+  size = 36,
+  isRound,
+}: {
+  icon: IconName;
+  color?: ColorName;
+  size?: number;
+  isRound?: boolean;
+}) {
   const { colors, avatarAlpha } = useTheme();
   return (
     <Column
@@ -88,10 +98,10 @@ export function IconTile({ icon, size = 36, isRound }: { icon: IconName; size?: 
         width: size,
         height: size,
         borderRadius: isRound ? RADIUS.pill : RADIUS.sm,
-        backgroundColor: applyAlpha(colors.accent, avatarAlpha),
+        backgroundColor: applyAlpha(colors[color ?? 'accent'], avatarAlpha),
       }}
     >
-      <Icon name={icon} size={Math.round(size / 2)} color="accentText" />
+      <Icon name={icon} size={Math.round(size / 2)} color={color ?? 'accentText'} />
     </Column>
   );
 }

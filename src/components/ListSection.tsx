@@ -12,7 +12,7 @@ import { Button } from './Button';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { SectionHeader } from './SectionHeader';
-import { SkeletonRows } from './States';
+import { SkeletonRows } from './Skeletons';
 import { Text } from './Text';
 
 const INITIAL_ROW_COUNT = 4;

@@ -1,55 +1,47 @@
-import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShellGeometry } from '@/navigation/shellContext';
 import type { LoadState } from '@/sync/liveData';
-import { GUTTER, RADIUS, SPACE } from '@/theme/metrics';
-import { defineStyles } from '@/theme/theme';
+import { SPACE } from '@/theme/metrics';
+import type { ColorName } from '@/theme/palette';
 import { Button } from './Button';
-import { Column, Row } from './Flex';
 import type { IconName } from './Icon';
 import { IconTile } from './Indicators';
+import { SkeletonRows } from './Skeletons';
 import { Text } from './Text';
+
+export { SkeletonRows };
 
 export interface StateMessageProps {
   icon: IconName;
+  color?: ColorName;
   title: string;
   message: string;
   action?: { label: string; onPress(): void };
 }
 
-/** Says why there is nothing to show, and what to do next. */
-export function StateMessage({ icon, title, message, action }: StateMessageProps) {
-  const styles = useStyles();
+/** Below this window height, a full-size message under a list's header would push its action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
+/** Says why there is nothing to show, and what to do next. In a short, wide window its parts share a row. */
+export function StateMessage({ icon, color, title, message, action }: StateMessageProps) {
+  const { navigation, isSplit } = useShellGeometry();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isInline = navigation === 'rail' && !isSplit;
+  const textAlign = isInline ? undefined : 'center';
   return (
-    <Column align="center" gap={SPACE.lg} style={styles.message}>
-      <IconTile icon={icon} size={56} isRound />
-      <Column gap={6}>
-        <Text variant="subheading" align="center">
+    <View style={[styles.message, isCompact && styles.compact, isInline && styles.inline]}>
+      <IconTile icon={icon} color={color} size={isCompact ? 44 : 56} isRound />
+      <View style={styles.text}>
+        <Text variant="subheading" align={textAlign}>
           {title}
         </Text>
-        <Text color="textSupporting" align="center">
+        <Text color="textSupporting" align={textAlign}>
           {message}
         </Text>
-      </Column>
+      </View>
       {action && <Button variant="outlined" {...action} />}
-    </Column>
-  );
-}
-
-export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.states.loading')}>
-      {range(rowCount).map((index) => (
-        <Row key={index} gap={SPACE.md} style={[styles.skeletonRow, { opacity: 1 - index / (rowCount + 1) }]}>
-          <View style={[styles.placeholder, { width: 44, height: 44 }]} />
-          <Column fill gap={SPACE.sm}>
-            <View style={[styles.placeholder, { width: '45%', height: 12 }]} />
-            <View style={[styles.placeholder, { width: '70%', height: 10 }]} />
-          </Column>
-        </Row>
-      ))}
     </View>
   );
 }
@@ -59,16 +51,17 @@ interface LoadStateViewProps {
   empty: StateMessageProps;
   /** Replaces the general failure when the rules refuse the read. */
   forbidden?: StateMessageProps;
+  skeleton?: ReactNode;
 }
 
 /** Stands where data would be: loading, offline, failed, or `empty` once the data is ready. */
-export function LoadStateView({ state, empty, forbidden }: LoadStateViewProps) {
+export function LoadStateView({ state, empty, forbidden, skeleton = <SkeletonRows /> }: LoadStateViewProps) {
   const { t } = useTranslation();
   if (forbidden && state.errorCode === 'forbidden') return <StateMessage {...forbidden} />;
 
   switch (state.status) {
     case 'loading':
-      return <SkeletonRows />;
+      return skeleton;
     case 'offline':
       return (
         <StateMessage
@@ -81,6 +74,7 @@ export function LoadStateView({ state, empty, forbidden }: LoadStateViewProps) {
       return (
         <StateMessage
           icon="alert-circle-outline"
+          color="negative"
           title={t('common.states.failedTitle')}
           message={t(`common.errors.${state.errorCode ?? 'internal'}`)}
           action={{ label: t('common.actions.retry'), onPress: state.retry }}
@@ -91,8 +85,16 @@ export function LoadStateView({ state, empty, forbidden }: LoadStateViewProps) {
   }
 }
 
-const useStyles = defineStyles(({ colors }) => ({
-  message: { alignSelf: 'center', maxWidth: 400, paddingHorizontal: SPACE.xxl, paddingVertical: 48 },
-  skeletonRow: { height: 64, paddingHorizontal: GUTTER },
-  placeholder: { borderRadius: RADIUS.pill, backgroundColor: colors.hairline },
-}));
+const styles = StyleSheet.create({
+  message: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    maxWidth: 400,
+    paddingHorizontal: SPACE.xxl,
+    paddingVertical: 48,
+  },
+  compact: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.lg },
+  inline: { flexDirection: 'row', gap: SPACE.lg, maxWidth: '100%' },
+  text: { flexShrink: 1, gap: SPACE.xs, maxWidth: 400 },
+});

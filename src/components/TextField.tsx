@@ -61,15 +61,17 @@ export function Input({
   );
 }
 
-/** A form control's visible label above it, and its error or hint below. */
+/** A form control's visible label above it, and its error, warning or hint below. */
 export function Field({
   label,
   error,
+  warning,
   hint,
   children,
 }: {
   label: string;
   error?: string;
+  warning?: string;
   hint?: string;
   children: ReactNode;
 }) {
@@ -82,19 +84,25 @@ export function Field({
           {error}
         </Text>
       ) : null}
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      {warning && !error ? (
+        <Text aria-live="polite" variant="label" color="warning">
+          {warning}
+        </Text>
+      ) : null}
+      {hint && !error && !warning ? <Text variant="caption">{hint}</Text> : null}
     </Column>
   );
 }
 
 export interface TextFieldProps extends InputProps {
   error?: string;
+  warning?: string;
   hint?: string;
 }
 
-export function TextField({ error, hint, ...inputProps }: TextFieldProps) {
+export function TextField({ error, warning, hint, ...inputProps }: TextFieldProps) {
   return (
-    <Field label={inputProps.label} error={error} hint={hint}>
+    <Field label={inputProps.label} error={error} warning={warning} hint={hint}>
       <Input isInvalid={Boolean(error)} {...inputProps} />
     </Field>
   );

@@ -7,7 +7,6 @@ import { changeAvailability } from '@/notifications/availability';
 import { useOwnUser } from '@/session/sessionStore';
 import { useIsOffline } from '@/sync/connectivity';
 import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/theme/metrics';
-import { defineStyles } from '@/theme/theme';
 import { PRESENCE_COLORS } from '@/theme/presenceColors';
 import { CardRow, Divider, FloatingCard } from '../Card';
 import { Column, Row } from '../Flex';
@@ -24,7 +23,6 @@ export interface MenuAnchor {
 
 export function AvailabilityMenu({ anchor, onClose }: { anchor: MenuAnchor; onClose(): void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   const user = useOwnUser();
   const isOffline = useIsOffline();
@@ -94,8 +92,8 @@ export function AvailabilityMenu({ anchor, onClose }: { anchor: MenuAnchor; onCl
   );
 }
 
-const useStyles = defineStyles(({ colors, scheme }) => ({
-  menu: { position: 'absolute', width: 216, backgroundColor: scheme === 'light' ? colors.page : colors.raised },
+const styles = StyleSheet.create({
+  menu: { position: 'absolute', width: 216 },
   content: { borderRadius: RADIUS.lg },
   footer: { paddingHorizontal: 14, paddingVertical: 10 },
-}));
+});

@@ -12,6 +12,7 @@ import { Banner } from '../Banner';
 import { CardList, CardRow } from '../Card';
 import { IconTile } from '../Indicators';
 import { closeSheet, showSheet } from '../overlays/sheet';
+import { SkeletonCards } from '../Skeletons';
 import { LoadStateView } from '../States';
 import { SyncMarker } from '../sync/SyncMarker';
 import { EventActions } from './EventActions';
@@ -67,6 +68,7 @@ function EventDetails({ eventId }: { eventId: string }) {
     return (
       <LoadStateView
         state={record}
+        skeleton={<SkeletonCards cardCount={2} />}
         empty={{
           icon: 'calendar-outline',
           title: t('calendar.deletedTitle'),

@@ -4,8 +4,8 @@ import { useCustomer } from '@/customers/useCustomerRecords';
 import { useFormatters } from '@/i18n/useFormatters';
 import { Avatar } from '../Avatar';
 import { CustomerLeads } from '../leads/CustomerLeads';
+import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { CustomerConflicts } from './CustomerConflicts';
 import { CustomerContacts } from './CustomerContacts';
 import { CustomerMenuButton } from './CustomerMenuButton';
@@ -21,9 +21,9 @@ export function CustomerScreen({ customerId, onDeleted }: { customerId: string; 
     return (
       <ScrollScreen title={t('customers.card.title')}>
         <CustomerConflicts customerId={customerId} />
-        <LoadStateView
+        <RecordStateView
           state={loadState}
-          empty={{
+          missing={{
             icon: 'person-remove-outline',
             title: t('customers.card.missingTitle'),
             message: t('customers.card.missingMessage'),

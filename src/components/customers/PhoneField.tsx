@@ -25,10 +25,9 @@ export function PhoneField({ control, index, customerId, onRemove }: PhoneFieldP
   const duplicate = matches.items.find(({ id }) => id !== customerId);
   const position = index + 1;
 
-  function getHint(): string | undefined {
+  function getWarning(): string | undefined {
     if (duplicate) return t('customers.hints.duplicatePhone', { name: duplicate.name });
-    if (isTouched && number && !phone) return t('customers.hints.incompletePhone');
-    return index === 0 ? t('customers.hints.contact') : undefined;
+    return isTouched && number && !phone ? t('customers.hints.incompletePhone') : undefined;
   }
 
   return (
@@ -36,7 +35,8 @@ export function PhoneField({ control, index, customerId, onRemove }: PhoneFieldP
       control={control}
       name={name}
       label={index === 0 ? t('customers.fields.phones') : t('customers.fields.otherPhone', { position })}
-      hint={getHint()}
+      warning={getWarning()}
+      hint={index === 0 ? t('customers.hints.contact') : undefined}
       inputMode="tel"
       isMono
       trailing={

@@ -6,7 +6,7 @@ import type { LiveList } from '@/sync/useLiveList';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Section } from '../SectionHeader';
-import { SkeletonRows } from '../States';
+import { SkeletonCards } from '../Skeletons';
 import { Text } from '../Text';
 
 interface RecordSectionProps {
@@ -18,7 +18,7 @@ interface RecordSectionProps {
 
 function SectionState({ kind, list }: Pick<RecordSectionProps, 'kind' | 'list'>) {
   const { t } = useTranslation();
-  if (list.status === 'loading') return <SkeletonRows rowCount={2} />;
+  if (list.status === 'loading') return <SkeletonCards cardCount={1} />;
   const messages = {
     ready: t(`customers.${kind}.empty`),
     offline: t('common.states.offlineMessage'),

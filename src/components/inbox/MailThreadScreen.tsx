@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsScreenVisible } from '@/calls/useIsScreenVisible';
 import { useMailMessages } from '@/inbox/useMail';
 import { useCompany } from '@/session/sessionStore';
+import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { StaleDataBanner } from '../sync/StaleDataBanner';
 import { MailAddOnNotice } from './MailAddOnNotice';
 import { MailMessageCard } from './MailMessageCard';
@@ -19,9 +19,9 @@ export function MailThreadScreen({ threadId }: { threadId: string }) {
   if (!firstMessage) {
     return (
       <ScrollScreen title={t('inbox.message')}>
-        <LoadStateView
+        <RecordStateView
           state={messages}
-          empty={{ icon: 'mail-outline', title: t('inbox.missing.title'), message: t('inbox.missing.message') }}
+          missing={{ icon: 'mail-outline', title: t('inbox.missing.title'), message: t('inbox.missing.message') }}
         />
       </ScrollScreen>
     );

@@ -17,9 +17,10 @@ import { Avatar } from '../Avatar';
 import { CardList, CardRow } from '../Card';
 import { CustomerFields } from '../customers/CustomerFields';
 import { FormScreen } from '../screen/FormScreen';
+import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
 import { Section, SectionHeader } from '../SectionHeader';
-import { LoadStateView, SkeletonRows } from '../States';
+import { SkeletonCards } from '../Skeletons';
 import { Text } from '../Text';
 
 function ConversionForm({ lead, matchingCustomers }: { lead: Lead; matchingCustomers: Customer[] }) {
@@ -87,11 +88,11 @@ export function ConvertLeadScreen({ leadId }: { leadId: string }) {
   return (
     <ScrollScreen title={t('leads.convert.action')}>
       {lead ? (
-        <SkeletonRows rowCount={3} />
+        <SkeletonCards />
       ) : (
-        <LoadStateView
+        <RecordStateView
           state={loadState}
-          empty={{ icon: 'flash-off-outline', ...t('leads.detail.missing', { returnObjects: true }) }}
+          missing={{ icon: 'flash-off-outline', ...t('leads.detail.missing', { returnObjects: true }) }}
         />
       )}
     </ScrollScreen>

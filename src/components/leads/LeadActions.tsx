@@ -28,7 +28,13 @@ export function LeadActions({ lead, isEditable }: { lead: Lead; isEditable: bool
 
   return (
     <Row gap={SPACE.sm} style={{ flexWrap: 'wrap' }}>
-      <Button icon="call" label={t('common.actions.call')} style={BUTTON_STYLE} onPress={() => callLead(lead)} />
+      <Button
+        variant={lead.phone ? 'filled' : 'outlined'}
+        icon="call"
+        label={t('common.actions.call')}
+        style={BUTTON_STYLE}
+        onPress={() => callLead(lead)}
+      />
       {customerId ? (
         <Button
           variant="outlined"

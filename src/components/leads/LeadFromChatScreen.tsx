@@ -17,8 +17,8 @@ import { useLiveDocument } from '@/sync/useLiveDocument';
 import { useLiveList } from '@/sync/useLiveList';
 import { FormTextField } from '../FormTextField';
 import { FormScreen } from '../screen/FormScreen';
+import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { LeadLinks } from './LeadLinks';
 
 function ChatLeadForm({ chat, messages }: { chat: Chat; messages: ChatMessage[] }) {
@@ -83,9 +83,9 @@ export function LeadFromChatScreen({ chatId }: { chatId: string }) {
   if (chat.item && messages.status !== 'loading') return <ChatLeadForm chat={chat.item} messages={messages.items} />;
   return (
     <ScrollScreen title={t('leads.fromChat.title')}>
-      <LoadStateView
+      <RecordStateView
         state={chat.item ? messages : chat}
-        empty={{ icon: 'chatbubbles-outline', ...t('leads.fromChat.missing', { returnObjects: true }) }}
+        missing={{ icon: 'chatbubbles-outline', ...t('leads.fromChat.missing', { returnObjects: true }) }}
       />
     </ScrollScreen>
   );

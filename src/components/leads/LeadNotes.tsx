@@ -13,7 +13,7 @@ import { Button } from '../Button';
 import { Column, Row } from '../Flex';
 import { LinkedText } from '../LinkedText';
 import { Section } from '../SectionHeader';
-import { SkeletonRows } from '../States';
+import { SkeletonCards } from '../Skeletons';
 import { SyncMarker } from '../sync/SyncMarker';
 import { Text } from '../Text';
 
@@ -44,7 +44,7 @@ function NoteRow({ note }: { note: Note }) {
 /** A single line, because the full-screen states would push the rest of the lead out of view. */
 function NotesLoadState({ state }: { state: LoadState }) {
   const { t } = useTranslation();
-  if (state.status === 'loading') return <SkeletonRows rowCount={1} />;
+  if (state.status === 'loading') return <SkeletonCards cardCount={1} />;
   return (
     <Row gap={SPACE.sm}>
       <Text color="textSupporting" fill>

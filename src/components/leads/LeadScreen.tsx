@@ -10,8 +10,8 @@ import { showToast } from '@/lib/toast';
 import { useSubjectOnScreen } from '@/notifications/useSubjectOnScreen';
 import { Composer } from '../Composer';
 import { IconButton } from '../IconButton';
+import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { SyncMarker } from '../sync/SyncMarker';
 import { Text } from '../Text';
 import { LeadActions } from './LeadActions';
@@ -41,9 +41,10 @@ export function LeadScreen({ leadId }: { leadId: string }) {
     return (
       <ScrollScreen title={t('leads.detail.title')}>
         {conflictCards}
-        <LoadStateView
+        <RecordStateView
           state={loadState}
-          empty={{ icon: 'flash-off-outline', ...t('leads.detail.missing', { returnObjects: true }) }}
+          missing={{ icon: 'flash-off-outline', ...t('leads.detail.missing', { returnObjects: true }) }}
+          forbidden={{ icon: 'business-outline', ...t('leads.detail.forbidden', { returnObjects: true }) }}
         />
       </ScrollScreen>
     );

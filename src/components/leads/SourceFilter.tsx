@@ -37,7 +37,7 @@ export function SourceFilter({ value, onChange }: SourceFilterProps) {
     >
       <Icon name="funnel-outline" size={14} />
       <Text variant="label" color={isActive ? 'accentText' : 'text'} isChrome numberOfLines={1}>
-        {t(`leads.sources.${value}`)}
+        {t(isActive ? `leads.sources.${value}` : 'leads.list.anySource')}
       </Text>
       <Icon name="chevron-down" size={14} />
     </Pill>

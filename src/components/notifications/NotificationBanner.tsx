@@ -38,7 +38,7 @@ export function NotificationBanner({ alert }: { alert: AlertContent }) {
           onPress={() => handleAlertTap(alert.subjectPath)}
         >
           <IconTile icon={NOTIFICATION_ICONS[alert.type]} isRound />
-          <Text color="textSupporting" fill numberOfLines={2}>
+          <Text color="textSupporting" fill numberOfLines={3}>
             <Text weight="semibold">{alert.title}</Text>
             {`\n${alert.body}`}
           </Text>

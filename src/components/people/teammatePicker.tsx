@@ -40,12 +40,17 @@ function TeammatePicker({ departmentId, excludedUserIds = [], isSelectable, onPi
       <SearchField label={t('common.teammates.search')} value={searchText} onChangeText={setSearchText} />
       <SheetList
         list={{ ...users, items: sortBy(matches, [({ presence }) => presence !== 'available']) }}
-        empty={{ icon: 'people-outline', title: t('common.states.noMatchTitle'), message: t('common.teammates.none') }}
+        empty={{
+          icon: 'people-outline',
+          title: t('common.states.noMatchTitle'),
+          message: t(searchText.trim() ? 'common.states.noMatchMessage' : 'common.teammates.none'),
+        }}
         renderRow={({ user, presence }) => (
           <CardRow
             key={user.id}
             title={user.name}
             subtitle={user.extensionNumber ?? undefined}
+            subtitleVariant="figure"
             label={`${user.name}, ${t(`common.presence.${presence}`)}`}
             leading={<Avatar name={user.name} imageUrl={user.avatarUrl} size={36} />}
             trailing={<PresenceLabel presence={presence} />}

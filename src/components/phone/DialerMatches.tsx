@@ -33,6 +33,7 @@ export function DialerMatches({ dialString }: { dialString: string }) {
           key={id}
           title={name}
           subtitle={formatPhoneNumber(number)}
+          subtitleVariant="figure"
           label={t('phone.dialer.callParty', { name })}
           leading={<Avatar name={name} size={36} />}
           trailing={<Icon name="call" size={18} color="positive" />}

@@ -26,6 +26,7 @@ function getPartyHref({ customerId, leadId }: CallParty): Href | null {
 
 function PartyHeader({ party }: { party: CallParty }) {
   const { t } = useTranslation();
+  const style = [styles.header, useCallLayout().isCompact && styles.compactHeader];
   const href = getPartyHref(party);
   const subtitle = party.contact?.kind === 'lead' ? t('phone.lead') : party.contact?.companyName;
   const content = (
@@ -40,14 +41,9 @@ function PartyHeader({ party }: { party: CallParty }) {
       </Column>
     </>
   );
-  if (!href) return <View style={styles.header}>{content}</View>;
+  if (!href) return <View style={style}>{content}</View>;
   return (
-    <Touchable
-      feedback="highlight"
-      label={describeParty(party)}
-      style={styles.header}
-      onPress={() => openDuringCall(href)}
-    >
+    <Touchable feedback="highlight" label={describeParty(party)} style={style} onPress={() => openDuringCall(href)}>
       {content}
       <Icon name="chevron-forward" size={16} />
     </Touchable>
@@ -94,4 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACE.lg,
   },
+  compactHeader: { paddingVertical: SPACE.sm },
 });

@@ -11,6 +11,7 @@ import { useLead } from '@/leads/useLead';
 import { showToast } from '@/lib/toast';
 import { Composer } from '../Composer';
 import { closeSheet, showSheet } from '../overlays/sheet';
+import { SkeletonCards } from '../Skeletons';
 import { LoadStateView } from '../States';
 
 interface NoteComposerProps {
@@ -40,7 +41,7 @@ function LeadNoteComposer({ leadId }: { leadId: string }) {
   const { lead, loadState } = useLead(leadId);
   if (!lead) {
     const empty = { icon: 'flash-outline', title: t('phone.lead'), message: t('phone.note.missing') } as const;
-    return <LoadStateView state={loadState} empty={empty} />;
+    return <LoadStateView state={loadState} skeleton={<SkeletonCards cardCount={1} />} empty={empty} />;
   }
   return (
     <NoteComposer

@@ -15,7 +15,7 @@ export interface LargeTitleProps {
 /** The scroll offset at which the large title's first line has left the screen. */
 const COLLAPSE_OFFSET = 40;
 /** The average width of a character at the title size. */
-const TITLE_CHARACTER_WIDTH = 18;
+const TITLE_CHARACTER_WIDTH = 19;
 /** A split view's detail pane can be this narrow, however wide the window is. */
 const MAX_LINE_WIDTH = 400;
 

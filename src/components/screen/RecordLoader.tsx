@@ -4,7 +4,7 @@ import { goBack } from '@/navigation/goBack';
 import { createId } from '@/services/ids';
 import { useAccess } from '@/session/sessionStore';
 import type { LiveDocument } from '@/sync/useLiveDocument';
-import { LoadStateView } from '../States';
+import { RecordStateView } from './RecordStateView';
 import { ScrollScreen } from './ScrollScreen';
 
 /** What a form edits. A new record has its `id` from the start, so saving twice creates it once. */
@@ -40,9 +40,9 @@ export function RecordLoader<Item extends { id: string; deleted: boolean }>({
 
   return (
     <ScrollScreen title={title}>
-      <LoadStateView
+      <RecordStateView
         state={record}
-        empty={{
+        missing={{
           icon: 'lock-closed-outline',
           title: t(`${namespace}.form.lockedTitle`),
           message: t(`${namespace}.form.lockedMessage`),

@@ -26,7 +26,13 @@ export function ScrollScreen({ footer, children, ...headerProps }: ScrollScreenP
       <ContentColumn>
         <TopBar {...headerProps} isCollapsed={isCollapsed} />
       </ContentColumn>
-      <ScrollView ref={scrollRef} onScroll={handleScroll} scrollEventThrottle={32} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={32}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
         <ContentColumn>
           <LargeTitle {...headerProps} />
           <Column gap={SPACE.md} style={{ paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.xl }}>

@@ -36,10 +36,10 @@ function CompanyBrand({ hasText }: { hasText: boolean }) {
   const styles = useStyles();
   const { name } = useCompany();
   return (
-    <Row gap={SPACE.sm} style={styles.brand}>
+    <Row gap={SPACE.sm} style={[styles.brand, hasText && styles.namedBrand]}>
       <BrandMark size={20} />
       {hasText && (
-        <Text variant="label" isChrome numberOfLines={1}>
+        <Text variant="label" isChrome fill numberOfLines={2}>
           {name}
         </Text>
       )}
@@ -84,7 +84,8 @@ const useStyles = defineStyles(({ colors }) => ({
     borderBottomColor: 'transparent',
   },
   collapsed: { borderBottomColor: colors.hairline },
-  brand: { flexShrink: 1, paddingLeft: GUTTER - SPACE.sm, paddingRight: SPACE.sm },
+  brand: { paddingLeft: GUTTER - SPACE.sm, paddingRight: SPACE.sm },
+  namedBrand: { flex: 1, paddingRight: 0 },
   back: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
 }));

@@ -16,11 +16,11 @@ export interface FieldComparison {
   currentValue?: string;
 }
 
-function ComparedValue({ label, value }: { label: string; value: string }) {
+function ComparedValue({ label, value }: { label: string | null; value: string }) {
   const { t } = useTranslation();
   return (
     <Column fill>
-      <Text variant="caption">{label}</Text>
+      {label ? <Text variant="caption">{label}</Text> : null}
       <Text selectable color={value ? 'text' : 'textFaint'}>
         {value || t('common.sync.emptyValue')}
       </Text>
@@ -52,19 +52,24 @@ export function ConflictCard({
           <Divider />
           <Text variant="label">{label}</Text>
           <Row gap={SPACE.md} align="flex-start">
-            <ComparedValue label={t('common.sync.mine')} value={ownValue} />
+            <ComparedValue label={currentValue === undefined ? null : t('common.sync.mine')} value={ownValue} />
             {currentValue !== undefined && <ComparedValue label={t('common.sync.current')} value={currentValue} />}
           </Row>
         </Column>
       ))}
-      <Row gap={SPACE.sm} justify="flex-end" style={{ flexWrap: 'wrap' }}>
+      <Row gap={SPACE.sm} style={{ flexWrap: 'wrap', paddingVertical: SPACE.xs }}>
         <Button
           variant="outlined"
           label={t('common.actions.discard')}
+          style={{ flexGrow: 1 }}
           onPress={() => discardEdit(edit).catch(showErrorToast)}
         />
         {canResend && (
-          <Button label={t('common.sync.keepMine')} onPress={() => resendEdit(edit).catch(showErrorToast)} />
+          <Button
+            label={t('common.sync.keepMine')}
+            style={{ flexGrow: 1 }}
+            onPress={() => resendEdit(edit).catch(showErrorToast)}
+          />
         )}
       </Row>
     </Banner>

@@ -40,7 +40,7 @@ function FavoriteTile({ user, presence }: { user: User; presence: Presence }) {
   );
 }
 
-function EmptyTile({ onPress }: { onPress(): void }) {
+function EmptyTile({ hasText, onPress }: { hasText: boolean; onPress(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -48,9 +48,11 @@ function EmptyTile({ onPress }: { onPress(): void }) {
       <View style={[styles.picture, styles.emptyPicture]}>
         <Icon name="star-outline" size={18} color="textFaint" />
       </View>
-      <Text variant="caption" color="textSupporting" align="center" isChrome numberOfLines={2} style={styles.text}>
-        {t('team.favorites.choose')}
-      </Text>
+      {hasText && (
+        <Text variant="caption" color="textSupporting" align="center" isChrome numberOfLines={2} style={styles.text}>
+          {t('team.favorites.choose')}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -65,7 +67,7 @@ export function QuickDial({ favorites, now, onChoose }: { favorites: User[]; now
         <FavoriteTile key={user.id} user={user} presence={getPresence(user, now)} />
       ))}
       {range(favorites.length, MAX_FAVORITE_COUNT).map((index) => (
-        <EmptyTile key={index} onPress={onChoose} />
+        <EmptyTile key={index} hasText={index === favorites.length} onPress={onChoose} />
       ))}
     </Card>
   );

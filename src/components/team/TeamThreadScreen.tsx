@@ -12,9 +12,9 @@ import { useTeamThread, type LiveThread } from '@/team/useTeamThread';
 import { useThreadReadMark } from '@/team/useThreadReadMark';
 import { useThreadIdentity } from '@/team/useThreadText';
 import { Composer } from '../Composer';
+import { RecordStateView } from '../screen/RecordStateView';
 import { Screen } from '../screen/Screen';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { Thread } from '../thread/Thread';
 import type { GroupPosition } from '../thread/threadRows';
 import { TeamMessageRow } from './TeamMessageRow';
@@ -73,9 +73,9 @@ export function TeamThreadScreen({ threadId }: { threadId: string }) {
 
   return (
     <ScrollScreen title={t('team.title')}>
-      <LoadStateView
+      <RecordStateView
         state={state}
-        empty={{
+        missing={{
           icon: 'chatbubble-ellipses-outline',
           title: t('team.missing.title'),
           message: t('team.missing.message'),

@@ -5,6 +5,7 @@ import { GUTTER } from '@/theme/metrics';
 import { useTraffic, useTrafficDepartments } from '@/traffic/useTraffic';
 import { ChipGroup } from '../Chips';
 import { ScrollScreen } from '../screen/ScrollScreen';
+import { SkeletonCards } from '../Skeletons';
 import { LoadStateView } from '../States';
 import { LiveVisitorsCard } from './LiveVisitorsCard';
 import { PeriodReport } from './PeriodReport';
@@ -45,6 +46,7 @@ export function TrafficScreen() {
       ) : (
         <LoadStateView
           state={snapshots}
+          skeleton={<SkeletonCards />}
           empty={{
             icon: 'bar-chart-outline',
             title: t('traffic.empty.title'),

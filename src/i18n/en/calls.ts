@@ -68,7 +68,7 @@ export const calls = {
     processing: 'Processing…',
     processingMessage: 'Ready shortly after the call ends. You can leave this screen.',
     unavailable: 'Summary unavailable',
-    failedMessage: 'This call couldn’t be analysed.',
+    failedMessage: 'This call couldn’t be analysed. Its recording is below.',
     noRecordingMessage: 'The phone system sent no recording of this call.',
   },
   sentiments: { positive: 'Positive', neutral: 'Neutral', negative: 'Negative' },

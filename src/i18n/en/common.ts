@@ -11,6 +11,7 @@ export const common = {
     discard: 'Discard',
     dismiss: 'Dismiss',
     edit: 'Edit',
+    goBack: 'Go back',
     openSettings: 'Open settings',
     retry: 'Retry',
     save: 'Save',
@@ -84,7 +85,10 @@ export const common = {
     discardDraft: 'Discard draft',
     tooLong: 'Too long: {{length}} of {{maxLength}} characters.',
   },
-  teammates: { search: 'Name or extension', none: 'No teammate to choose.' },
+  teammates: {
+    search: 'Name or extension',
+    none: 'There is no teammate to choose. Your admin can add one in the web panel.',
+  },
   sync: {
     pending: 'Change queued',
     conflict: 'Conflict · Review',

@@ -14,6 +14,7 @@ export const leads = {
     summary_one: '{{newCount}} new · {{totalCount}} in all',
     summary_other: '{{newCount}} new · {{totalCount}} in all',
     search: 'Search leads',
+    anySource: 'All sources',
     showAll: 'Show all leads',
     review: 'Review',
     empty: {
@@ -36,6 +37,10 @@ export const leads = {
     sendEmail: 'Email {{email}}',
     openChat: 'Open the chat',
     openChatHint: 'Where this lead came from',
+    forbidden: {
+      title: 'Another department has this lead',
+      message: 'Only its members can open it. Choose another from the Leads list.',
+    },
     missing: { title: 'Lead not found', message: 'The link may be wrong. Go back and choose a lead from the list.' },
   },
   markAs: {

@@ -25,7 +25,7 @@ export const chats: Translation<typeof english> = {
       },
       mine: {
         title: 'Vous ne suivez aucun chat',
-        message: 'Ouvrez un chat en attente ou suivi par le bot, puis touchez Prendre en charge.',
+        message: 'Ouvrez un chat en attente ou suivi par le bot, puis touchez «\u00a0Prendre en charge\u00a0».',
       },
       bot: {
         title: 'Le bot ne suit aucun chat',
@@ -70,7 +70,7 @@ export const chats: Translation<typeof english> = {
   closeTitle: 'Clore ce chat\u00a0?',
   closeMessage: 'Il passe dans les chats clos et ne se rouvre que si le visiteur écrit à nouveau.',
   notices: {
-    bot: 'Le bot répond jusqu’à votre prise en charge du chat.',
+    bot: 'Le bot répond jusqu’à votre prise en charge.',
     waiting: 'Le visiteur attend. Prenez le chat en charge pour répondre.',
     taken: '{{name}} suit ce chat. Personne d’autre ne peut répondre.',
     closed: 'Ce chat est clos. Il se rouvre si le visiteur écrit.',

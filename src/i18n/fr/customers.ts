@@ -25,7 +25,7 @@ export const customers: Translation<typeof english> = {
   },
   card: {
     title: 'Client',
-    since: 'Fiche créée en {{date}}',
+    since: 'Depuis {{date}}',
     missingTitle: 'Ce client n’existe plus',
     missingMessage: 'La fiche a été supprimée ou le lien est erroné. Cherchez le nom dans l’annuaire.',
     menu: 'Autres actions',

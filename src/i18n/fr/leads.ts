@@ -11,12 +11,13 @@ export const leads: Translation<typeof english> = {
     lost: 'Perdu',
     closed: 'Résultat',
   },
-  sources: { all: 'Toutes', web_form: 'Formulaire', chatbot: 'Chatbot' },
+  sources: { all: 'Toutes les sources', web_form: 'Formulaire', chatbot: 'Chatbot' },
   fields: { status: 'Statut', source: 'Source', owner: 'Suivi par', followUp: 'Relance', note: 'Note' },
   list: {
     summary_one: '{{newCount}} nouveau · {{totalCount}} au total',
     summary_other: '{{newCount}} nouveaux · {{totalCount}} au total',
     search: 'Rechercher un prospect',
+    anySource: 'Source',
     showAll: 'Voir tous les prospects',
     review: 'Vérifier',
     empty: {
@@ -46,6 +47,10 @@ export const leads: Translation<typeof english> = {
     sendEmail: 'Écrire à {{email}}',
     openChat: 'Ouvrir le chat',
     openChatHint: 'À l’origine de ce prospect',
+    forbidden: {
+      title: 'Ce prospect est suivi par un autre service',
+      message: 'Seuls ses membres peuvent l’ouvrir. Choisissez-en un autre dans la liste.',
+    },
     missing: {
       title: 'Prospect introuvable',
       message: 'Le lien est peut-être erroné. Revenez en arrière et choisissez un prospect dans la liste.',

@@ -6,7 +6,7 @@ export const link: Translation<typeof english> = {
   introduction: 'Ouvrez votre poste dans le portail web et scannez son code QR. Vos appels sonneront ici.',
   language: 'Langue',
   scanner: 'Lecteur de code QR',
-  validity: 'Code à usage unique, valable 10\u00a0minutes',
+  validity: 'Usage unique, valable 10\u00a0minutes',
   cameraExplanation: 'Ahize n’utilise l’appareil photo que pour lire le code QR.',
   allowCamera: 'Scanner le code QR',
   cameraDenied:

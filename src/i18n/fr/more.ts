@@ -17,8 +17,8 @@ export const more: Translation<typeof english> = {
   },
   appearance: { system: 'Apparence système', light: 'Apparence claire', dark: 'Apparence sombre' },
   ownExtension: {
-    registered: 'Le poste {{number}} est enregistré',
-    linked: 'Le poste {{number}} n’est pas encore enregistré',
+    registered: 'Le poste {{number}} est connecté',
+    linked: 'Le poste {{number}} n’est pas encore connecté',
     offline: 'Le poste {{number}} est hors ligne',
     unlinked: 'Le poste {{number}} n’est pas associé',
   },

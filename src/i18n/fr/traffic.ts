@@ -31,7 +31,7 @@ export const traffic: Translation<typeof english> = {
     wholeSite:
       'Les visites s’affichent dès que le portail web les transmet. Demandez à votre administrateur de connecter le site.',
     department:
-      'Le portail web n’a transmis aucune visite pour ce service. Choisissez Tout le site ou contactez votre administrateur.',
+      'Le portail web n’a transmis aucune visite pour ce service. Choisissez «\u00a0Tout le site\u00a0» ou contactez votre administrateur.',
   },
   caption: {
     none: 'Visiteurs et pages les plus vues',

@@ -11,12 +11,13 @@ export const leads: Translation<typeof english> = {
     lost: 'Kaybedildi',
     closed: 'Sonuç',
   },
-  sources: { all: 'Her kaynak', web_form: 'Web formu', chatbot: 'Chatbot' },
+  sources: { all: 'Tüm kaynaklar', web_form: 'Web formu', chatbot: 'Chatbot' },
   fields: { status: 'Durum', source: 'Kaynak', owner: 'Sorumlu', followUp: 'Takip', note: 'Not' },
   list: {
     summary_one: '{{newCount}} yeni · toplam {{totalCount}}',
     summary_other: '{{newCount}} yeni · toplam {{totalCount}}',
     search: 'Adaylarda ara',
+    anySource: 'Kaynak',
     showAll: 'Tüm adayları göster',
     review: 'İncele',
     empty: {
@@ -45,6 +46,10 @@ export const leads: Translation<typeof english> = {
     sendEmail: 'E-posta gönder: {{email}}',
     openChat: 'Sohbeti aç',
     openChatHint: 'Bu adayın geldiği sohbet',
+    forbidden: {
+      title: 'Bu aday başka bir departmanda',
+      message: 'Yalnızca o departmanın üyeleri açabilir. Adaylar listesinden başka birini seçin.',
+    },
     missing: { title: 'Aday bulunamadı', message: 'Bağlantı hatalı olabilir. Geri dönüp listeden bir aday seçin.' },
   },
   markAs: {

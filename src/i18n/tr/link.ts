@@ -6,7 +6,7 @@ export const link: Translation<typeof english> = {
   introduction: 'Web panelinde dahilinizi açıp QR kodunu okutun. Çağrılarınız bu telefonda çalacak.',
   language: 'Dil',
   scanner: 'QR kod okuyucu',
-  validity: 'Kod tek kullanımlıktır, 10 dakika geçerlidir',
+  validity: 'Tek kullanımlık, 10 dakika geçerli',
   cameraExplanation: 'Ahize kamerayı yalnızca QR kodunu okumak için kullanır.',
   allowCamera: 'QR kodunu okut',
   cameraDenied: 'Kamera erişimi kapalı. Ayarlar’dan izin verin veya kodu aşağıya girin.',

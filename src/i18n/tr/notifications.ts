@@ -14,7 +14,7 @@ export const notifications: Translation<typeof english> = {
     call_missed: 'Cevapsız çağrı · {{name}}',
     team_message: 'Ekip mesajı · {{name}}',
   },
-  unnamed: { calls: 'Bilinmeyen arayan', chats: 'Ziyaretçi', leads: 'Adsız', team: 'Ekip arkadaşı' },
+  unnamed: { calls: 'Bilinmeyen numara', chats: 'Ziyaretçi', leads: 'Adsız', team: 'Ekip arkadaşı' },
   prompts: {
     calls: 'Çağrıyı görmek için dokunun.',
     chats: 'Sohbeti açmak için dokunun.',

@@ -2,7 +2,7 @@ import type { phone as english } from '../en/phone';
 import type { Translation } from '../translation';
 
 export const phone: Translation<typeof english> = {
-  unknownCaller: 'Bilinmeyen arayan',
+  unknownCaller: 'Bilinmeyen numara',
   withheldNumber: 'Gizli numara',
   extension: 'Dahili {{number}}',
   lead: 'Aday',

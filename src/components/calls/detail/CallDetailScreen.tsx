@@ -10,8 +10,8 @@ import { useSubjectOnScreen } from '@/notifications/useSubjectOnScreen';
 import { useAccess } from '@/session/sessionStore';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { IconButton } from '../../IconButton';
+import { RecordStateView } from '../../screen/RecordStateView';
 import { ScrollScreen } from '../../screen/ScrollScreen';
-import { LoadStateView } from '../../States';
 import { Text } from '../../Text';
 import { getPartyTitle, STATUS_COLORS } from '../callAppearance';
 import { useAgentLabel } from '../useAgentLabel';
@@ -39,11 +39,11 @@ function CallDetail({ call }: { call: Call }) {
       <Text variant="label" color={STATUS_COLORS[status]}>
         {t(`calls.statuses.${status}`)}
       </Text>
-      {` · ${compact([agentLabel, formatRelativeDay(call.startedAt)]).join(' · ')} `}
+      {` · ${compact([agentLabel, formatRelativeDay(call.startedAt)]).join(' · ')}\u00a0`}
       <Text variant="figure">{formatTime(call.startedAt)}</Text>
       {durationMs !== null && (
         <>
-          {' · '}
+          {'\u00a0· '}
           <Text variant="figure">{formatDuration(durationMs)}</Text>
         </>
       )}
@@ -79,9 +79,9 @@ export function CallDetailScreen({ callId }: { callId: string }) {
   if (call.item) return <CallDetail call={call.item} />;
   return (
     <ScrollScreen title={t('calls.detail.title')}>
-      <LoadStateView
+      <RecordStateView
         state={call}
-        empty={{
+        missing={{
           icon: 'time-outline',
           title: t('calls.detail.missingTitle'),
           message: t('calls.detail.missingMessage'),

@@ -48,6 +48,7 @@ export function ProductPicker({ chatId }: { chatId: string }) {
             key={product.id}
             title={product.name}
             subtitle={formatMoney(product.price, product.currency)}
+            subtitleVariant="figure"
             label={t('chats.products.send', {
               name: product.name,
               price: formatMoney(product.price, product.currency),
