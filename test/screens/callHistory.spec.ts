@@ -5,7 +5,7 @@ import { captureInEveryVariant } from './variants';
 
 test.use({ sampleSets: 'customers,leads' });
 
-captureInEveryVariant('Call history', async ({ company, openApp, captureScreen, t }) => {
+captureInEveryVariant('Call history', async ({ company, openApp, createDriver, captureScreen, t }) => {
   const page = await openApp('deniz');
   await page.getByText(t('calls.empty.all.title')).waitFor();
   await captureScreen(page, 'calls-empty');
@@ -27,7 +27,7 @@ captureInEveryVariant('Call history', async ({ company, openApp, captureScreen, 
     ['mert', 'call-of-teammate', t('calls.recording.restricted')],
     ['unknown-missed', 'call-missed', t('calls.party.addCustomerHint')],
   ]) {
-    await page.goto(`/call/${callId}`);
+    await createDriver(page).openPath(`/call/${callId}`);
     await page.getByText(text).waitFor();
     await captureScreen(page, name);
   }

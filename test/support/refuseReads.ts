@@ -13,3 +13,8 @@ export async function refuseReads(page: Page, collectionId: string) {
   );
   return () => page.unroute(LISTEN_URL_PATTERN);
 }
+
+/** Leaves the page's new listeners unanswered, while its open ones keep the app online. */
+export function holdReads(page: Page) {
+  return page.route(LISTEN_URL_PATTERN, (route) => route.request().method() === 'POST' || route.fallback());
+}

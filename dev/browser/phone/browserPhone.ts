@@ -8,12 +8,14 @@ import { browserMicrophone } from './browserMicrophone';
 
 /**
  * What a browser lacks is driven from `simulatedPhone`, in the console or a test:
- * `simulatedPhone.setHeadsets(['bluetooth'])`, `.setLocked(true)`, `.setSuspendable(true)`, `.sendCommand({ type: 'answer' })`.
+ * `simulatedPhone.setHeadsets(['bluetooth'])`, `.setLocked(true)`, `.setSuspendable(true)`,
+ * `.setBatteryRestricted(true)`, `.sendCommand({ type: 'answer' })`.
  */
 export function createBrowserPhone(): PhoneServices {
   const { audio, setHeadsets } = createBrowserAudio();
   const lockStore = createStore(() => false);
   const suspendableStore = createStore(() => false);
+  const batteryRestrictionStore = createStore(() => false);
   const commandStore = createStore<SystemCallCommand | null>(() => null);
   let systemCall: SystemCall | null = null;
 
@@ -22,6 +24,7 @@ export function createBrowserPhone(): PhoneServices {
       setHeadsets,
       setLocked: lockStore.setState,
       setSuspendable: suspendableStore.setState,
+      setBatteryRestricted: batteryRestrictionStore.setState,
       sendCommand: (command: SystemCallCommand) => commandStore.setState(command, true),
       getSystemCall: () => systemCall,
     },
@@ -45,7 +48,10 @@ export function createBrowserPhone(): PhoneServices {
         return true;
       },
     },
-    batteryOptimization: null,
+    batteryOptimization: {
+      watchRestriction: batteryRestrictionStore.subscribe,
+      openSettings: async () => batteryRestrictionStore.setState(false),
+    },
     // expo-speech uses the browser's speechSynthesis.
     speech,
     keepReachable: suspendableStore.subscribe,

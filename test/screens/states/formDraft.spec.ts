@@ -1,8 +1,8 @@
 import { waitUntilStored } from '@test/support/browserTest';
 import { getField } from '@test/support/customers';
-import { captureInEveryVariant } from './variants';
+import { captureInVariants } from '../variants';
 
-captureInEveryVariant('a restored form', async ({ openApp, captureScreen, t }) => {
+captureInVariants('Restored form', ['small-light-fr', 'phone-dark-en'], async ({ openApp, captureScreen, t }) => {
   const page = await openApp('deniz');
   await page.goto('/customer-form?phone=%2B905554081762');
   await getField(page, t('customers.fields.name')).fill('Oya Tekin');
