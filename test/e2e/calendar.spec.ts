@@ -124,6 +124,7 @@ test('an offline edit is kept, and conflicts with a change made meanwhile', asyn
   await getButton(page, /^Site visit/).click();
   await getButton(page, 'Edit').click();
   await page.getByLabel('Title').fill('Factory visit');
+  await waitUntilStored(page, '"id":"visit"');
   await disconnectServer(page);
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^Factory visit.*Change queued$/)).toBeVisible();

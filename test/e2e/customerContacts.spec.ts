@@ -27,5 +27,5 @@ test('a tapped address opens the mail app without adding headers', async ({ comp
   await openTab(page, 'Customers');
   await getButton(page, /^Ayşe Demir/).click();
   await getButton(page, /^Email ayse/).click();
-  expect(await page.evaluate(() => window.openedUrl)).toBe('mailto:ayse%3Fcc%3Dmert@site.example');
+  await expect.poll(() => page.evaluate(() => window.openedUrl)).toBe('mailto:ayse%3Fcc%3Dmert@site.example');
 });

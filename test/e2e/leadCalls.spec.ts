@@ -34,8 +34,9 @@ test('swiping a row calls the lead without opening it, and a busy line is kept a
   const page = await openPhone('deniz');
   await openTab(page, 'Leads');
 
+  // Unlike `boundingBox`, `hover` waits until the row has stopped moving.
+  await getLeadRows(page).hover({ position: { x: 80, y: 30 } });
   const { y, height } = await getLeadRows(page).boundingBox();
-  await page.mouse.move(80, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(300, y + height / 2, { steps: 10 });
   await page.mouse.up();
