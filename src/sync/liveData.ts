@@ -1,10 +1,12 @@
 import { notifyManager, QueryClient, skipToken, useQuery } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { identity, throttle } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import type { Entity } from '@/domain/query';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { useIsOffline, watchReconnect } from './connectivity';
 import { clearMirror, writeMirror } from './mirror';
+import { reuseEqualItems } from './reuseEqualItems';
 import type { ListResult, ListSubscription } from './watchList';
 
 /** A listener outlives its last screen by this long, so that going back and forth costs no reads. */
@@ -18,9 +20,9 @@ const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = ['unavailable', 'rate_limite
 notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
-  // Listeners already keep unchanged items identical, and the app has its own notion of being offline.
+  // The app has its own notion of being offline.
   defaultOptions: {
-    queries: { structuralSharing: false, networkMode: 'always', retry: false },
+    queries: { networkMode: 'always', retry: false },
     mutations: { networkMode: 'always' },
   },
 });
@@ -60,11 +62,12 @@ interface Feed {
   lingerTimer?: ReturnType<typeof setTimeout>;
 }
 
+const LIVE_KEY_PREFIX = 'live';
 const NO_ITEMS: never[] = [];
 const feeds = new Map<string, Feed>();
 
 function getQueryKey(key: string | null) {
-  return ['live', key];
+  return [LIVE_KEY_PREFIX, key];
 }
 
 function getLiveState(key: string): LiveState<unknown> | null | undefined {
@@ -182,17 +185,30 @@ function getLoadStatus(state: LiveState<unknown> | null | undefined, isOffline: 
   return isOffline ? 'offline' : 'loading';
 }
 
+function reuseEqualState(previousData: unknown, nextData: unknown): unknown {
+  const [previous, next] = [previousData, nextData] as (LiveState<Entity> | null | undefined)[];
+  if (!previous || !next) return next;
+  const items = reuseEqualItems(previous.items, next.items);
+  const isUnchanged =
+    items === previous.items && next.hasMore === previous.hasMore && next.errorCode === previous.errorCode;
+  return isUnchanged ? previous : { ...next, items };
+}
+
+queryClient.setQueryDefaults([LIVE_KEY_PREFIX], { structuralSharing: reuseEqualState });
+
 /**
  * Renders the mirrored data first and live data afterwards. A null `source` is ready and empty.
  * While `isPaused`, the last data stays and no listener is held.
  */
-export function useLiveData<Item>(source: LiveSource<Item> | null, isPaused = false) {
+export function useLiveData<Item extends Entity>(source: LiveSource<Item> | null, isPaused = false) {
   const key = source?.key ?? null;
   const isOffline = useIsOffline();
   const { data: state } = useQuery<LiveState<Item> | null>({
     queryKey: getQueryKey(key),
     queryFn: skipToken,
     gcTime: 2 * LINGER_MS,
+    // With `select`, `structuralSharing` also spans a change of key, so a new filter renders only the rows that differ.
+    select: identity,
     // A hidden screen does not render the updates that its lingering listener still receives.
     notifyOnChangeProps: isPaused ? [] : ['data'],
     initialData() {
