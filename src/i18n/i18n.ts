@@ -28,6 +28,11 @@ export function getLanguage(): Language {
   return languageSchema.parse(i18next.language);
 }
 
+export function watchLanguage(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
+}
+
 export function setLanguage(language: Language): void {
   if (language !== i18next.language) void i18next.changeLanguage(language);
 }
