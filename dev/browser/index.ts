@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { browserSessionPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
+import { enableScreens } from 'react-native-screens';
 import { FUNCTIONS_REGION } from '@/domain/action';
 import { showToast } from '@/lib/toast';
 import { startApp } from '@/startApp';
@@ -23,6 +24,8 @@ const app = initializeApp(EMULATOR_OPTIONS);
 const auth = initializeAuth(app, { persistence: browserSessionPersistence });
 const backend = createEmulatorBackend({ auth, functions: getFunctions(app, FUNCTIONS_REGION) }, host);
 
+// Detaches the inactive tabs, which is the default only on a phone.
+enableScreens();
 serveQrDecoderLocally();
 skipVibrationUntilFirstTap();
 suppressClicksAfterDrags();
