@@ -6,6 +6,7 @@ import { useIsOffline } from '@/sync/connectivity';
 import type { LiveList } from '@/sync/useLiveList';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { Column } from '../Flex';
+import { ListCell } from '../ListCell';
 import { LoadStateView, SkeletonRows, type StateMessageProps } from '../States';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { StaleDataBanner } from '../sync/StaleDataBanner';
@@ -68,6 +69,7 @@ export function ListScreen<Item extends Entity>({
             data={list.items}
             keyExtractor={(item) => item.id}
             renderItem={renderItem}
+            CellRendererComponent={ListCell}
             getItemType={getItemType}
             extraData={extraData}
             onViewableItemsChanged={onViewableItemsChanged}

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -8,6 +8,7 @@ import type { LiveList } from '@/sync/useLiveList';
 import { GUTTER, MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { Column } from '../Flex';
+import { ListCell } from '../ListCell';
 import { LoadStateView, type StateMessageProps } from '../States';
 import { JumpButton } from './JumpButton';
 import { ThreadLine } from './ThreadLine';
@@ -57,6 +58,7 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => getMessageType?.(message)}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         onStartReached={history.loadMore}
@@ -81,6 +83,9 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
 
 /** A conversation that opens at its end, pages in history at the top, and follows new messages only from the end. */
 export function Thread<Message extends ThreadMessage>(props: ThreadProps<Message>) {
+  // The screen starts to open without waiting for the rows, which are measured in several passes.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return <Column fill />;
   // The list finds its end only on its first layout, so it mounts once there are messages.
   if (props.messages.length > 0) return <MessageList {...props} />;
   return (
