@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
-import { canTakeOverChat, type Chat } from '@/domain/chats/chat';
+import { canTakeOverChat, type ChatDetails } from '@/domain/chats/chat';
 import { useAccess } from '@/session/sessionStore';
 import { useUserName } from '@/session/useUserName';
 import { useIsOffline } from '@/sync/connectivity';
@@ -36,7 +35,7 @@ function TakeOverButton({ chatId }: { chatId: string }) {
 }
 
 /** The owner's composer. Everyone else is told why they cannot write, and gets Take over when the chat is free. */
-export const ChatFooter = memo(function ChatFooter({ chat }: { chat: Chat }) {
+export function ChatFooter({ chat }: { chat: ChatDetails }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const status = getViewerStatus(chat, useAccess().userId);
@@ -64,4 +63,4 @@ export const ChatFooter = memo(function ChatFooter({ chat }: { chat: Chat }) {
       {canTakeOverChat(chat) && <TakeOverButton chatId={chat.id} />}
     </Column>
   );
-});
+}

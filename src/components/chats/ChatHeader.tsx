@@ -1,6 +1,6 @@
-import { memo, use } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import { useDepartment } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
 import { useUserName } from '@/session/useUserName';
@@ -16,7 +16,7 @@ import { requestClose } from './chatActions';
 import { showChatMenu } from './chatMenu';
 import { getViewerStatus, STATUS_STYLES } from './chatStatus';
 
-export const ChatHeader = memo(function ChatHeader({ chat }: { chat: Chat }) {
+export function ChatHeader({ chat }: { chat: ChatDetails }) {
   const { t } = useTranslation();
   const { userId, departmentIds } = useAccess();
   const isInPane = use(DetailPaneContext);
@@ -53,4 +53,4 @@ export const ChatHeader = memo(function ChatHeader({ chat }: { chat: Chat }) {
       }
     />
   );
-});
+}

@@ -1,54 +1,31 @@
-import { useCallback } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { getChatPath } from '@/chats/chatPath';
-import type { ChatThreadItem } from '@/chats/chatThread';
-import { useChatThread } from '@/chats/useChatThread';
-import { useReadMark } from '@/chats/useReadMark';
-import { chatSchema, isChatOwner, type Chat } from '@/domain/chats/chat';
+import { chatSchema, getChatDetails, type Chat, type ChatDetails } from '@/domain/chats/chat';
 import { useSubjectOnScreen } from '@/notifications/useSubjectOnScreen';
-import { useAccess } from '@/session/sessionStore';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { Screen } from '../screen/Screen';
 import { ScrollScreen } from '../screen/ScrollScreen';
 import { LoadStateView } from '../States';
-import { Thread } from '../thread/Thread';
-import type { GroupPosition } from '../thread/threadRows';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
-import { MessageRow } from './messages/MessageRow';
+import { ChatThread } from './ChatThread';
 
-function Conversation({ chat }: { chat: Chat }) {
-  const { t } = useTranslation();
-  const { items, history } = useChatThread(chat.id);
-  const isOwner = isChatOwner(chat, useAccess().userId);
-  const visitorName = chat.visitorName || t('chats.visitor');
-  useReadMark(chat, history.status === 'ready');
+const ConversationLayout = memo(function ConversationLayout({ chat }: { chat: ChatDetails }) {
   useSubjectOnScreen(getChatPath(chat.id));
-
-  const renderMessage = useCallback(
-    (item: ChatThreadItem, position: GroupPosition) => (
-      <MessageRow {...item} {...position} visitorName={visitorName} isOwner={isOwner} />
-    ),
-    [visitorName, isOwner],
-  );
-
   return (
     <Screen footer={<ChatFooter chat={chat} />}>
       <ChatHeader chat={chat} />
-      <Thread
-        label={t('chats.messages')}
-        messages={items}
-        history={history}
-        empty={{
-          icon: 'chatbubble-outline',
-          title: t('chats.noMessages.title'),
-          message: t('chats.noMessages.message'),
-        }}
-        renderMessage={renderMessage}
-        getMessageType={({ message }) => message.kind}
-      />
+      <ChatThread chat={chat} />
     </Screen>
   );
+});
+
+/** Keeps the chat's details identical when a message arrives, so that only the thread renders. */
+function Conversation({ chat }: { chat: Chat }) {
+  const selectDetails = useShallow(getChatDetails);
+  return <ConversationLayout chat={selectDetails(chat)} />;
 }
 
 export function ChatScreen({ chatId }: { chatId: string }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { moveChat } from '@/chats/chatCommands';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import type { Department } from '@/domain/directory/department';
 import { queryDepartments } from '@/domain/directory/queries';
 import { showErrorToast, showToast } from '@/lib/toast';
@@ -10,7 +10,7 @@ import { IconTile } from '../Indicators';
 import { closeSheet } from '../overlays/sheet';
 import { SheetList } from '../overlays/SheetList';
 
-export function DepartmentPicker({ chat }: { chat: Chat }) {
+export function DepartmentPicker({ chat }: { chat: ChatDetails }) {
   const { t } = useTranslation();
   const departments = useLiveList(queryDepartments({}));
 

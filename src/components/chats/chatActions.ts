@@ -1,6 +1,6 @@
 import { assignChat, closeChat, handBackChat, takeOverChat } from '@/chats/chatCommands';
 import { ASSIGNEE_OFF_SHIFT_REASON } from '@/domain/chats/actions';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import { userSchema } from '@/domain/directory/user';
 import { getErrorReason } from '@/domain/errors';
 import { translate } from '@/i18n/i18n';
@@ -38,13 +38,13 @@ export async function requestClose(chatId: string): Promise<void> {
 }
 
 /** The owner writes the chat directly. A manager, who does not own it, asks the server. */
-export function requestHandBack(chat: Chat): void {
+export function requestHandBack(chat: ChatDetails): void {
   const isOwner = chat.assigneeId === getSession().access.userId;
   (isOwner ? handBackChat(chat.id) : assignChat(chat.id, null)).catch(showErrorToast);
 }
 
 /** Lets the owner or a manager pick the member of the chat's department who gets it. See `canAssignChat`. */
-export function showChatAssigneePicker(chat: Chat, title: string = translate('chats.actions.reassign')): void {
+export function showChatAssigneePicker(chat: ChatDetails, title: string = translate('chats.actions.reassign')): void {
   showTeammatePicker(title, {
     departmentId: chat.departmentId,
     excludedUserIds: [chat.assigneeId],

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { canAssignChat, isChatOwner, type Chat } from '@/domain/chats/chat';
+import { canAssignChat, isChatOwner, type ChatDetails } from '@/domain/chats/chat';
 import { translate } from '@/i18n/i18n';
 import { getSession } from '@/session/sessionStore';
 import { showMenuSheet, type MenuItem } from '../overlays/menuSheet';
@@ -8,7 +8,7 @@ import { requestHandBack, showChatAssigneePicker } from './chatActions';
 import { DepartmentPicker } from './DepartmentPicker';
 
 /** Opens the actions that the user may take on `chat`. */
-export function showChatMenu(chat: Chat): void {
+export function showChatMenu(chat: ChatDetails): void {
   const { access } = getSession();
   const isOwner = isChatOwner(chat, access.userId);
   const canAssign = canAssignChat(chat, access);

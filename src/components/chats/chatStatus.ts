@@ -1,11 +1,11 @@
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import type { ColorName } from '@/theme/palette';
 import type { IconName } from '../Icon';
 
 /** A chat's status for one viewer: a teammate's chat is `taken`, never `mine`. */
-type ViewerStatus = Chat['status'] | 'taken';
+type ViewerStatus = ChatDetails['status'] | 'taken';
 
-export function getViewerStatus(chat: Chat, userId: string): ViewerStatus {
+export function getViewerStatus(chat: ChatDetails, userId: string): ViewerStatus {
   return chat.status === 'mine' && chat.assigneeId !== userId ? 'taken' : chat.status;
 }
 

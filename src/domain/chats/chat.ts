@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { makeNullable, timestampSchema } from '../fields';
 import { isDepartmentManager, type Access } from '../linking/access';
@@ -35,6 +36,12 @@ export const chatSchema = z.object({
 });
 export type Chat = z.infer<typeof chatSchema>;
 
+/** Omits the fields that change with every message. */
+export function getChatDetails(chat: Chat) {
+  return omit(chat, ['lastMessageAt', 'unread', 'preview', 'unansweredSince']);
+}
+export type ChatDetails = ReturnType<typeof getChatDetails>;
+
 /** `chatCounts/{departmentId}`. It does not exist before the department's first chat. */
 export const departmentChatCountsSchema = z.object({
   id: z.string(),
@@ -56,7 +63,7 @@ export function isChatOwner(chat: Pick<Chat, 'status' | 'assigneeId'>, userId: s
   return chat.status === 'mine' && chat.assigneeId === userId;
 }
 
-export function canAssignChat(chat: Chat, access: Access): boolean {
+export function canAssignChat(chat: ChatDetails, access: Access): boolean {
   return (
     isChatOwner(chat, access.userId) || (chat.status !== 'closed' && isDepartmentManager(access, chat.departmentId))
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import { useShellGeometry } from '@/navigation/shellContext';
 import { getServices } from '@/services/services';
 import { Row } from '../../Flex';
@@ -16,7 +16,7 @@ import { SavedReplyPicker } from './SavedReplies';
 /** In a narrower pane, five buttons would leave the input too little room. */
 const MIN_INLINE_PANE_WIDTH = 560;
 
-function useAttachActions(chat: Chat): { title: string; icon: IconName; onPress(): void }[] {
+function useAttachActions(chat: ChatDetails): { title: string; icon: IconName; onPress(): void }[] {
   const { t } = useTranslation();
   const { pickPhoto, pickDocument } = getServices().files;
   return [
@@ -43,7 +43,7 @@ function useAttachActions(chat: Chat): { title: string; icon: IconName; onPress(
 }
 
 /** What the composer offers besides text: side by side in a wide pane, and behind a plus button otherwise. */
-export function AttachActions({ chat, disabled }: { chat: Chat; disabled: boolean }) {
+export function AttachActions({ chat, disabled }: { chat: ChatDetails; disabled: boolean }) {
   const { t } = useTranslation();
   const actions = useAttachActions(chat);
   const { isSplit, listPaneWidth } = useShellGeometry();

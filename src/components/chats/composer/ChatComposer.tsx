@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { messageOutbox } from '@/chats/messageOutbox';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chats/message';
 import { buildTextContent } from '@/domain/chats/writes';
 import { Composer } from '../../Composer';
 import { AttachActions } from './AttachActions';
 import { SavedReplySuggestions } from './SavedReplies';
 
-export function ChatComposer({ chat, disabledReason }: { chat: Chat; disabledReason: string | null }) {
+export function ChatComposer({ chat, disabledReason }: { chat: ChatDetails; disabledReason: string | null }) {
   const { t } = useTranslation();
   return (
     <>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChatPath } from '@/chats/chatPath';
 import { appendToDraft, filterSavedReplies, suggestSavedReplies } from '@/chats/savedReplies';
-import type { Chat } from '@/domain/chats/chat';
+import type { ChatDetails } from '@/domain/chats/chat';
 import { departmentSchema } from '@/domain/directory/department';
 import { useDepartment } from '@/session/directory';
 import { setDraft, useDraft } from '@/sync/drafts';
@@ -44,14 +44,14 @@ function ReplyList({
 }
 
 /** Lists the saved replies that match a draft such as `/deliv`. Picking one replaces that draft. */
-export function SavedReplySuggestions({ chat }: { chat: Chat }) {
+export function SavedReplySuggestions({ chat }: { chat: ChatDetails }) {
   const draftKey = getChatPath(chat.id);
   const suggestions = suggestSavedReplies(useDepartment(chat.departmentId)?.savedReplies ?? [], useDraft(draftKey));
   if (suggestions.length === 0) return null;
   return <ReplyList replies={suggestions} lineCount={1} onPick={(reply) => setDraft(draftKey, reply)} />;
 }
 
-export function SavedReplyPicker({ chat }: { chat: Chat }) {
+export function SavedReplyPicker({ chat }: { chat: ChatDetails }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const department = useLiveDocument(`departments/${chat.departmentId}`, departmentSchema);
