@@ -34,18 +34,23 @@ export interface DatabaseTransaction {
   deleteDocument(path: string): void;
 }
 
+/** Writes that fail when the server is unreachable, and are never sent later. */
+export interface DatabaseCommits {
+  commitDocument(path: string, fields: DocumentFields): Promise<void>;
+  runTransaction<Result>(
+    run: (transaction: DatabaseTransaction) => Promise<Result>,
+    maxAttempts: number,
+  ): Promise<Result>;
+}
+
 /** Paths are absolute. Failures are `AppError`s. */
-export interface Database {
+export interface Database extends DatabaseCommits {
   watchDocument(path: string, listener: SnapshotListener<StoredDocument | null>): Unsubscribe;
   watchQuery(query: BoundQuery<unknown>, range: QueryRange, listener: SnapshotListener<StoredDocument[]>): Unsubscribe;
   fetchDocument(path: string): Promise<StoredDocument | null>;
   fetchQuery(query: BoundQuery<unknown>, range: QueryRange): Promise<StoredDocument[]>;
   setDocument(path: string, fields: DocumentFields): Promise<void>;
   updateDocument(path: string, fields: DocumentFields): Promise<void>;
-  runTransaction<Result>(
-    run: (transaction: DatabaseTransaction) => Promise<Result>,
-    maxAttempts: number,
-  ): Promise<Result>;
   /** Drops the connection and opens a new one without waiting for the SDK's backoff. */
   reconnect(): Promise<void>;
 }

@@ -53,7 +53,12 @@ export function updateDocument(path: string, fields: DocumentFields): Promise<vo
   return monitorRequest(getServices().backend.database.updateDocument(toAbsolutePath(path), fields));
 }
 
-/** Unlike a plain write, a transaction fails when the server is unreachable and is never sent later. */
+/** Unlike `setDocument`, it fails when the server is unreachable and is never sent later. */
+export function commitDocument(path: string, fields: DocumentFields): Promise<void> {
+  return monitorRequest(getServices().backend.database.commitDocument(toAbsolutePath(path), fields));
+}
+
+/** Has the same delivery as `commitDocument`. */
 export function runTransaction<Result>(
   run: (transaction: DatabaseTransaction) => Promise<Result>,
   maxAttempts = 5,

@@ -1,10 +1,10 @@
 import type { DocumentFields } from '@/services/backend';
-import { runTransaction } from './companyDatabase';
+import { commitDocument, runTransaction } from './companyDatabase';
 import type { OutboxEntry } from './outbox';
 
 /**
- * Delivers an outbox entry as a document of `collectionPath`. It is a transaction because the SDK would send a
- * plain write again on reconnect, after the user has seen it fail. A first attempt reads nothing: one round trip.
+ * Delivers an outbox entry as a document of `collectionPath`. It does not use `setDocument`, which the SDK would send
+ * again on reconnect, after the user has seen it fail.
  */
 export function createMessageDocument(
   collectionPath: string,
@@ -12,8 +12,8 @@ export function createMessageDocument(
   fields: DocumentFields,
 ): Promise<void> {
   const path = `${collectionPath}/${id}`;
+  if (!isRetry) return commitDocument(path, fields);
   return runTransaction(async (transaction) => {
-    if (isRetry && (await transaction.getDocument(path))) return;
-    transaction.setDocument(path, fields);
+    if (!(await transaction.getDocument(path))) transaction.setDocument(path, fields);
   }, 1);
 }

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
-import { useShallow } from 'zustand/react/shallow';
 import { errorCodeSchema, getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { Entity } from '@/domain/query';
 import { getNow } from '@/lib/clock';
@@ -122,15 +122,26 @@ export function createOutbox<Content>({ name, contentSchema, deliverEntry }: Out
     for (const entry of listEntries(threadId)) if (entry.delivery === 'failed') discardEntry(entry.id);
   }
 
+  /** Follows the store one task later, so that a new entry's request is sent before its row is rendered. */
+  function useDeferredEntries(): Entry[] {
+    const [entries, setEntries] = useState(useStore.getState().entries);
+    useEffect(() => {
+      const scheduleUpdate = debounce(() => setEntries(useStore.getState().entries), 0);
+      scheduleUpdate();
+      return useStore.subscribe(scheduleUpdate);
+    }, []);
+    return entries;
+  }
+
   /** Returns the thread's entries that are not among `serverMessages`, oldest first, and discards those that are. */
   function usePendingEntries(threadId: string, serverMessages: readonly Entity[]): Entry[] {
     useEffect(() => {
       for (const entry of listEntries(threadId)) if (includesId(serverMessages, entry.id)) discardEntry(entry.id);
     }, [threadId, serverMessages]);
-    return useStore(
-      useShallow(({ entries }) =>
-        entries.filter((entry) => entry.threadId === threadId && !includesId(serverMessages, entry.id)),
-      ),
+    const entries = useDeferredEntries();
+    return useMemo(
+      () => entries.filter((entry) => entry.threadId === threadId && !includesId(serverMessages, entry.id)),
+      [entries, threadId, serverMessages],
     );
   }
 

@@ -1,5 +1,12 @@
 import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
-import { initializeFirestore, setLogLevel, terminate, type FirestoreSettings } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  setLogLevel,
+  terminate,
+  type FirestoreSettings,
+} from 'firebase/firestore';
 import {
   initializeFirestore as initializeFirestoreLite,
   setLogLevel as setLiteLogLevel,
@@ -7,8 +14,8 @@ import {
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { Backend } from '../backend';
 import { rethrowAsAppError } from './firebaseErrors';
+import { createFirestoreCommits } from './firestoreCommits';
 import { createFirestoreDatabase } from './firestoreDatabase';
-import { createTransactionRunner } from './firestoreTransactions';
 
 interface FirebaseClients {
   auth: Auth;
@@ -20,12 +27,18 @@ export function createFirebaseBackend({ auth, functions, firestoreSettings = {} 
   // The SDK logs each lost connection as an error. The app shows that state and handles every listener error itself.
   setLogLevel('silent');
   setLiteLogLevel('silent');
-  let firestore = initializeFirestore(auth.app, firestoreSettings);
+  // The app's mirror is its cache. By default the SDK would also keep up to 40 MB of documents that no screen shows.
+  const createFirestore = () =>
+    initializeFirestore(auth.app, {
+      ...firestoreSettings,
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    });
+  let firestore = createFirestore();
 
   return {
     database: {
       ...createFirestoreDatabase(() => firestore),
-      runTransaction: createTransactionRunner(initializeFirestoreLite(auth.app, firestoreSettings)),
+      ...createFirestoreCommits(initializeFirestoreLite(auth.app, firestoreSettings)),
     },
 
     async callFunction(name, body, timeoutMs) {
@@ -41,7 +54,7 @@ export function createFirebaseBackend({ auth, functions, firestoreSettings = {} 
 
     async signOut() {
       const termination = terminate(firestore);
-      firestore = initializeFirestore(auth.app, firestoreSettings);
+      firestore = createFirestore();
       await Promise.all([termination, signOut(auth)]);
     },
   };

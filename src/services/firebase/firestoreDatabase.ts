@@ -22,7 +22,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 import type { BoundQuery } from '@/domain/query';
-import type { Database, QueryRange, StoredDocument } from '../backend';
+import type { Database, DatabaseCommits, QueryRange, StoredDocument } from '../backend';
 import { convertFirebaseError, rethrowAsAppError } from './firebaseErrors';
 import { createValueEncoder } from './firestoreValues';
 
@@ -51,7 +51,7 @@ function buildQuery(firestore: Firestore, query: BoundQuery<unknown>, range: Que
 }
 
 /** `getFirestore` returns the current instance, which the backend replaces at sign-out. */
-export function createFirestoreDatabase(getFirestore: () => Firestore): Omit<Database, 'runTransaction'> {
+export function createFirestoreDatabase(getFirestore: () => Firestore): Omit<Database, keyof DatabaseCommits> {
   return {
     watchDocument: (path, listener) =>
       onSnapshot(

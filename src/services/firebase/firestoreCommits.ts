@@ -2,11 +2,12 @@ import {
   doc,
   runTransaction,
   serverTimestamp,
+  setDoc,
   Timestamp,
   type Firestore,
   type Transaction,
 } from 'firebase/firestore/lite';
-import type { Database, DatabaseTransaction } from '../backend';
+import type { DatabaseCommits, DatabaseTransaction } from '../backend';
 import { rethrowAsAppError } from './firebaseErrors';
 import { createValueEncoder } from './firestoreValues';
 
@@ -25,12 +26,16 @@ function wrapTransaction(firestore: Firestore, transaction: Transaction): Databa
 }
 
 /**
- * Runs transactions on Firestore Lite. The full SDK awaits a commit on the queue that also serves its listeners and
- * reconnection, so a commit on a dead connection would stop all live data.
+ * Runs the writes that must never be queued on Firestore Lite. The full SDK awaits a commit on the queue that also
+ * serves its listeners and reconnection, so a commit on a dead connection would stop all live data.
  */
-export function createTransactionRunner(firestore: Firestore): Database['runTransaction'] {
-  return (run, maxAttempts) =>
-    runTransaction(firestore, (transaction) => run(wrapTransaction(firestore, transaction)), { maxAttempts }).catch(
-      rethrowAsAppError,
-    );
+export function createFirestoreCommits(firestore: Firestore): DatabaseCommits {
+  return {
+    commitDocument: (path, fields) => setDoc(doc(firestore, path), encodeFields(fields)).catch(rethrowAsAppError),
+
+    runTransaction: (run, maxAttempts) =>
+      runTransaction(firestore, (transaction) => run(wrapTransaction(firestore, transaction)), { maxAttempts }).catch(
+        rethrowAsAppError,
+      ),
+  };
 }
