@@ -137,3 +137,14 @@ test('a national number is read in the country that the company has just moved t
   await movedCompany.callApi('panel', 'PATCH', '/v1/settings', { defaultCountry: 'FR' });
   expect(await movedPbx.createIncomingCall('06 12 34 56 78').requestNext(0)).toMatchObject({ callerName: 'Alice' });
 });
+
+test('a number reaches the department that it has just been moved to', async () => {
+  const number = '+902125550199';
+  const putDepartment = (id: string, numbers: string[]) =>
+    company.callApi('panel', 'PUT', `/v1/departments/${id}`, { name: id, ringOrder: [], numbers });
+  await putDepartment('billing', [number]);
+  await pbx.createIncomingCall(undefined, number).requestNext(0);
+  await putDepartment('billing', []);
+  await putDepartment('returns', [number]);
+  expect(await pbx.createIncomingCall(undefined, number).requestNext(0)).toMatchObject({ departmentId: 'returns' });
+});

@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors';
-import { firestore, getDocumentRef, readDocument } from './firestore';
+import { firestore, getDocumentRef } from './firestore';
 import { hashSecret } from './hash';
+import type { OptimisticTransaction } from './optimisticTransaction';
 
 export const apiScopeSchema = z.enum(['panel', 'site', 'pbx']);
 export type ApiScope = z.infer<typeof apiScopeSchema>;
@@ -37,9 +38,13 @@ export function findKnownCompanyId(authorization: string | undefined, scope: Api
 }
 
 /** Returns the id of the company that owns the bearer key in `authorization`, or throws `unauthenticated`. */
-export async function authenticateApiKey(authorization: string | undefined, scope: ApiScope): Promise<string> {
+export async function authenticateApiKey(
+  authorization: string | undefined,
+  scope: ApiScope,
+  transaction: OptimisticTransaction,
+): Promise<string> {
   const hash = hashBearerKey(authorization);
-  const record = hash ? await readDocument(firestore.doc(`apiKeys/${hash}`), apiKeySchema) : null;
+  const record = hash ? await transaction.read(firestore.doc(`apiKeys/${hash}`), apiKeySchema) : null;
   if (record) knownKeysByHash.set(hash, record);
   else knownKeysByHash.delete(hash);
   if (record?.scope !== scope) throw new AppError('unauthenticated', `Authorization: expected a valid ${scope} key`);

@@ -4,6 +4,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { FUNCTIONS_REGION } from '@/domain/action';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { authenticateApiKey, findKnownCompanyId, type ApiScope } from './apiKeys';
+import { OptimisticTransaction } from './optimisticTransaction';
 import { createRateLimiter } from './rateLimit';
 import type { Route } from './route';
 
@@ -26,7 +27,13 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
 
 const tryAcquire = createRateLimiter(MAX_REQUESTS_PER_MINUTE, 60_000);
 
-async function prepareRequest(scope: ApiScope, routes: readonly Route[], request: Request, companyId: string) {
+async function prepareRequest(
+  scope: ApiScope,
+  routes: readonly Route[],
+  request: Request,
+  companyId: string,
+  transaction: OptimisticTransaction,
+) {
   if (!tryAcquire(`${companyId}/${scope}`, Date.now())) {
     throw new AppError('rate_limited', `requests: more than ${MAX_REQUESTS_PER_MINUTE} in one minute`);
   }
@@ -37,7 +44,7 @@ async function prepareRequest(scope: ApiScope, routes: readonly Route[], request
     const params = route.method === request.method ? route.matchPath(request.path) : null;
     if (params) {
       const { body, query } = request;
-      return route.prepare({ companyId, params, body, query, contentType: request.get('content-type') });
+      return route.prepare({ companyId, params, body, query, contentType: request.get('content-type') }, transaction);
     }
   }
   throw new AppError('not_found', `path: no route for ${request.method} ${request.path}`);
@@ -46,13 +53,15 @@ async function prepareRequest(scope: ApiScope, routes: readonly Route[], request
 /** A known key is checked while the request is prepared, which saves a round trip. Nothing is handled before the check. */
 async function dispatchRequest(scope: ApiScope, routes: readonly Route[], request: Request) {
   const authorization = request.get('authorization');
+  const transaction = new OptimisticTransaction();
+  const prepareForCompany = (companyId: string) => prepareRequest(scope, routes, request, companyId, transaction);
   const knownCompanyId = findKnownCompanyId(authorization, scope);
-  const preparation = knownCompanyId ? prepareRequest(scope, routes, request, knownCompanyId) : null;
+  const preparation = knownCompanyId ? prepareForCompany(knownCompanyId) : null;
   // Its error is thrown below, and only to the holder of a valid key.
   preparation?.catch(noop);
 
-  const companyId = await authenticateApiKey(authorization, scope);
-  const handleRequest = await (preparation ?? prepareRequest(scope, routes, request, companyId));
+  const companyId = await authenticateApiKey(authorization, scope, transaction);
+  const handleRequest = await (preparation ?? prepareForCompany(companyId));
   return handleRequest();
 }
 

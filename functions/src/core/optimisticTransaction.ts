@@ -16,12 +16,22 @@ export class OptimisticTransaction {
   private readonly resultsByQuery = new Map<string, DocumentSnapshot[]>();
   private readonly batch = firestore.batch();
   private hasWrites = false;
+  private readonly queuedRefs: DocumentReference[] = [];
+  private queuedFetch: Promise<void> | null = null;
 
-  /** Fetches `refs` in one round trip, after which reading them costs nothing. */
+  /** Fetches `refs`, after which reading them costs nothing. Calls that are made together share one request. */
   async prefetch(refs: readonly DocumentReference[]): Promise<void> {
     const unreadRefs = refs.filter((ref) => !this.snapshotsByPath.has(ref.path));
     if (unreadRefs.length === 0) return;
-    for (const snapshot of await firestore.getAll(...unreadRefs)) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
+    this.queuedRefs.push(...unreadRefs);
+    this.queuedFetch ??= Promise.resolve().then(() => this.fetchQueuedRefs());
+    await this.queuedFetch;
+  }
+
+  private async fetchQueuedRefs(): Promise<void> {
+    this.queuedFetch = null;
+    const snapshots = await firestore.getAll(...this.queuedRefs.splice(0));
+    for (const snapshot of snapshots) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
   }
 
   async read<Item>(ref: DocumentReference, schema: z.ZodType<Item>): Promise<Item | null> {

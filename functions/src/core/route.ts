@@ -2,7 +2,7 @@ import { match } from 'path-to-regexp';
 import { z } from 'zod';
 import { AppError, parseInput } from '@/domain/errors';
 import { idSchema } from '@/domain/fields';
-import { OptimisticTransaction } from './optimisticTransaction';
+import type { OptimisticTransaction } from './optimisticTransaction';
 import { parseRequestInput } from './requestInput';
 
 type Method = 'GET' | 'PUT' | 'PATCH' | 'POST' | 'DELETE';
@@ -25,7 +25,7 @@ export interface Route {
   /** Returns the path parameters, or null when `requestPath` belongs to another route. */
   matchPath(requestPath: string): object | null;
   /** Validates the request and runs its prefetch, which changes nothing. Returns the function that handles it. */
-  prepare(request: RouteRequest): Promise<() => Promise<RouteReply>>;
+  prepare(request: RouteRequest, transaction: OptimisticTransaction): Promise<() => Promise<RouteReply>>;
 }
 
 /** The parameters of a path that has a single `:id`. */
@@ -59,14 +59,13 @@ export function defineRoute<Params = unknown, Body = unknown, Query = unknown>(d
       const result = matchPattern(requestPath);
       return result ? result.params : null;
     },
-    async prepare(rawRequest) {
+    async prepare(rawRequest, transaction) {
       const request = {
         ...rawRequest,
         params: parseInput(params, rawRequest.params),
         body: parseRequestInput(body, rawRequest.body),
         query: parseInput(query, rawRequest.query),
       };
-      const transaction = new OptimisticTransaction();
       await definition.prefetch?.(request, transaction);
       return () => definition.handle(request, transaction);
     },

@@ -12,6 +12,8 @@ import { getUserRef } from '../core/users';
 
 /** How long a call to one extension rings. A department sets its own time. */
 const DIRECT_RING_TIMEOUT_SEC = 30;
+/** A long ring order is read in pages, and only as far as its second available member. */
+export const CANDIDATE_PAGE_SIZE = 8;
 
 export async function findExtension(companyId: string, number: string): Promise<Extension | null> {
   if (!extensionNumberSchema.safeParse(number).success) return null;

@@ -1,5 +1,4 @@
 import { chunk, difference } from 'es-toolkit';
-import type { CountryCode } from 'libphonenumber-js';
 import { callSchema, type Call } from '@/domain/calls/call';
 import {
   abandonRing,
@@ -9,51 +8,17 @@ import {
   type RingCandidate,
 } from '@/domain/calls/ringOrder';
 import { closeCall } from '@/domain/calls/transitions';
-import { queryCustomersByPhone } from '@/domain/customers/queries';
 import type { Company } from '@/domain/directory/company';
 import { departmentSchema, type Department } from '@/domain/directory/department';
-import { queryDepartmentsByNumbers } from '@/domain/directory/queries';
 import { AppError } from '@/domain/errors';
-import { normalizePhoneNumber } from '@/domain/phoneNumber';
 import { getDocumentRef } from '../core/firestore';
 import { runOptimisticTransaction, type OptimisticTransaction } from '../core/optimisticTransaction';
 import { saveCall } from './callStore';
-import { findExtension, readRingCandidates, ringCallee } from './extensions';
+import { CANDIDATE_PAGE_SIZE, findExtension, readRingCandidates, ringCallee } from './extensions';
 import { describeCustomer, matchLead } from './matchContact';
-import { prefetchCall, readOrBuildCall } from './reports';
+import { lookUpNumbers } from './numberLookup';
+import { readOrBuildCall } from './reports';
 import type { NextRequest } from './requests';
-
-/** A long ring order is read in pages, and only as far as its second available member. */
-const CANDIDATE_PAGE_SIZE = 8;
-
-/** Each company's country at its previous call on this instance. An outdated one only wastes a prefetch. */
-const lastCountryByCompanyId = new Map<string, CountryCode>();
-
-/** Returns the request's numbers in their stored form, with the department and the customer that have them. */
-async function lookUpNumbers(
-  transaction: OptimisticTransaction,
-  companyId: string,
-  country: CountryCode,
-  { from, to }: NextRequest,
-) {
-  // Carriers send a withheld number as "anonymous", "restricted", zeros or nothing.
-  const fromNumber = /[1-9]/.test(from) ? normalizePhoneNumber(from, country) : '';
-  const toNumber = normalizePhoneNumber(to, country);
-  const [department, customer] = await Promise.all([
-    transaction.readFirst(companyId, queryDepartmentsByNumbers({ numbers: [toNumber] })),
-    fromNumber ? transaction.readFirst(companyId, queryCustomersByPhone({ phone: fromNumber })) : null,
-  ]);
-  return { fromNumber, toNumber, department, customer };
-}
-
-/** Looks the numbers up in the same round trip as the company, whose country they depend on. */
-export function prefetchIncomingCall(transaction: OptimisticTransaction, companyId: string, request: NextRequest) {
-  const country = lastCountryByCompanyId.get(companyId);
-  return Promise.all([
-    prefetchCall(transaction, companyId, request.callId),
-    country && request.step === 0 && lookUpNumbers(transaction, companyId, country, request),
-  ]);
-}
 
 /** Returns the extension or the department that the dialled number `to` reaches. */
 async function findDestination(
@@ -73,7 +38,6 @@ async function findDestination(
 }
 
 async function buildIncomingCall(transaction: OptimisticTransaction, company: Company, request: NextRequest) {
-  lastCountryByCompanyId.set(company.id, company.defaultCountry);
   const lookup = await lookUpNumbers(transaction, company.id, company.defaultCountry, request);
   const destination = await findDestination(transaction, company.id, request.to, lookup);
   const { fromNumber, customer } = lookup;
