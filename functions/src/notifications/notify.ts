@@ -20,7 +20,7 @@ function acceptsAlert(user: User, alert: Alert): boolean {
   );
 }
 
-async function createNotification(companyId: string, user: User, alert: Alert): Promise<void> {
+export async function createNotification(companyId: string, user: User, alert: Alert): Promise<void> {
   if (!acceptsAlert(user, alert)) return;
   const { eventKey, ...content } = alert;
   const ref = getDocumentRef(companyId, `notifications/${deriveId(user.id, alert.kind, alert.subjectPath, eventKey)}`);

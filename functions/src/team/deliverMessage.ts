@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
 import { departmentSchema } from '@/domain/directory/department';
 import { queryDepartmentMembers } from '@/domain/directory/queries';
+import type { User } from '@/domain/directory/user';
 import { getThreadPath, teamThreadSchema, type TeamMessage, type TeamThread } from '@/domain/team/thread';
 import { toPreview } from '@/domain/text';
 import { firestore, getDocumentRef, readAllPages, readDocument } from '../core/firestore';
 import { readUser } from '../core/users';
-import { notifyUser, type Alert } from '../notifications/notify';
+import { createNotification, type Alert } from '../notifications/notify';
 import { recountUnread } from './recountUnread';
 
 /** Makes `message` the thread's preview unless a later one is. Returns the thread, or null when it does not exist. */
@@ -20,10 +21,9 @@ function savePreview(companyId: string, { threadId, authorId, text, sentAt }: Te
   });
 }
 
-async function listMemberIds(companyId: string, { departmentId, memberIds }: TeamThread): Promise<string[]> {
-  if (departmentId === null) return memberIds;
-  const members = await readAllPages(companyId, queryDepartmentMembers({ departmentId }));
-  return members.map(({ id }) => id);
+async function readMembers(companyId: string, { departmentId, memberIds }: TeamThread): Promise<User[]> {
+  if (departmentId !== null) return readAllPages(companyId, queryDepartmentMembers({ departmentId }));
+  return compact(await Promise.all(memberIds.map((userId) => readUser(companyId, userId))));
 }
 
 async function buildAlert(companyId: string, { departmentId }: TeamThread, message: TeamMessage): Promise<Alert> {
@@ -45,14 +45,11 @@ async function buildAlert(companyId: string, { departmentId }: TeamThread, messa
 export async function deliverTeamMessage(companyId: string, message: TeamMessage): Promise<void> {
   const thread = await savePreview(companyId, message);
   if (!thread) return;
-  const [memberIds, alert] = await Promise.all([
-    listMemberIds(companyId, thread),
-    buildAlert(companyId, thread, message),
-  ]);
+  const [members, alert] = await Promise.all([readMembers(companyId, thread), buildAlert(companyId, thread, message)]);
   await Promise.all(
-    memberIds.map(async (userId) => {
-      const wasUnread = await recountUnread(companyId, userId, thread, message);
-      if (wasUnread && userId !== message.authorId) await notifyUser(companyId, userId, alert);
+    members.map(async (member) => {
+      const wasUnread = await recountUnread(companyId, member.id, thread, message);
+      if (wasUnread && member.id !== message.authorId) await createNotification(companyId, member, alert);
     }),
   );
 }
