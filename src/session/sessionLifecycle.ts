@@ -1,6 +1,3 @@
-import { isEqual } from 'es-toolkit';
-import { getErrorCode } from '@/domain/errors';
-import { accessSchema } from '@/domain/linking/access';
 import { endSessionAction, refreshTokenAction, type LinkResult } from '@/domain/linking/actions';
 import { translate } from '@/i18n/i18n';
 import { parseStoredJson } from '@/lib/json';
@@ -10,7 +7,7 @@ import type { Unsubscribe } from '@/services/backend';
 import { reportUnexpectedError } from '@/services/errorReporting';
 import { getServices } from '@/services/services';
 import { callAction } from '@/sync/callAction';
-import { reportServerReachability, startConnectivityMonitor } from '@/sync/connectivity';
+import { startConnectivityMonitor } from '@/sync/connectivity';
 import { startQueueReplay } from '@/sync/editQueue';
 import { resetLiveData, stopLiveData } from '@/sync/liveData';
 import { clearMirror } from '@/sync/mirror';
@@ -22,9 +19,9 @@ import { getSession, sessionSchema, updateSession, useSessionStore, type Session
 import { removeCorruptEntries } from './storageRecovery';
 import { startSettingsReplay } from './userSettings';
 import { openUserStorage, wipeUserStorage } from './userStorage';
+import { watchAccess } from './watchAccess';
 
 const SESSION_KEY = 'ahize-session-v1';
-const ACCESS_RETRY_DELAY_MS = 5_000;
 
 /** Background work that runs while a phone is linked. Its cleanup must remove what the task left on the device. */
 export type SessionTask = () => Unsubscribe;
@@ -49,44 +46,6 @@ async function renewClaims(): Promise<void> {
   await saveSession(getSession());
 }
 
-/** Listens to `access/{uid}`, which the rules let only the current device read. */
-function watchAccess(): Unsubscribe {
-  let isStopped = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe = subscribe();
-
-  function handleError(error: unknown): void {
-    if (isStopped) return;
-    if (['forbidden', 'unauthenticated'].includes(getErrorCode(error))) {
-      closeRefusedSession().catch(reportUnexpectedError);
-      return;
-    }
-    reportUnexpectedError(error);
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => {
-      unsubscribe();
-      unsubscribe = subscribe();
-    }, ACCESS_RETRY_DELAY_MS);
-  }
-
-  function subscribe(): Unsubscribe {
-    return getServices().backend.database.watchDocument(`access/${getSession().uid}`, {
-      onSnapshot(document, isFromCache) {
-        reportServerReachability(!isFromCache);
-        const isCurrent = isEqual(accessSchema.safeParse(document?.fields).data, getSession().access);
-        if (!isFromCache && !isCurrent) renewClaims().catch(handleError);
-      },
-      onError: handleError,
-    });
-  }
-
-  return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
-    unsubscribe();
-  };
-}
-
 async function openSession(session: Session, { isNewLink }: { isNewLink: boolean }): Promise<void> {
   const { isReadable } = await openUserStorage(session.uid);
   const isStorageCorrupt = !isReadable || removeCorruptEntries() > 0;
@@ -98,7 +57,7 @@ async function openSession(session: Session, { isNewLink }: { isNewLink: boolean
   const tasks = [
     startClockSync,
     startConnectivityMonitor,
-    watchAccess,
+    () => watchAccess({ onChanged: renewClaims, onRefused: closeRefusedSession }),
     startProfileSync,
     startHeartbeat,
     startQueueReplay,
