@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getVisibleText,
+  listLabelsInVisualOrder,
   openTab,
   reconnectServer,
   test,
@@ -21,14 +22,7 @@ import {
 } from '@test/support/chatScreens';
 import { refuseReads } from '@test/support/refuseReads';
 
-/** Lists the rows from top to bottom. A recycling list's document order is not its visual order. */
-function listVisitorNames(rows) {
-  return rows.evaluateAll((elements) =>
-    elements
-      .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-      .map((element) => element.ariaLabel.split(',')[0]),
-  );
-}
+const listVisitorNames = async (rows) => (await listLabelsInVisualOrder(rows)).map((label) => label.split(',')[0]);
 
 test('chats appear live, longest wait first, with counts for each filter', async ({ company, openApp }) => {
   const page = await openApp('deniz');

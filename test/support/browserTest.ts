@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page, type Route } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page, type Route } from '@playwright/test';
 import { PORTS } from '@dev/ports';
 import { createTestCompany } from './company';
 
@@ -85,6 +85,15 @@ export function getButton(page: Page, name: string | RegExp) {
 /** Finds text on the screen that is showing. The navigator keeps covered screens in the page. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Returns the accessible names of `rows` from top to bottom. A recycling list's document order is arbitrary. */
+export function listLabelsInVisualOrder(rows: Locator) {
+  return rows.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map((element) => element.ariaLabel),
+  );
 }
 
 /** Makes Firebase unreachable. The page can still reload, and then starts with its network up. */

@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
-import { getButton, openTab } from '@test/support/browserTest';
+import { getButton, listLabelsInVisualOrder, openTab } from '@test/support/browserTest';
 
 /** A row's accessible name starts with the lead's name and status. */
 export function getLeadRows(page: Page, name = '[^,]+') {
   return page.getByRole('button', { name: new RegExp(`^${name}, (New|Contacted|Qualified|Won|Lost), `) });
 }
 
-/** Returns the rows' accessible names from top to bottom. The list recycles rows, so document order is arbitrary. */
 export function listRowLabels(page: Page) {
-  return getLeadRows(page).evaluateAll((rows) =>
-    rows
-      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-      .map((row) => row.ariaLabel),
-  );
+  return listLabelsInVisualOrder(getLeadRows(page));
 }
 
 export function getStepper(page: Page) {
