@@ -21,6 +21,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
       <Column fill justify="center">
         <StateMessage
           icon="warning-outline"
+          color="negative"
           title={translate('common.states.crashTitle')}
           message={translate('common.states.crashMessage')}
           action={{ label: translate('common.actions.retry'), onPress: () => this.setState({ hasError: false }) }}

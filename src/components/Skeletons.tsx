@@ -47,8 +47,22 @@ export function SkeletonCards({ cardCount = 3 }: { cardCount?: number }) {
   );
 }
 
+/** Stands for the messages of a thread, which starts at its bottom. */
+export function SkeletonBubbles() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.thread}>
+      <View style={[styles.bubble, { width: '55%', opacity: 0.4 }]} />
+      <View style={[styles.bubble, { width: '45%', opacity: 0.7, alignSelf: 'flex-end' }]} />
+      <View style={[styles.bubble, { width: '65%' }]} />
+    </Skeleton>
+  );
+}
+
 const useStyles = defineStyles(({ colors }) => ({
   row: { height: 64, paddingHorizontal: GUTTER },
   card: { gap: SPACE.md, paddingVertical: SPACE.lg },
+  thread: { flex: 1, justifyContent: 'flex-end', gap: SPACE.lg, padding: GUTTER },
+  bubble: { height: 40, maxWidth: 360, borderRadius: RADIUS.lg, backgroundColor: colors.hairline },
   shape: { borderRadius: RADIUS.pill, backgroundColor: colors.hairline },
 }));

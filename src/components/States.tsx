@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShellGeometry } from '@/navigation/shellContext';
 import type { LoadState } from '@/sync/liveData';
 import { SPACE } from '@/theme/metrics';
@@ -8,10 +8,9 @@ import type { ColorName } from '@/theme/palette';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './Indicators';
+import { useIsShortWindow } from './screen/useIsShortWindow';
 import { SkeletonRows } from './Skeletons';
 import { Text } from './Text';
-
-export { SkeletonRows };
 
 export interface StateMessageProps {
   icon: IconName;
@@ -21,13 +20,10 @@ export interface StateMessageProps {
   action?: { label: string; onPress(): void };
 }
 
-/** Below this window height, a full-size message under a list's header would push its action out of view. */
-const MIN_FULL_SIZE_HEIGHT = 700;
-
 /** Says why there is nothing to show, and what to do next. In a short, wide window its parts share a row. */
 export function StateMessage({ icon, color, title, message, action }: StateMessageProps) {
   const { navigation, isSplit } = useShellGeometry();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useIsShortWindow();
   const isInline = navigation === 'rail' && !isSplit;
   const textAlign = isInline ? undefined : 'center';
   return (

@@ -31,6 +31,7 @@ captureInEveryVariant('Settings and alerts', async ({ company, openApp, captureS
   await page.context().clearPermissions();
   await page.goto('/customers');
   await page.getByText(t('notifications.permission.requestTitle')).waitFor();
+  await page.getByText(t('customers.directory.emptyTitle')).waitFor();
   await captureScreen(page, 'notification-permission-request');
 
   await page.context().grantPermissions(['microphone']);

@@ -1,5 +1,6 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ChatDetails } from '@/domain/chats/chat';
 import { useDepartment } from '@/session/directory';
 import { useAccess } from '@/session/sessionStore';
@@ -16,10 +17,14 @@ import { requestClose } from './chatActions';
 import { showChatMenu } from './chatMenu';
 import { getViewerStatus, STATUS_STYLES } from './chatStatus';
 
+/** In a narrower window the Close button's text would cut off the visitor's name. */
+const MIN_CLOSE_TEXT_WIDTH = 360;
+
 export function ChatHeader({ chat }: { chat: ChatDetails }) {
   const { t } = useTranslation();
   const { userId, departmentIds } = useAccess();
   const isInPane = use(DetailPaneContext);
+  const hasCloseText = useWindowDimensions().width >= MIN_CLOSE_TEXT_WIDTH;
   const isOffline = useIsOffline();
   const owner = useUserName(chat.assigneeId);
   const department = useDepartment(isInPane || departmentIds.length > 1 ? chat.departmentId : null);
@@ -42,10 +47,12 @@ export function ChatHeader({ chat }: { chat: ChatDetails }) {
         <>
           {status === 'mine' && (
             <Pill label={t('chats.actions.closeChat')} disabled={isOffline} onPress={() => requestClose(chat.id)}>
-              <Icon name="checkmark" size={14} color="text" />
-              <Text variant="label" color="text" isChrome>
-                {t(isInPane ? 'chats.actions.closeChat' : 'chats.actions.close')}
-              </Text>
+              <Icon name="checkmark" size={hasCloseText ? 14 : 18} color="text" />
+              {hasCloseText && (
+                <Text variant="label" color="text" isChrome>
+                  {t(isInPane ? 'chats.actions.closeChat' : 'chats.actions.close')}
+                </Text>
+              )}
             </Pill>
           )}
           <IconButton icon="ellipsis-horizontal" label={t('chats.actions.more')} onPress={() => showChatMenu(chat)} />

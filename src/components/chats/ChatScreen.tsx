@@ -5,9 +5,9 @@ import { getChatPath } from '@/chats/chatPath';
 import { chatSchema, getChatDetails, type Chat, type ChatDetails } from '@/domain/chats/chat';
 import { useSubjectOnScreen } from '@/notifications/useSubjectOnScreen';
 import { useLiveDocument } from '@/sync/useLiveDocument';
+import { RecordStateView } from '../screen/RecordStateView';
 import { Screen } from '../screen/Screen';
 import { ScrollScreen } from '../screen/ScrollScreen';
-import { LoadStateView } from '../States';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
 import { ChatThread } from './ChatThread';
@@ -35,9 +35,9 @@ export function ChatScreen({ chatId }: { chatId: string }) {
 
   return (
     <ScrollScreen title={t('chats.chat')}>
-      <LoadStateView
+      <RecordStateView
         state={chat}
-        empty={{ icon: 'chatbubble-outline', title: t('chats.missing.title'), message: t('chats.missing.message') }}
+        missing={{ icon: 'chatbubble-outline', title: t('chats.missing.title'), message: t('chats.missing.message') }}
         forbidden={{
           icon: 'business-outline',
           title: t('chats.otherDepartment.title'),

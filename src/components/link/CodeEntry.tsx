@@ -7,6 +7,7 @@ import { SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../Flex';
+import { useIsShortWindow } from '../screen/useIsShortWindow';
 import { Section } from '../SectionHeader';
 import { Text } from '../Text';
 import { ClearButton, Input } from '../TextField';
@@ -23,6 +24,7 @@ interface CodeEntryProps {
 
 export function CodeEntry({ codeText, isBusy, failure, onChangeCodeText, onSubmit }: CodeEntryProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const wasRevoked = useSessionStore((state) => state.wasRevoked);
   const [wasCodeTyped, setWasCodeTyped] = useState(false);
 
@@ -37,7 +39,7 @@ export function CodeEntry({ codeText, isBusy, failure, onChangeCodeText, onSubmi
   return (
     <>
       <Column gap={SPACE.sm}>
-        <Text role="heading" aria-level={1} variant="title" isChrome>
+        <Text role="heading" aria-level={1} variant={isShortWindow ? 'heading' : 'title'} isChrome>
           {t('link.title')}
         </Text>
         <Text variant="message" color="textSupporting">

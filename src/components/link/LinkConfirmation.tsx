@@ -8,6 +8,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { CardList, CardRow } from '../Card';
 import { Column } from '../Flex';
+import { useIsShortWindow } from '../screen/useIsShortWindow';
 import { Text } from '../Text';
 import { LinkFailureBanner } from './LinkFailureBanner';
 
@@ -21,31 +22,44 @@ interface LinkConfirmationProps {
 
 export function LinkConfirmation({ preview, isBusy, failure, onConfirm, onCancel }: LinkConfirmationProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const linkedUserName = useSessionStore(({ phase, session }) => (phase === 'linked' ? session?.user.name : undefined));
 
   return (
     <>
-      <Text role="heading" aria-level={1} variant="title" isChrome>
+      <Text role="heading" aria-level={1} variant={isShortWindow ? 'display' : 'title'} isChrome>
         {t('link.confirmation.title')}
       </Text>
-      <CardList>
-        <Column align="center" gap={SPACE.lg} style={{ padding: SPACE.xxl }}>
-          <Avatar name={preview.userName} size={88} />
-          <Column gap={SPACE.xs}>
-            <Text variant="display" align="center">
-              {preview.userName}
-            </Text>
-            <Text variant="rowTitle" color="textSupporting" align="center">
-              {preview.companyName}
-            </Text>
+      {isShortWindow ? (
+        <CardList>
+          <CardRow
+            leading={<Avatar name={preview.userName} />}
+            title={preview.userName}
+            titleVariant="subheading"
+            subtitle={preview.companyName}
+            trailing={<Text variant="figureLarge">{preview.extensionNumber}</Text>}
+          />
+        </CardList>
+      ) : (
+        <CardList>
+          <Column align="center" gap={SPACE.lg} style={{ padding: SPACE.xxl }}>
+            <Avatar name={preview.userName} size={88} />
+            <Column gap={SPACE.xs}>
+              <Text variant="display" align="center">
+                {preview.userName}
+              </Text>
+              <Text variant="rowTitle" color="textSupporting" align="center">
+                {preview.companyName}
+              </Text>
+            </Column>
           </Column>
-        </Column>
-        <CardRow
-          icon="keypad-outline"
-          title={t('link.confirmation.extension')}
-          trailing={<Text variant="figureLarge">{preview.extensionNumber}</Text>}
-        />
-      </CardList>
+          <CardRow
+            icon="keypad-outline"
+            title={t('link.confirmation.extension')}
+            trailing={<Text variant="figureLarge">{preview.extensionNumber}</Text>}
+          />
+        </CardList>
+      )}
       <Text color="textSupporting" align="center">
         {t('link.confirmation.replacesDevice')}
       </Text>

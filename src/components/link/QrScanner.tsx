@@ -12,6 +12,7 @@ import { ThemeContext } from '@/theme/theme';
 import { Button } from '../Button';
 import { Column, Row } from '../Flex';
 import { Icon } from '../Icon';
+import { useIsShortWindow } from '../screen/useIsShortWindow';
 import { Text } from '../Text';
 
 const { colors } = THEMES.dark;
@@ -19,9 +20,10 @@ const VIEWFINDER_CORNERS =
   'M2 42V18A16 16 0 0 1 18 2H42 M178 2H202A16 16 0 0 1 218 18V42 M218 178V202A16 16 0 0 1 202 218H178 M42 218H18A16 16 0 0 1 2 202V178';
 
 function CameraNotice({ message, action }: { message: string; action?: { label: string; onPress(): void } }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Column align="center" gap={SPACE.lg}>
-      <Icon name="qr-code-outline" size={72} color="accent" />
+      {!isShortWindow && <Icon name="qr-code-outline" size={72} color="accent" />}
       <Text color="textSupporting" align="center">
         {message}
       </Text>
@@ -34,6 +36,7 @@ function ScannerContent({ onScan }: { onScan(text: string): void }) {
   const { t } = useTranslation();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const viewfinderSize = useIsShortWindow() ? 150 : 220;
   const lastScannedText = useRef<string | null>(null);
 
   // The user may have granted access in the system settings.
@@ -70,7 +73,7 @@ function ScannerContent({ onScan }: { onScan(text: string): void }) {
         }}
       />
       <Column accessible role="img" aria-label={t('link.scanner')}>
-        <Svg width={220} height={220}>
+        <Svg width={viewfinderSize} height={viewfinderSize} viewBox="0 0 220 220">
           <Path d={VIEWFINDER_CORNERS} fill="none" stroke={colors.accent} strokeWidth={3} strokeLinecap="round" />
         </Svg>
       </Column>
@@ -81,9 +84,10 @@ function ScannerContent({ onScan }: { onScan(text: string): void }) {
 /** The viewfinder, which is dark in both themes. It reports each distinct QR code once. */
 export function QrScanner({ onScan }: { onScan(text: string): void }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <ThemeContext value={THEMES.dark}>
-      <Column align="center" justify="center" gap={SPACE.xl} style={styles.frame}>
+      <Column align="center" justify="center" style={[styles.frame, isShortWindow && styles.shortFrame]}>
         <ScannerContent onScan={onScan} />
         <Row gap={6} style={styles.validity}>
           <Icon name="time-outline" size={14} color="text" />
@@ -99,11 +103,13 @@ export function QrScanner({ onScan }: { onScan(text: string): void }) {
 const styles = StyleSheet.create({
   frame: {
     minHeight: 340,
+    gap: SPACE.xl,
     padding: SPACE.xl,
     overflow: 'hidden',
     borderRadius: RADIUS.md,
     backgroundColor: colors.raised,
   },
+  shortFrame: { minHeight: 0, gap: SPACE.sm, padding: SPACE.lg },
   validity: {
     paddingHorizontal: SPACE.md,
     paddingVertical: 6,

@@ -5,7 +5,7 @@ import { placeCall } from '@/calls/placeCall';
 import { useCallParty } from '@/calls/useCallParty';
 import { useHardwareBack } from '@/lib/useHardwareBack';
 import { SPACE } from '@/theme/metrics';
-import { Row } from '../Flex';
+import { Column, Row } from '../Flex';
 import { Text } from '../Text';
 import { CallButton } from './CallButton';
 import { CallFrame } from './CallFrame';
@@ -30,15 +30,23 @@ export function FailedCall({ leg, failure }: { leg: Leg; failure: DialFailure })
         </Row>
       }
     >
-      <PartyIdentity party={party} title={party.name ?? title} />
-      {party.name ? (
-        <Text variant="heading" color="negative" align="center">
-          {title}
+      <Column justify="center" gap={SPACE.md} style={{ flexGrow: 1 }}>
+        <PartyIdentity party={party} title={party.name ?? title} />
+        {party.name ? (
+          <Text variant="heading" color="negative" align="center">
+            {title}
+          </Text>
+        ) : null}
+        <Text
+          role="alert"
+          variant="input"
+          color="textSupporting"
+          align="center"
+          style={{ paddingHorizontal: SPACE.xl }}
+        >
+          {t(`phone.failures.${failure}.spoken`)}
         </Text>
-      ) : null}
-      <Text role="alert" variant="input" color="textSupporting" align="center" style={{ paddingHorizontal: SPACE.xl }}>
-        {t(`phone.failures.${failure}.spoken`)}
-      </Text>
+      </Column>
     </CallFrame>
   );
 }

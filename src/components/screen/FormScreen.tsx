@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { translate } from '@/i18n/i18n';
 import { requestConfirmation } from '@/lib/dialog';
 import type { DraftControls } from '@/sync/useDraftedForm';
+import { SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ScrollScreen, type ScrollScreenProps } from './ScrollScreen';
@@ -48,6 +49,7 @@ export function FormScreen({ draft, isSubmitting, submitLabel, onSubmit, childre
           label={submitLabel ?? t('common.actions.save')}
           isLarge
           isBusy={isSubmitting}
+          style={{ marginHorizontal: SPACE.xs }}
           onPress={() => onSubmit()}
         />
       }

@@ -66,6 +66,7 @@ const useStyles = defineStyles(({ colors }) => ({
   fill: { flex: 1 },
   pane: {
     flex: 1,
+    marginLeft: SPACE.sm,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.hairline,

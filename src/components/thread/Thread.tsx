@@ -9,6 +9,7 @@ import { GUTTER, MIN_TOUCH_SIZE, SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { Column } from '../Flex';
 import { ListCell } from '../ListCell';
+import { SkeletonBubbles } from '../Skeletons';
 import { LoadStateView, type StateMessageProps } from '../States';
 import { JumpButton } from './JumpButton';
 import { ThreadLine } from './ThreadLine';
@@ -90,7 +91,7 @@ export function Thread<Message extends ThreadMessage>(props: ThreadProps<Message
   if (props.messages.length > 0) return <MessageList {...props} />;
   return (
     <Column fill justify="center" style={styles.placeholder}>
-      <LoadStateView state={props.history} empty={props.empty} />
+      <LoadStateView state={props.history} empty={props.empty} skeleton={<SkeletonBubbles />} />
     </Column>
   );
 }

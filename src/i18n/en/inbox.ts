@@ -20,7 +20,10 @@ export const inbox = {
   },
   empty: { title: 'No mail yet', message: 'Messages to your company’s mailbox appear here within a minute.' },
   noSelection: { title: 'Choose a message', message: 'Read it and reply here.' },
-  missing: { title: 'This message is gone', message: 'It was moved or deleted in the mailbox.' },
+  missing: {
+    title: 'This message is gone',
+    message: 'It was moved or deleted in the mailbox. Choose another from the list.',
+  },
   attachmentRefusals: {
     too_large: 'This attachment is larger than 25 MB. Open it on a computer.',
     empty: 'This attachment is empty.',

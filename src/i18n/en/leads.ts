@@ -26,7 +26,7 @@ export const leads = {
       title: 'You’re not in a department',
       message: 'Leads go to departments. An admin can add you to one in the web panel.',
     },
-    noSelection: { title: 'No lead selected', message: 'Choose a lead to call it, add notes or move it forward.' },
+    noSelection: { title: 'Choose a lead', message: 'Call it, add notes or move it forward here.' },
   },
   detail: {
     title: 'Lead',
@@ -41,7 +41,7 @@ export const leads = {
       title: 'Another department has this lead',
       message: 'Only its members can open it. Choose another from the Leads list.',
     },
-    missing: { title: 'Lead not found', message: 'The link may be wrong. Go back and choose a lead from the list.' },
+    missing: { title: 'Lead not found', message: 'The link may be wrong. Choose a lead from the list.' },
   },
   markAs: {
     contacted: 'Mark as contacted',

@@ -26,7 +26,10 @@ export const inbox: Translation<typeof english> = {
     message: 'Les messages reçus par votre entreprise s’affichent ici en moins d’une minute.',
   },
   noSelection: { title: 'Choisissez un message', message: 'Lisez-le et répondez-y ici.' },
-  missing: { title: 'Ce message est introuvable', message: 'Il a été déplacé ou supprimé de la boîte aux lettres.' },
+  missing: {
+    title: 'Ce message est introuvable',
+    message: 'Il a été déplacé ou supprimé de la boîte aux lettres. Choisissez-en un autre dans la liste.',
+  },
   attachmentRefusals: {
     too_large: 'Cette pièce jointe dépasse 25\u00a0Mo. Ouvrez-la sur un ordinateur.',
     empty: 'Cette pièce jointe est vide.',

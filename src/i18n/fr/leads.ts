@@ -26,7 +26,7 @@ export const leads: Translation<typeof english> = {
     },
     noMatch: {
       title: 'Aucun prospect ne correspond',
-      message: 'Essayez un autre statut, une autre source, ou un nom, un numéro ou un e-mail.',
+      message: 'Changez de statut ou de source, ou cherchez par nom, numéro ou e-mail.',
     },
     noDepartment: {
       title: 'Vous n’êtes dans aucun service',
@@ -34,8 +34,8 @@ export const leads: Translation<typeof english> = {
         'Les prospects sont adressés aux services. Votre administrateur peut vous ajouter à l’un d’eux dans le portail web.',
     },
     noSelection: {
-      title: 'Aucun prospect sélectionné',
-      message: 'Choisissez un prospect pour l’appeler, ajouter des notes ou le faire avancer.',
+      title: 'Choisissez un prospect',
+      message: 'Appelez-le, ajoutez des notes ou changez son statut ici.',
     },
   },
   detail: {
@@ -53,7 +53,7 @@ export const leads: Translation<typeof english> = {
     },
     missing: {
       title: 'Prospect introuvable',
-      message: 'Le lien est peut-être erroné. Revenez en arrière et choisissez un prospect dans la liste.',
+      message: 'Le lien est peut-être erroné. Choisissez un prospect dans la liste.',
     },
   },
   markAs: {

@@ -36,7 +36,7 @@ export const common: Translation<typeof english> = {
     on_call: 'Görüşmede',
     offline: 'Çevrimdışı',
   },
-  extensionStatus: { unlinked: 'Bağlı değil', linked: 'Bağlı', registered: 'Kayıtlı', offline: 'Çevrimdışı' },
+  extensionStatus: { unlinked: 'Bağlı değil', linked: 'Bağlı', registered: 'Çevrimiçi', offline: 'Çevrimdışı' },
   time: {
     today: 'Bugün',
     yesterday: 'Dün',

@@ -5,7 +5,7 @@ export const inbox: Translation<typeof english> = {
   title: 'Gelen kutusu',
   message: 'İleti',
   unread: 'Okunmadı',
-  unreadCount_zero: 'Okunmamış ileti yok',
+  unreadCount_zero: 'Okunmamış mesaj yok',
   unreadCount_one: '{{count}} okunmamış',
   unreadCount_many: '{{count}} okunmamış',
   unreadCount_other: '{{count}} okunmamış',
@@ -26,7 +26,10 @@ export const inbox: Translation<typeof english> = {
     message: 'Şirketinizin posta kutusuna gelen iletiler bir dakika içinde burada görünür.',
   },
   noSelection: { title: 'Bir ileti seçin', message: 'Burada okuyup yanıtlayabilirsiniz.' },
-  missing: { title: 'Bu ileti artık yok', message: 'Posta kutusunda taşınmış veya silinmiş.' },
+  missing: {
+    title: 'Bu ileti artık yok',
+    message: 'Posta kutusunda taşınmış veya silinmiş. Listeden başka birini seçin.',
+  },
   attachmentRefusals: {
     too_large: 'Bu ek 25 MB’tan büyük. Bilgisayardan açın.',
     empty: 'Bu ek boş.',

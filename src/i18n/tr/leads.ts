@@ -33,8 +33,8 @@ export const leads: Translation<typeof english> = {
       message: 'Adaylar departmanlara gelir. Sistem yöneticiniz sizi web panelinden bir departmana ekleyebilir.',
     },
     noSelection: {
-      title: 'Aday seçilmedi',
-      message: 'Aramak, not eklemek veya durumunu güncellemek için bir aday seçin.',
+      title: 'Bir aday seçin',
+      message: 'Buradan arayabilir, not ekleyebilir ve durumunu güncelleyebilirsiniz.',
     },
   },
   detail: {
@@ -50,7 +50,7 @@ export const leads: Translation<typeof english> = {
       title: 'Bu aday başka bir departmanda',
       message: 'Yalnızca o departmanın üyeleri açabilir. Adaylar listesinden başka birini seçin.',
     },
-    missing: { title: 'Aday bulunamadı', message: 'Bağlantı hatalı olabilir. Geri dönüp listeden bir aday seçin.' },
+    missing: { title: 'Aday bulunamadı', message: 'Bağlantı hatalı olabilir. Listeden bir aday seçin.' },
   },
   markAs: {
     contacted: 'Görüşüldü olarak işaretle',

@@ -17,8 +17,8 @@ export const more: Translation<typeof english> = {
   },
   appearance: { system: 'Sistem görünümü', light: 'Açık görünüm', dark: 'Koyu görünüm' },
   ownExtension: {
-    registered: 'Dahili {{number}} kayıtlı',
-    linked: 'Dahili {{number}} henüz kayıtlı değil',
+    registered: 'Dahili {{number}} çevrimiçi',
+    linked: 'Dahili {{number}} henüz çevrimiçi değil',
     offline: 'Dahili {{number}} çevrimdışı',
     unlinked: 'Dahili {{number}} bağlı değil',
   },

@@ -80,7 +80,7 @@ captureInVariants(
     await findText(t('leads.list.review')).waitFor();
     await captureState('leads-no-department', 'leads.list.noDepartment.title');
     await tapButton('leads.list.review');
-    await captureState('lead-note-refused', 'common.sync.mine');
+    await captureState('lead-note-refused', 'leads.detail.forbidden.title');
     await openPath('/more/department');
     await captureState('department-none', 'department.noDepartment.message');
   },

@@ -30,6 +30,7 @@ captureInVariants(
 
     await page.context().grantPermissions(['camera']);
     await page.reload();
+    await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
     await captureState('link-scanner', 'link.validity');
     await page.addInitScript(() => {
       navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'));

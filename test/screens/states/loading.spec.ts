@@ -1,4 +1,5 @@
 import { disconnectServer, expect, waitUntilStored } from '@test/support/browserTest';
+import { startChat } from '@test/support/chatScreens';
 import { putCustomer } from '@test/support/customers';
 import { putLead } from '@test/support/leads';
 import { setMailEnabled } from '@test/support/mailbox';
@@ -8,7 +9,7 @@ import { silenceAlerts } from './silenceAlerts';
 
 const MAIL_FUNCTION_URL = '**/europe-west1/mail';
 const SCREEN_COLLECTION_IDS = ['calls', 'chats', 'leads', 'customers', 'events', 'threads', 'traffic'];
-const SECTION_COLLECTION_IDS = ['proposals', 'activities', 'notes'];
+const SECTION_COLLECTION_IDS = ['proposals', 'activities', 'notes', 'messages'];
 const PATHS_BY_NAME = {
   chats: '/chats',
   leads: '/leads',
@@ -30,6 +31,7 @@ const PATHS_BY_NAME = {
 const RECORDS = [
   { name: 'customer-sections', tabName: 'customers', title: 'Ayşe Demir' },
   { name: 'lead-notes', tabName: 'leads', title: 'Gökhan Arslan' },
+  { name: 'chat-messages', tabName: 'chats', title: 'Elif Kaya' },
 ];
 
 /** Each `causeState` puts the page's later reads of `collectionIds` in its state. */
@@ -87,12 +89,16 @@ for (const [state, { variantNames, causeState, findIndicator }] of Object.entrie
   captureInVariants(`Sections, ${state}`, variantNames.slice(0, 1), async (fixtures) => {
     const { company, openApp, createDriver } = fixtures;
     await silenceAlerts(company, 'deniz');
-    await Promise.all([putLead(company, {}, { assigneeId: 'deniz' }), putCustomer(company)]);
+    await Promise.all([
+      putLead(company, {}, { assigneeId: 'deniz' }),
+      putCustomer(company),
+      startChat(company, 'Elif Kaya'),
+    ]);
     const { page, findText, tapButton, selectTab, scrollBy } = createDriver(await openApp('deniz'));
     for (const { tabName, title } of RECORDS) {
       await selectTab(tabName);
       await findText(title).waitFor();
-      await waitUntilStored(page, `"name":"${title}"`);
+      await waitUntilStored(page, title);
     }
     await causeState(page, SECTION_COLLECTION_IDS);
 

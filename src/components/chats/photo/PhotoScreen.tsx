@@ -35,6 +35,7 @@ function Photo({ chatId, messageId, name }: PhotoScreenProps & { name: string })
   return (
     <StateMessage
       icon="image-outline"
+      color="negative"
       title={t('common.states.failedTitle')}
       message={t('chats.files.photoFailed')}
       action={{ label: t('common.actions.retry'), onPress: reloadPhoto }}
