@@ -53,7 +53,7 @@ const useStyles = defineStyles(({ colors }) => ({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.pill,
   },
-  large: { minHeight: 52 },
+  large: { minHeight: 52, paddingVertical: SPACE.sm },
   filled: { backgroundColor: colors.accent },
   destructive: { backgroundColor: colors.negative },
   outlined: { borderWidth: 1, borderColor: colors.accent },

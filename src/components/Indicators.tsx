@@ -20,7 +20,8 @@ export function Tag({
   icon?: IconName;
   figure?: string;
 }) {
-  const { colors, tintAlpha } = useTheme();
+  const { colors, tintAlpha, tagTextColors } = useTheme();
+  const textColor = tagTextColors[color] ?? colors[color];
   return (
     <Row
       gap={SPACE.xs}
@@ -32,11 +33,11 @@ export function Tag({
       }}
     >
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="caption" weight="semibold" color={color}>
+      <Text variant="caption" weight="semibold" style={{ color: textColor }}>
         {label}
       </Text>
       {figure !== undefined && (
-        <Text variant="caption" color={color} style={{ fontFamily: MONO_FONTS.medium }}>
+        <Text variant="caption" style={{ color: textColor, fontFamily: MONO_FONTS.medium }}>
           {figure}
         </Text>
       )}

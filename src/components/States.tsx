@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xxl,
     paddingVertical: 48,
   },
-  compact: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.lg },
-  inline: { flexDirection: 'row', gap: SPACE.lg, maxWidth: '100%' },
+  compact: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl },
+  inline: { flexDirection: 'row', gap: SPACE.lg, maxWidth: '100%', paddingVertical: SPACE.lg },
   text: { flexShrink: 1, gap: SPACE.xs, maxWidth: 400 },
 });

@@ -62,6 +62,8 @@ export interface Theme {
   tintAlpha: number;
   /** The opacity of a color behind initials and icons. */
   avatarAlpha: number;
+  /** Darker text for the tags whose own color is too faint on their tint over a selected row or a card. */
+  tagTextColors: Partial<Record<ColorName, string>>;
   identityColors: readonly string[];
 }
 
@@ -71,6 +73,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
     colors: DARK_PALETTE,
     tintAlpha: 0.14,
     avatarAlpha: 0.18,
+    tagTextColors: {},
     identityColors: ['#a9c0ff', '#6fdcc0', '#f3c583', '#ff9fbd', '#c4b1ff', '#7fd2f7'],
   },
   light: {
@@ -78,6 +81,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
     colors: LIGHT_PALETTE,
     tintAlpha: 0.08,
     avatarAlpha: 0.14,
+    tagTextColors: { positive: '#096247', warning: '#6e550b', negative: '#a81f1f' },
     identityColors: ['#1d47b5', '#095e45', '#7a4708', '#9c1f4d', '#5630b3', '#09577d'],
   },
 };

@@ -12,14 +12,13 @@ import { IconButton } from '../IconButton';
 import { Pill } from '../Pill';
 import { LargeTitle } from '../screen/LargeTitle';
 import { TopBar } from '../screen/TopBar';
+import { useIsShortWindow } from '../screen/useIsShortWindow';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { Text } from '../Text';
 import { ViewSegments, WeekStepper } from './CalendarControls';
 import { DayStrip } from './DayStrip';
 import { openNewEventForm } from './openEventForm';
 
-/** The header does not scroll, so a shorter window gives the large title's space to the grid. */
-const MIN_LARGE_TITLE_WINDOW_HEIGHT = 700;
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 700;
 
 interface CalendarHeaderProps {
@@ -50,9 +49,9 @@ function HeaderActions({ dayTime }: { dayTime: number }) {
 export function CalendarHeader({ view, now, itemCount }: CalendarHeaderProps) {
   const { t } = useTranslation();
   const { toMoment, formatDate } = useFormatters();
-  const windowSize = useWindowDimensions();
-  const isCompact = windowSize.height < MIN_LARGE_TITLE_WINDOW_HEIGHT;
-  const isWide = windowSize.width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
+  // The header does not scroll, so a short window gives the large title's space to the grid.
+  const isCompact = useIsShortWindow();
+  const isWide = useWindowDimensions().width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
 
   const day = toMoment(view.dayTime);
   const week = getWeekRange(view.dayTime);

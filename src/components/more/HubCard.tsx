@@ -28,10 +28,10 @@ export const HUB_CARD_INSET = SPACE.xs;
 export function HubCard({ path, icon, title, caption, detail, unreadCount = 0 }: HubCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isSplit } = useShellGeometry();
+  const hasTwoColumns = useShellGeometry().navigation !== 'bottom';
   const unreadText = unreadCount > 0 && t('inbox.unreadCount', { count: unreadCount });
   return (
-    <View style={{ width: isSplit ? '50%' : '100%', padding: HUB_CARD_INSET }}>
+    <View style={{ width: hasTwoColumns ? '50%' : '100%', padding: HUB_CARD_INSET }}>
       <CardList style={styles.card}>
         <Touchable
           feedback="highlight"

@@ -17,6 +17,7 @@ import { GUTTER, SPACE } from '@/theme/metrics';
 import { Segments } from '../Chips';
 import { Column } from '../Flex';
 import { ListScreen } from '../screen/ListScreen';
+import { useIsShortWindow } from '../screen/useIsShortWindow';
 import type { StateMessageProps } from '../States';
 import { SearchField } from '../TextField';
 import { MemberRow } from './MemberRow';
@@ -58,8 +59,9 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
   const { favorites, toggleFavorite } = useFavorites();
   const now = usePresenceTime();
   const openThread = useCallback((recipient: Recipient) => onSelect(prepareThread(recipient)), [onSelect]);
-  // With the keyboard open, search results need the card's space.
-  const hasQuickDial = view === 'threads' || searchText === '';
+  const isShortWindow = useIsShortWindow();
+  // In a short window, or with the keyboard open, the members need the card's space.
+  const hasQuickDial = view === 'threads' || (searchText === '' && !isShortWindow);
 
   function chooseFavorite(): void {
     showView('members');

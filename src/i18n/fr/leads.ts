@@ -80,7 +80,7 @@ export const leads: Translation<typeof english> = {
     reassignTitle: 'Réattribuer à',
     reassigned: 'Prospect réattribué à {{name}}',
   },
-  duplicate: { tag: 'Doublon', title: 'Doublon possible', open: 'Original' },
+  duplicate: { tag: 'Doublon', title: 'Doublon possible', open: 'Voir l’original' },
   call: {
     label: 'Appeler {{name}}',
     noNumber: 'Ce prospect n’a pas laissé de numéro de téléphone.',

@@ -9,8 +9,7 @@ export const link: Translation<typeof english> = {
   validity: 'Usage unique, valable 10\u00a0minutes',
   cameraExplanation: 'Ahize n’utilise l’appareil photo que pour lire le code QR.',
   allowCamera: 'Scanner le code QR',
-  cameraDenied:
-    'L’accès à l’appareil photo est désactivé. Autorisez-le dans les réglages ou saisissez le code ci-dessous.',
+  cameraDenied: 'L’accès à l’appareil photo est désactivé. Autorisez-le dans les réglages ou saisissez le code.',
   cameraFailed: 'L’appareil photo n’a pas démarré. Saisissez le code ci-dessous.',
   manualEntry: 'Ou saisissez le code',
   codeLabel: 'Code d’association',

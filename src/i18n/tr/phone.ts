@@ -20,7 +20,7 @@ export const phone: Translation<typeof english> = {
     addCustomer: 'Müşteri ekle',
     noMatch: 'Bu numara müşterilerde veya adaylarda kayıtlı değil.',
     wantsToTransfer: 'Aktarmak istediği çağrı',
-    unlock: 'Kaydı görmek için kilidi açın',
+    unlock: 'Bilgilerini görmek için kilidi açın',
   },
   note: {
     add: 'Not ekle',

@@ -60,5 +60,12 @@ captureInVariants(
     await reconnectServer(page);
     await getButton(page, new RegExp(t('common.sync.conflict'))).click();
     await captureState('calendar-conflict', 'common.sync.keepMine');
+    await dismissOverlay();
+
+    for (const title of ['Samples', 'Contract', 'Inventory', 'Delivery']) await putEvent(company, title, { title });
+    await selectOption('calendar.scopes.me');
+    await captureState('calendar-day-crowded', 'calendar.eventCount', { count: 5 });
+    await selectOption('calendar.modes.week');
+    await captureState('calendar-week-crowded', 'calendar.eventCount', { count: 5 });
   },
 );

@@ -13,11 +13,15 @@ captureInVariants('Inbox states', ['small-light-fr', 'tablet-light-en'], async (
   await openPath(`/mail/${encodeThreadId('<deleted@customer.example>')}`);
   await captureState('inbox-thread-missing', 'inbox.missing.title');
 
-  await deliverMail(company, {
-    from: 'Alice Moreau <alice@gone.invalid>',
-    subject: 'Livraison',
-    text: 'Vendredi nous convient.\n\nDeniz Aksoy a écrit :\n> Pouvons-nous livrer vendredi ?',
-  });
+  await deliverMail(
+    company,
+    { text: 'Sent from my phone' },
+    {
+      from: 'Alice Moreau <alice@gone.invalid>',
+      subject: 'Livraison',
+      text: 'Vendredi nous convient.\n\nDeniz Aksoy a écrit :\n> Pouvons-nous livrer vendredi ?',
+    },
+  );
   await page.goto('/more/inbox');
   await findText('Livraison').click();
   await tapButton('inbox.showQuotedText');
@@ -25,6 +29,8 @@ captureInVariants('Inbox states', ['small-light-fr', 'tablet-light-en'], async (
   await fillField('inbox.reply.label', 'À vendredi, Alice.');
   await tapButton('inbox.reply.send');
   await captureToast('inbox-reply-refused', 'inbox.reply.recipientRefused');
+  await openPath('/more');
+  await captureState('more-hub-mail', 'more.inbox.latestAt', { time: '' });
 
   await page.route('**/europe-west1/mail', (route) => route.abort());
   await page.goto('/more/inbox');

@@ -1,5 +1,6 @@
 import { disconnectServer, reconnectServer } from '@test/support/browserTest';
 import { startChat } from '@test/support/chatScreens';
+import { putCustomer } from '@test/support/customers';
 import { putLead } from '@test/support/leads';
 import { captureInVariants } from '../variants';
 import { silenceAlerts } from './silenceAlerts';
@@ -50,6 +51,7 @@ captureInVariants(
     await openPath(`/lead/${leadId}`);
     await captureState('lead-overdue', 'leads.followUp.overdueTitle');
     await findText(t('leads.followUp.overdueTitle')).click();
+    await findText(t('leads.followUp.otherTime')).hover();
     await page.getByLabel(t('common.time.dateOf', { label: t('leads.followUp.otherTime') })).fill('2020-01-06');
     await captureState('lead-follow-up-past', 'leads.followUp.past');
     await dismissOverlay();
@@ -59,8 +61,12 @@ captureInVariants(
     await captureState('lead-confirm-won', 'leads.confirm.won.message');
     await dismissOverlay();
 
-    await leadRef.update({ status: 'won', followUpAt: null });
-    await captureState('lead-won', 'leads.statuses.won');
+    await putCustomer(company, { name: 'Gökhan Arslan', companyName: 'Pusula Danışmanlık' }, 'gokhan');
+    await leadRef.update({ status: 'won', followUpAt: null, customerId: 'gokhan', chatId: 'hannah' });
+    await captureState('lead-won', 'leads.detail.openChat');
+    await tapButton('leads.convert.openCustomer');
+    await captureState('customer-from-lead', 'customers.activity.empty');
+    await tapButton('common.actions.back');
     await leadRef.update({ status: 'lost', assigneeId: 'emre' });
     await captureState('lead-lost', 'leads.reopen');
     await tapButton('leads.detail.menu');

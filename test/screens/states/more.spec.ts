@@ -1,3 +1,4 @@
+import { getRow } from '@test/support/team';
 import { getDateInZone } from '@/domain/traffic/trafficDates';
 import { startChat } from '@test/support/chatScreens';
 import { captureInVariants } from '../variants';
@@ -8,13 +9,19 @@ captureInVariants(
   ['small-light-fr', 'phone-dark-tr'],
   async ({ company, openApp, createDriver, pageErrors, t }) => {
     await silenceAlerts(company, 'selin');
-    const { page, tapButton, selectOption, searchFor, openPath, scrollBy, captureState } = createDriver(
+    const { page, tapButton, selectOption, searchFor, openPath, scrollBy, captureState, captureToast } = createDriver(
       await openApp('selin'),
     );
     await openPath('/more');
     await captureState('more-hub-manager', 'department.title');
     await openPath('/more/department');
     await captureState('department-empty', 'department.leads.empty');
+    await openPath('/more/team');
+    await tapButton('team.favorites.choose');
+    await captureToast('team-favorite-hint', 'team.favorites.hint');
+    await selectOption('team.views.threads');
+    await getRow(page, 'Sales').click();
+    await captureState('team-empty-department-thread', 'team.thread.emptyMessage.department');
     await openPath('/more/extensions');
     await captureState('extensions-other-role', 'more.extensions.notAdmin.title');
     await openPath('/search');

@@ -1,4 +1,5 @@
 import { disconnectServer, expect } from '@test/support/browserTest';
+import { logCall } from '@test/support/callLog';
 import { putLead } from '@test/support/leads';
 import { callSimulatedPhone, createCaller, ringIn, UNKNOWN_NUMBER, waitUntilRoutable } from '@test/support/phoneTest';
 import { captureInVariants } from '../variants';
@@ -137,6 +138,11 @@ captureInVariants('Receiving a transfer', ['phone-light-fr'], async ({ company, 
 
   await receiver.tapButton('phone.incoming.decline');
   await sender.captureToast('phone-transfer-declined', 'phone.notices.teammateBusy', { name: 'Zeynep Öztürk' });
+  await logCall(company, 'earlier');
+  await sender.tapButton('phone.inCall.minimize');
+  await sender.openPath('/call/earlier');
+  await sender.captureState('call-during-call', 'calls.recording.notices.onCall');
+  await sender.tapButton('phone.inCall.expand', { name: 'Ayşe Demir' });
   await company.callDevPanel('DELETE', '/api/pbx/sockets/101');
   await sender.captureState('phone-reconnecting', 'phone.status.reconnecting');
 });
