@@ -12,6 +12,12 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout. With `display: none`, its list would measure zero and lose its scroll position. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 body {
   -webkit-font-smoothing: antialiased;
   text-rendering: geometricPrecision;
