@@ -6,7 +6,8 @@ import { queryEventSummaries, queryLastChangedEvents } from '@/domain/calendar/q
 import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { getListKey } from '@/sync/cachedItems';
 import { combineLoadStates } from '@/sync/combineLoadStates';
-import { useLiveData, type LiveSource } from '@/sync/liveData';
+import { useLiveData } from '@/sync/liveData';
+import type { LiveSource } from '@/sync/liveFeeds';
 import { readMirror } from '@/sync/mirror';
 import { useLiveList } from '@/sync/useLiveList';
 import { watchList } from '@/sync/watchList';

@@ -4,7 +4,7 @@ import { openLink } from '@/lib/openLink';
 import { showErrorToast } from '@/lib/toast';
 import { callAction } from '@/sync/callAction';
 import { useIsOffline } from '@/sync/connectivity';
-import { queryClient } from '@/sync/liveData';
+import { queryClient } from '@/sync/queryClient';
 
 /** Half of a link's lifetime, so that a reused link cannot expire before it is opened. */
 const LINK_REUSE_MS = 5 * 60_000;

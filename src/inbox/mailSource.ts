@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { MAILBOX_SUMMARY_PATH, mailboxSummarySchema } from '@/domain/mail/mail';
-import type { LiveSource } from '@/sync/liveData';
+import type { LiveSource } from '@/sync/liveFeeds';
 import { readMirror } from '@/sync/mirror';
 import { watchDocument } from '@/sync/watchDocument';
 

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/services/backend';
 import { useSessionStore } from '@/session/sessionStore';
-import { discardLiveData } from '@/sync/liveData';
+import { discardLiveData } from '@/sync/liveFeeds';
 import { MAIL_KEY_PREFIX } from './mailSource';
 
 /** Removes all cached mail from this device when the company's mail add-on is switched off. */

@@ -12,7 +12,8 @@ import {
 } from '@/domain/mail/mail';
 import { useCompany } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
-import { refreshLiveData, useLiveData } from '@/sync/liveData';
+import { useLiveData } from '@/sync/liveData';
+import { refreshLiveData } from '@/sync/liveFeeds';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import type { LiveList } from '@/sync/useLiveList';
 import { createMailSource, MAIL_REQUEST_TIMEOUT_MS } from './mailSource';

@@ -9,7 +9,7 @@ import { getServices } from '@/services/services';
 import { callAction } from '@/sync/callAction';
 import { startConnectivityMonitor } from '@/sync/connectivity';
 import { startQueueReplay } from '@/sync/editQueue';
-import { resetLiveData, stopLiveData } from '@/sync/liveData';
+import { resetLiveData, stopLiveData } from '@/sync/liveFeeds';
 import { clearMirror } from '@/sync/mirror';
 import { startClockSync } from './clockSync';
 import { startHeartbeat } from './heartbeat';

@@ -2,7 +2,8 @@ import type { z } from 'zod';
 import type { Entity } from '@/domain/query';
 import { findCachedItem, getDocumentKey } from './cachedItems';
 import { isDocumentPath, splitDocumentPath } from './documentPath';
-import { useLiveData, type LiveSource, type LoadState } from './liveData';
+import { useLiveData, type LoadState } from './liveData';
+import type { LiveSource } from './liveFeeds';
 import { watchDocument } from './watchDocument';
 
 export interface LiveDocument<Item> extends LoadState {

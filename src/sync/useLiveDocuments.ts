@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import type { Entity } from '@/domain/query';
 import { getDocumentKey } from './cachedItems';
-import { useLiveData, type LiveSource, type LoadState } from './liveData';
+import { useLiveData, type LoadState } from './liveData';
+import type { LiveSource } from './liveFeeds';
 import { readMirror } from './mirror';
 import { watchDocuments } from './watchDocument';
 

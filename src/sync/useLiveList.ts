@@ -1,6 +1,7 @@
 import { hasEmptyListFilter, type BoundQuery, type Entity } from '@/domain/query';
 import { getListKey } from './cachedItems';
-import { useLiveData, type LiveSource, type LoadState } from './liveData';
+import { useLiveData, type LoadState } from './liveData';
+import type { LiveSource } from './liveFeeds';
 import { readMirror } from './mirror';
 import { watchList, type ListResult } from './watchList';
 

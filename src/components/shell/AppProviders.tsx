@@ -9,7 +9,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { ShellGeometryContext } from '@/navigation/shellContext';
 import { computeShellGeometry } from '@/navigation/shellGeometry';
 import { useDevicePreferences } from '@/session/devicePreferences';
-import { queryClient } from '@/sync/liveData';
+import { queryClient } from '@/sync/queryClient';
 import { THEMES, type Theme } from '@/theme/palette';
 import { ThemeContext } from '@/theme/theme';
 
