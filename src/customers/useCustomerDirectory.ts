@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { CUSTOMER_COUNTS_PATH, customerCountsSchema, customerSchema, type Customer } from '@/domain/customers/customer';
 import { queryCustomers } from '@/domain/customers/queries';
 import { getSectionStartKey, SECTION_LETTERS } from '@/domain/customers/sortKey';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { readCachedItems } from '@/sync/cachedItems';
 import { useLiveDocument } from '@/sync/useLiveDocument';
 import { useLiveList, type LiveList } from '@/sync/useLiveList';
@@ -24,7 +25,8 @@ export function useCustomerDirectory(startLetter: string): LiveList<Customer> {
 
 /** Returns the number of customers, null until it is known, and the letters that have any. */
 export function useCustomerCounts(): { totalCount: number | null; usedLetters: string[] } {
-  const { item, status } = useLiveDocument(CUSTOMER_COUNTS_PATH, customerCountsSchema);
+  const isPaused = useIsScreenHidden();
+  const { item, status } = useLiveDocument(CUSTOMER_COUNTS_PATH, customerCountsSchema, { isPaused });
   return useMemo(() => {
     if (status !== 'ready') return { totalCount: null, usedLetters: SECTION_LETTERS };
     const countByLetter = item?.countByLetter ?? {};

@@ -10,6 +10,7 @@ import {
   type MailMessage,
   type MailThread,
 } from '@/domain/mail/mail';
+import { useIsScreenHidden } from '@/lib/useIsScreenHidden';
 import { useCompany } from '@/session/sessionStore';
 import { callAction } from '@/sync/callAction';
 import { useLiveData } from '@/sync/liveData';
@@ -30,11 +31,12 @@ function createThreadSource(threadId: string) {
 
 /** Null without the mail add-on. */
 export function useMailboxSummary(): MailboxSummary | null {
-  return useLiveDocument(useCompany().mailEnabled ? MAILBOX_SUMMARY_PATH : null, mailboxSummarySchema).item;
+  const path = useCompany().mailEnabled ? MAILBOX_SUMMARY_PATH : null;
+  return useLiveDocument(path, mailboxSummarySchema, { isPaused: useIsScreenHidden() }).item;
 }
 
 export function useMailThreads(): LiveList<MailThread> {
-  const list = useLiveData(useCompany().mailEnabled ? threadListSource : null);
+  const list = useLiveData(useCompany().mailEnabled ? threadListSource : null, useIsScreenHidden());
   // A thread's messages can fall on several pages.
   const items = useMemo(() => mergeThreads(list.items), [list.items]);
   return { ...list, items };

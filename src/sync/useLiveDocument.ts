@@ -41,16 +41,22 @@ function useDocument<Item extends Entity>(
   path: string | null,
   schema: z.ZodType<Item>,
   mode: DocumentMode,
+  isPaused = false,
 ): LiveDocument<Item> {
   const { items, status, errorCode, retry } = useLiveData(
     path && isDocumentPath(path) ? createDocumentSource(path, schema, mode) : null,
+    isPaused,
   );
   return { item: items[0] ?? null, status, errorCode, retry };
 }
 
 /** Returns the live document at `path`, relative to the company. A null `path` is ready and absent. */
-export function useLiveDocument<Item extends Entity>(path: string | null, schema: z.ZodType<Item>): LiveDocument<Item> {
-  return useDocument(path, schema, 'live');
+export function useLiveDocument<Item extends Entity>(
+  path: string | null,
+  schema: z.ZodType<Item>,
+  { isPaused = false } = {},
+): LiveDocument<Item> {
+  return useDocument(path, schema, 'live', isPaused);
 }
 
 /** Like `useLiveDocument`, but stops listening after the server's first answer. */

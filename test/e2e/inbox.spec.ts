@@ -4,6 +4,7 @@ import {
   dropReply,
   expect,
   getVisibleText,
+  openTab,
   test,
   VIEWPORTS,
   waitUntilStored,
@@ -11,6 +12,8 @@ import {
 import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
 
 const MAIL_FUNCTION_URL = '**/europe-west1/mail';
+/** Longer than the time for which a listener outlives its screen. */
+const LISTENER_RELEASE_DELAY_MS = 25_000;
 
 const getThreadRow = (page, subject: string) => page.getByRole('button', { name: subject });
 
@@ -47,6 +50,27 @@ test('an empty inbox says so, and new mail appears without a refresh', async ({ 
 
   await expect(getThreadRow(page, 'First order')).toHaveAccessibleName(/Unread$/);
   await expect(page.getByRole('tab', { name: 'More, 1' })).toBeVisible();
+});
+
+test('a hidden inbox does not ask for new mail until it is shown again', async ({ company, openApp }) => {
+  await setMailEnabled(company, true);
+  const page = await openApp('deniz');
+  await page.clock.install();
+  await page.goto('/more/inbox');
+  await expect(getVisibleText(page, 'No mail yet')).toBeVisible();
+  await openTab(page, 'Calls');
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeHidden();
+  await page.clock.runFor(LISTENER_RELEASE_DELAY_MS);
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await deliverMail(company, { from: 'elif@customer.example', subject: 'First order', text: 'Hello' });
+  await runSweep();
+  await expect(page.getByRole('tab', { name: 'More, 1' })).toBeVisible();
+  expect(requestedUrls.filter((url) => url.endsWith('/mail'))).toEqual([]);
+
+  await openTab(page, 'More');
+  await expect(getThreadRow(page, 'First order')).toBeVisible();
 });
 
 test.describe('with mail', () => {
