@@ -20,6 +20,12 @@ export async function waitUntilRoutable(company, userId: string) {
     .toMatchObject({ isOnline: true, hasMicrophone: true, status: 'registered' });
 }
 
+/** Routing skips the user until the PBX has reported the end of their call. */
+export async function waitUntilCallReleased(company, userId: string) {
+  const readActiveCall = async () => (await company.readDocument(`users/${userId}`)).activeCall;
+  await expect.poll(readActiveCall, { intervals: [20] }).toBeNull();
+}
+
 export const test = browserTest.extend({
   /** Like `openApp`, but the phone is registered and its microphone plays `toneHz`. */
   openPhone: async ({ company, openApp }, provide) => {
