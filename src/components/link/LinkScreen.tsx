@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { triggerHaptic } from '@/lib/haptics';
 import { HOME_PATH } from '@/navigation/tabs';
 import { useSessionStore } from '@/session/sessionStore';
@@ -29,7 +29,13 @@ export function LinkScreen({ deepLinkCode }: { deepLinkCode: string }) {
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {isLinked && !state.isBusy ? <BackButton /> : <LinkHeader />}
+        {isLinked && !state.isBusy ? (
+          <View style={{ marginLeft: -SPACE.sm }}>
+            <BackButton />
+          </View>
+        ) : (
+          <LinkHeader />
+        )}
         {state.step === 'confirmation' ? (
           <LinkConfirmation
             preview={state.preview}

@@ -11,16 +11,18 @@ import type { GroupPosition } from '../thread/threadRows';
 
 interface TeamMessageRowProps extends TeamThreadItem, GroupPosition {
   isOutgoing: boolean;
+  /** False once the recipient has left the team. */
+  canSend: boolean;
 }
 
-function GroupFooter({ threadId, authorId, sentAt, delivery, errorCode, isOutgoing }: TeamMessageRowProps) {
+function GroupFooter({ threadId, authorId, sentAt, delivery, errorCode, isOutgoing, canSend }: TeamMessageRowProps) {
   const { t } = useTranslation();
   const author = useUserName(authorId);
   if (delivery === 'failed') {
     return (
       <SendFailure
         reason={errorCode === 'unavailable' ? t('chats.failures.unreachable') : null}
-        onRetry={() => teamOutbox.retryFailedEntries(threadId)}
+        onRetry={canSend ? () => teamOutbox.retryFailedEntries(threadId) : undefined}
         onDelete={() => teamOutbox.discardFailedEntries(threadId)}
       />
     );

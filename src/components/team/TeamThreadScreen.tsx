@@ -27,15 +27,16 @@ function Conversation({ thread, state }: { thread: TeamThread; state: LiveThread
   const { recipient } = identity;
   const [teammate] = useLiveUsers(recipient.kind === 'user' ? [recipient.id] : []).items;
   const { items, history } = useTeamMessages(thread.id, state);
+  const canSend = !teammate?.deleted;
   const offlineReason = useIsOffline() ? t('team.thread.offline') : null;
   useThreadReadMark(thread.id, history.items[0]);
   useSubjectOnScreen(getThreadPath(thread.id));
 
   const renderMessage = useCallback(
     (item: TeamThreadItem, position: GroupPosition) => (
-      <TeamMessageRow {...item} {...position} isOutgoing={item.authorId === userId} />
+      <TeamMessageRow {...item} {...position} isOutgoing={item.authorId === userId} canSend={canSend} />
     ),
-    [userId],
+    [userId, canSend],
   );
 
   const composer = (

@@ -26,7 +26,7 @@ export const team: Translation<typeof english> = {
     emptyMessage: 'Les personnes ajoutées par votre administrateur dans le portail web s’affichent ici.',
   },
   threads: {
-    emptyTitle: 'Aucune conversation pour l’instant',
+    emptyTitle: 'Aucune conversation',
     emptyMessage: 'Vos conversations avec vos collègues s’affichent ici.',
     start: 'Écrire à un collègue',
   },

@@ -43,7 +43,7 @@ function AttemptRow({ attempt, position }: { attempt: RingAttempt; position: num
           color={RESULT_COLORS[result]}
         />
       </Row>
-      <Text variant="figure" align="right" style={{ minWidth: 30 }}>
+      <Text variant="figure" align="right" style={{ minWidth: 34 }}>
         {ringMs === null ? '–' : formatDuration(ringMs)}
       </Text>
     </Row>
