@@ -67,7 +67,7 @@ test('presence is followed only while the screen is focused', async ({ company, 
   await company.getRef('users/emre').update({ isOnline: true });
   // Snapshots arrive in commit order, so the badge proves that a presence listener would have fired.
   await postTeamMessage(company, 'selin', SALES_RECIPIENT, 'Samples are here');
-  await expect(getMoreTab(page)).toHaveAccessibleName('More, 1');
+  await expect(page.getByRole('tab', { name: 'More' })).toHaveAccessibleName('More, 1');
   await expect(row).toContainText('Offline');
 
   await openTab(page, 'More');
