@@ -68,6 +68,7 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
     showToast(t('team.favorites.hint'));
   }
 
+  const quickDial = hasQuickDial && <QuickDial favorites={favorites} now={now} onChoose={chooseFavorite} />;
   const renderThread = (thread: TeamThread) => (
     <TeamThreadRow
       thread={thread}
@@ -95,7 +96,7 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
       empty={emptyState}
       controls={
         <>
-          {hasQuickDial && <QuickDial favorites={favorites} now={now} onChoose={chooseFavorite} />}
+          {!isShortWindow && quickDial}
           <Column gap={SPACE.md} style={{ paddingHorizontal: GUTTER }}>
             <Segments<TeamView>
               label={t('team.views.label')}
@@ -107,6 +108,8 @@ export function TeamList({ selectedId, onSelect }: { selectedId: string | null; 
               <SearchField label={t('common.teammates.search')} value={searchText} onChangeText={setSearchText} />
             )}
           </Column>
+          {/* Where only one view has the card, it goes below the segments so that they do not move. */}
+          {isShortWindow && quickDial}
         </>
       }
       getItemType={() => view}

@@ -43,7 +43,7 @@ export const calendar: Translation<typeof english> = {
     title: 'Refuser cet événement\u00a0?',
     message: 'Il sera retiré de votre agenda et reviendra à {{name}}.',
     confirm: 'Refuser l’événement',
-    offline: 'Reconnectez-vous pour refuser cet événement.',
+    offline: 'Refuser cet événement nécessite une connexion.',
     by: '{{name}} a refusé cet événement',
     byYou: 'Vous avez refusé cet événement',
   },
