@@ -24,6 +24,7 @@ for (const mode of FAILURE_MODES) {
 
     await setServiceMode('pbx', mode);
     await advanceUntilVisible(getAlert(page, 'Phone system unreachable'));
+    await expect(page.getByRole('button', { name: 'Status: No line' })).toBeVisible();
     await expect.poll(() => company.readDocument('extensions/deniz')).toMatchObject({ status: 'offline' });
 
     await setServiceMode('pbx', 'up');

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, type View } from 'react-native';
+import { usePhoneStore } from '@/calls/phoneStore';
 import { useCallOverlay } from '@/calls/useCallOverlay';
 import { useShiftStore } from '@/notifications/availability';
 import { useOwnUser } from '@/session/sessionStore';
@@ -23,6 +24,9 @@ export function AvailabilityButton() {
   const { isEndingShift } = useShiftStore();
   const extensionStatus = useExtensionStatus();
   const presence = useIsOffline() ? 'offline' : availability;
+  const hasRegistrationFailed = usePhoneStore(({ registration }) => ['unreachable', 'refused'].includes(registration));
+  // Only the Calls tab has the banner, and "Available" would hide on the others that no call can ring.
+  const hasNoLine = presence === 'available' && hasRegistrationFailed;
   const pillRef = useRef<View>(null);
   const [anchor, setAnchor] = useState<MenuAnchor | null>(null);
 
@@ -35,7 +39,7 @@ export function AvailabilityButton() {
     );
   }
 
-  const status = t(`common.presence.${presence}`);
+  const status = t(hasNoLine ? 'notifications.availability.noLine' : `common.presence.${presence}`);
   const label = compact([
     t('notifications.availability.label', { status }),
     t('notifications.availability.extension', { number: extensionNumber ?? '' }),
@@ -53,7 +57,7 @@ export function AvailabilityButton() {
         variant={anchor ? 'selected' : 'filled'}
         onPress={openMenu}
       >
-        <StatusDot color={PRESENCE_COLORS[presence]} />
+        <StatusDot color={hasNoLine ? 'warning' : PRESENCE_COLORS[presence]} />
         <Text variant="label" color={anchor ? 'accentText' : 'text'} isChrome numberOfLines={1}>
           {`${status} · `}
           <Text variant="figure" color={anchor ? 'accentText' : undefined} isChrome>

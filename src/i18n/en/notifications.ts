@@ -33,6 +33,7 @@ export const notifications = {
     menu: 'Your status',
     label: 'Status: {{status}}',
     extension: 'Extension {{number}}',
+    noLine: 'No line',
     offlineNote: 'Calls skip you while you’re offline. Reconnect to change your status.',
     confirmTitle: 'Go off shift?',
     confirmMessage_one: 'Your open chat returns to the queue, and your department is told.',

@@ -36,6 +36,7 @@ export const notifications: Translation<typeof english> = {
     menu: 'Votre statut',
     label: 'Statut\u00a0: {{status}}',
     extension: 'Poste {{number}}',
+    noLine: 'Sans ligne',
     offlineNote: 'Hors ligne, vous ne recevez aucun appel. Changer de statut nécessite une connexion.',
     confirmTitle: 'Terminer votre service\u00a0?',
     confirmMessage_one: 'Votre chat en cours retourne dans la file d’attente, et vos collègues sont prévenus.',

@@ -36,6 +36,7 @@ export const notifications: Translation<typeof english> = {
     menu: 'Durumunuz',
     label: 'Durum: {{status}}',
     extension: 'Dahili {{number}}',
+    noLine: 'Hat yok',
     offlineNote: 'Çevrimdışıyken size çağrı gelmez. Durumunuzu değiştirmek için internete bağlanın.',
     confirmTitle: 'Mesai bitirilsin mi?',
     confirmMessage_one: 'Açık sohbetiniz sıraya döner ve departmanınıza haber verilir.',
