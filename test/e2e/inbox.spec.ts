@@ -9,7 +9,7 @@ import {
   VIEWPORTS,
   waitUntilStored,
 } from '@test/support/browserTest';
-import { deliverMail, readSentMail, setMailEnabled } from '@test/support/mailbox';
+import { deliverMail, deliverMailThread, readSentMail, setMailEnabled } from '@test/support/mailbox';
 
 const MAIL_FUNCTION_URL = '**/europe-west1/mail';
 /** Longer than the time for which a listener outlives its screen. */
@@ -50,6 +50,22 @@ test('an empty inbox says so, and new mail appears without a refresh', async ({ 
 
   await expect(getThreadRow(page, 'First order')).toHaveAccessibleName(/Unread$/);
   await expect(page.getByRole('tab', { name: 'More, 1' })).toBeVisible();
+});
+
+test('a long thread opens at its latest message, and shows the earlier ones on request', async ({
+  company,
+  openApp,
+}) => {
+  await setMailEnabled(company, true);
+  await deliverMailThread(company, 'Delivery', 12);
+  const page = await openInbox(openApp);
+
+  await getThreadRow(page, 'Delivery').click();
+  await expect(getVisibleText(page, '12 messages')).toBeVisible();
+  await expect(getVisibleText(page, 'Question 12')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Earlier messages' }).click();
+  await expect(getVisibleText(page, 'Question 1')).toBeVisible();
 });
 
 test('a hidden inbox does not ask for new mail until it is shown again', async ({ company, openApp }) => {

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { composeMessage } from '@dev/mail/mailboxes';
 
 /** Keeps each request under the dev panel's JSON body limit. */
@@ -14,6 +14,19 @@ export async function deliverMail(company, ...messages) {
       sources: sources.map((source) => source.toString('base64')),
     });
   }
+}
+
+/** Delivers one thread whose messages read `Question 1`, `Question 2` and so on. */
+export function deliverMailThread(company, subject: string, messageCount: number) {
+  const buildMessage = (index: number) => ({
+    from: 'Elif Kaya <elif@customer.example>',
+    subject,
+    text: `Question ${index + 1}`,
+    messageId: `<question-${index}@customer.example>`,
+    references: index > 0 ? '<question-0@customer.example>' : undefined,
+    date: new Date(Date.now() - (messageCount - index) * 60_000),
+  });
+  return deliverMail(company, ...range(messageCount).map(buildMessage));
 }
 
 /** Returns `submissions`, which the SMTP stand-in accepted, and `storedCount`, the size of the Sent mailbox. */

@@ -6,7 +6,7 @@ import { RecordStateView } from '../screen/RecordStateView';
 import { ScrollScreen } from '../screen/ScrollScreen';
 import { StaleDataBanner } from '../sync/StaleDataBanner';
 import { MailAddOnNotice } from './MailAddOnNotice';
-import { MailMessageCard } from './MailMessageCard';
+import { MailMessageList } from './MailMessageList';
 import { ReplyComposer } from './ReplyComposer';
 
 export function MailThreadScreen({ threadId }: { threadId: string }) {
@@ -38,9 +38,7 @@ export function MailThreadScreen({ threadId }: { threadId: string }) {
       }
     >
       <StaleDataBanner state={messages} message={t('inbox.unreachable')} />
-      {messages.items.map((message, index) => (
-        <MailMessageCard key={message.id} message={message} isInitiallyExpanded={index >= lastReceivedIndex} />
-      ))}
+      <MailMessageList key={threadId} messages={messages.items} firstExpandedIndex={lastReceivedIndex} />
     </ScrollScreen>
   );
 }

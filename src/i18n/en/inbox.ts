@@ -6,6 +6,7 @@ export const inbox = {
   unreadCount_one: '{{count}} unread',
   unreadCount_many: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
+  earlierMessages: 'Earlier messages',
   messageCount_one: '{{count}} message',
   messageCount_other: '{{count}} messages',
   noSubject: 'No subject',

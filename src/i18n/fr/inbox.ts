@@ -9,6 +9,7 @@ export const inbox: Translation<typeof english> = {
   unreadCount_one: '{{count}} non lu',
   unreadCount_many: '{{count}} non lus',
   unreadCount_other: '{{count}} non lus',
+  earlierMessages: 'Messages précédents',
   messageCount_one: '{{count}} message',
   messageCount_other: '{{count}} messages',
   noSubject: 'Sans objet',

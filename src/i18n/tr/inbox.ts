@@ -9,6 +9,7 @@ export const inbox: Translation<typeof english> = {
   unreadCount_one: '{{count}} okunmamış',
   unreadCount_many: '{{count}} okunmamış',
   unreadCount_other: '{{count}} okunmamış',
+  earlierMessages: 'Önceki iletiler',
   messageCount_one: '{{count}} ileti',
   messageCount_other: '{{count}} ileti',
   noSubject: 'Konu yok',

@@ -1,6 +1,6 @@
 import { encodeThreadId } from '@functions/mail/threadId';
 import { disconnectServer } from '@test/support/browserTest';
-import { deliverMail, setMailEnabled } from '@test/support/mailbox';
+import { deliverMail, deliverMailThread, setMailEnabled } from '@test/support/mailbox';
 import { captureInVariants } from '../variants';
 
 captureInVariants('Inbox states', ['small-light-fr', 'tablet-light-en'], async ({ company, openApp, createDriver }) => {
@@ -22,6 +22,10 @@ captureInVariants('Inbox states', ['small-light-fr', 'tablet-light-en'], async (
       text: 'Vendredi nous convient.\n\nDeniz Aksoy a écrit :\n> Pouvons-nous livrer vendredi ?',
     },
   );
+  await deliverMailThread(company, 'Showroom', 8);
+  await page.goto('/more/inbox');
+  await findText('Showroom').click();
+  await captureState('inbox-long-thread', 'inbox.earlierMessages');
   await page.goto('/more/inbox');
   await findText('Livraison').click();
   await tapButton('inbox.showQuotedText');
