@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { triggerHaptic } from '@/lib/haptics';
 import { hideToast, useToastStore, type Toast } from '@/lib/toast';
+import { useShellGeometry } from '@/navigation/shellContext';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { FADE_IN } from '@/theme/motion';
 import { FloatingCard } from '../Card';
@@ -16,6 +17,8 @@ import { useSheetStore } from './sheet';
 const TOAST_DURATION_MS = 5_000;
 /** Clears the tab bar together with a composer, the call bar or the Keypad button. */
 const TOAST_BOTTOM_OFFSET = 164;
+/** Beside a rail there is no tab bar to clear. */
+const TOAST_BOTTOM_OFFSET_WITH_RAIL = 76;
 
 const useSlotStore = create(() => ({ slotCount: 0 }));
 
@@ -58,6 +61,7 @@ export function ToastSlot() {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const bottomOffset = useShellGeometry().navigation === 'rail' ? TOAST_BOTTOM_OFFSET_WITH_RAIL : TOAST_BOTTOM_OFFSET;
   const { toast } = useToastStore();
   const isInSlot = useIsToastInSlot();
 
@@ -73,7 +77,7 @@ export function ToastHost() {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.host, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: insets.bottom + bottomOffset }]}
     >
       <ToastCard {...toast} />
     </KeyboardStickyView>

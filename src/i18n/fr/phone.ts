@@ -43,7 +43,7 @@ export const phone: Translation<typeof english> = {
     connected: 'En ligne',
     held: 'En attente',
     reconnecting: 'Reconnexion',
-    transferring: 'Transfert en cours',
+    transferring: 'Transfert',
     ended: 'A raccroché',
   },
   controls: {

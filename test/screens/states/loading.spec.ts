@@ -86,6 +86,24 @@ for (const [state, { variantNames, causeState, findIndicator }] of Object.entrie
     }
   });
 
+  captureInVariants(`Extensions, search and pickers, ${state}`, variantNames.slice(0, 1), async (fixtures) => {
+    const { company, openApp, createDriver, captureScreen, t } = fixtures;
+    const { page, openPath, searchFor } = createDriver(await openApp('mina'));
+    await expect.poll(() => company.readDocument('extensions/mina')).toMatchObject({ status: 'registered' });
+    await causeState(page, ['extensions', 'customers', 'users']);
+
+    await openPath('/more/extensions');
+    await captureLoadState(fixtures, page, 'extensions');
+    await openPath('/search');
+    await searchFor('demir');
+    // Offline, search has no load state: it searches the cached records.
+    if (state === 'uncached') await captureScreen(page, 'search-uncached');
+    else await captureLoadState(fixtures, page, 'search');
+    await openPath('/event-form');
+    await page.getByRole('button', { name: t('calendar.fields.assignee') }).click();
+    await captureLoadState(fixtures, page, 'teammate-picker');
+  });
+
   captureInVariants(`Sections, ${state}`, variantNames.slice(0, 1), async (fixtures) => {
     const { company, openApp, createDriver } = fixtures;
     await silenceAlerts(company, 'deniz');
