@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { getTimeAtMinute, MINUTES_PER_DAY, SLOT_MINUTES } from '@/calendar/calendarTime';
 import { POINTS_PER_MINUTE, type GridColumn } from '@/calendar/gridLayout';
@@ -45,10 +45,13 @@ export const GridColumnView = memo(function GridColumnView({
   showsAssignee: boolean;
 }) {
   const styles = useStyles();
+  // A crowded day has dozens of blocks, which a change of view does not wait for.
+  const isFirstRender = useDeferredValue(false, true);
+  const blocks = isFirstRender ? [] : column.blocks;
   return (
     <View style={[styles.column, showsAssignee && styles.dayBoundary, { left: column.left, width: column.width }]}>
       <EmptySlots column={column} />
-      {column.blocks.map(({ entries, startMinute, endMinute, laneIndex, laneCount }) => {
+      {blocks.map(({ entries, startMinute, endMinute, laneIndex, laneCount }) => {
         const [item] = entries;
         const key = `${item.kind}/${item.id}`;
         const width = column.width / laneCount;

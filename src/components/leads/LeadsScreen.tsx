@@ -1,29 +1,24 @@
 import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCount } from '@/domain/counts';
-import { leadStatusSchema } from '@/domain/leads/lead';
 import { isFollowUpOverdue } from '@/domain/leads/workflow';
-import { NO_LEAD_FILTER, OVERDUE_CHECK_INTERVAL_MS } from '@/leads/leadList';
+import { NO_LEAD_FILTER, OVERDUE_CHECK_INTERVAL_MS, type LeadFilter } from '@/leads/leadList';
 import { useConflictedLeadIds } from '@/leads/useLead';
-import { useLeadCounts } from '@/leads/useLeadCounts';
 import { useLeadList } from '@/leads/useLeadList';
 import { useNow } from '@/lib/useNow';
 import { useSplitSelection } from '@/navigation/useSplitSelection';
 import { useAccess } from '@/session/sessionStore';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { Banner } from '../Banner';
-import { ChipGroup } from '../Chips';
 import { Column } from '../Flex';
 import { SplitView } from '../screen/SplitView';
 import { TabListScreen } from '../shell/TabListScreen';
 import type { StateMessageProps } from '../States';
 import { SearchField } from '../TextField';
+import { LeadCountSummary, LeadStatusFilter } from './LeadCounts';
 import { LeadRow } from './LeadRow';
 import { LeadScreen } from './LeadScreen';
 import { SourceFilter } from './SourceFilter';
-
-const STATUS_OPTIONS = ['all', ...leadStatusSchema.options] as const;
 
 function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(leadId: string): void }) {
   const { t } = useTranslation();
@@ -31,17 +26,11 @@ function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(le
   const [filter, setFilter] = useState(NO_LEAD_FILTER);
   const now = useNow(OVERDUE_CHECK_INTERVAL_MS);
   const list = useLeadList(filter, now);
-  const counts = useLeadCounts(filter.source);
+  const selectStatus = useCallback(
+    (status: LeadFilter['status']) => setFilter((previous) => ({ ...previous, status })),
+    [],
+  );
   const unlistedConflictId = useConflictedLeadIds().find((id) => !list.items.some((lead) => lead.id === id));
-
-  function describeCounts(): string {
-    if (counts.new === undefined || counts.all === undefined) return '';
-    return t('leads.list.summary', {
-      count: counts.new,
-      newCount: formatCount(counts.new),
-      totalCount: formatCount(counts.all),
-    });
-  }
 
   function describeEmptyList(): StateMessageProps {
     if (!hasDepartment) return { icon: 'people-outline', ...t('leads.list.noDepartment', { returnObjects: true }) };
@@ -57,7 +46,7 @@ function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(le
   return (
     <TabListScreen
       title={t('common.tabs.leads')}
-      subtitle={describeCounts()}
+      subtitle={<LeadCountSummary source={filter.source} />}
       titleAccessory={<SourceFilter value={filter.source} onChange={(source) => setFilter({ ...filter, source })} />}
       controls={
         <Column gap={SPACE.xs}>
@@ -76,16 +65,7 @@ function LeadList({ selectedId, onOpen }: { selectedId: string | null; onOpen(le
               onChangeText={(searchText) => setFilter({ ...filter, searchText })}
             />
           </Column>
-          <ChipGroup
-            label={t('leads.fields.status')}
-            options={STATUS_OPTIONS.map((value) => ({
-              value,
-              label: t(`leads.statuses.${value}`),
-              count: counts[value],
-            }))}
-            value={filter.status}
-            onChange={(status) => setFilter({ ...filter, status })}
-          />
+          <LeadStatusFilter source={filter.source} value={filter.status} onChange={selectStatus} />
         </Column>
       }
       list={list}

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { use } from 'react';
+import { use, useCallback } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useShellGeometry } from '@/navigation/shellContext';
 import { RAIL_WIDTH } from '@/navigation/shellGeometry';
-import { TAB_NAMES } from '@/navigation/tabs';
+import { TAB_NAMES, type TabName } from '@/navigation/tabs';
 import { SPACE } from '@/theme/metrics';
 import { LONG_TIMING } from '@/theme/motion';
 import { defineStyles } from '@/theme/theme';
@@ -32,11 +32,15 @@ function SelectionMarker({ tabIndex, isVertical }: { tabIndex: number; isVertica
 function TabList({ state, navigation, isVertical }: BottomTabBarProps & { isVertical: boolean }) {
   const badges = useTabBadges();
 
-  function selectTab(index: number, name: string): void {
-    // Screens listen for this event to scroll to the top, and the More stack to return to its first screen.
-    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(name, undefined, { merge: true });
-  }
+  const selectTab = useCallback(
+    (name: TabName) => {
+      const index = TAB_NAMES.indexOf(name);
+      // Screens listen for this event to scroll to the top, and the More stack to return to its first screen.
+      navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+      if (index !== state.index) navigation.navigate(name, undefined, { merge: true });
+    },
+    [navigation, state],
+  );
 
   return (
     <View role="tablist" style={{ flex: 1, flexDirection: isVertical ? 'column' : 'row' }}>
@@ -47,7 +51,7 @@ function TabList({ state, navigation, isVertical }: BottomTabBarProps & { isVert
           name={name}
           badgeCount={badges[name]}
           isSelected={index === state.index}
-          onPress={() => selectTab(index, name)}
+          onSelect={selectTab}
         />
       ))}
     </View>

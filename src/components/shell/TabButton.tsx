@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabName } from '@/navigation/tabs';
@@ -15,16 +16,16 @@ const TAB_ICONS: Record<TabName, IconName> = {
   more: 'grid',
 };
 
-export function TabButton({
+export const TabButton = memo(function TabButton({
   name,
   badgeCount,
   isSelected,
-  onPress,
+  onSelect,
 }: {
   name: TabName;
   badgeCount: number;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(name: TabName): void;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,7 +36,7 @@ export function TabButton({
       aria-selected={isSelected}
       label={badgeCount > 0 ? `${title}, ${badgeCount}` : title}
       style={styles.tab}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
     >
       <View style={styles.icon}>
         <Icon name={TAB_ICONS[name]} size={22} color={isSelected ? 'accent' : 'textFaint'} />
@@ -52,7 +53,7 @@ export function TabButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = defineStyles(({ colors }) => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 6 },

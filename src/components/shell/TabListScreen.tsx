@@ -4,6 +4,10 @@ import { NotificationPermissionBanner } from '../notifications/NotificationPermi
 import { ListScreen, type ListScreenProps } from '../screen/ListScreen';
 import { TabActions } from './TabActions';
 
+// Created once, so that an update of the list does not render them again.
+const TAB_ACTIONS = <TabActions />;
+const PERMISSION_BANNER = <NotificationPermissionBanner style={{ marginHorizontal: GUTTER }} />;
+
 /** A tab's first screen: a `ListScreen` with the company, availability, search and the notification warning. */
 export function TabListScreen<Item extends Entity>({
   controls,
@@ -13,10 +17,10 @@ export function TabListScreen<Item extends Entity>({
     <ListScreen
       {...screenProps}
       isTabRoot
-      actions={<TabActions />}
+      actions={TAB_ACTIONS}
       controls={
         <>
-          <NotificationPermissionBanner style={{ marginHorizontal: GUTTER }} />
+          {PERMISSION_BANNER}
           {controls}
         </>
       }

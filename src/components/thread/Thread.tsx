@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -13,7 +13,7 @@ import { SkeletonBubbles } from '../Skeletons';
 import { LoadStateView, type StateMessageProps } from '../States';
 import { JumpButton } from './JumpButton';
 import { ThreadLine } from './ThreadLine';
-import { buildThreadRows, type GroupPosition, type ThreadMessage, type ThreadRow } from './threadRows';
+import { createRowBuilder, type GroupPosition, type ThreadMessage, type ThreadRow } from './threadRows';
 import { useThreadScroll } from './useThreadScroll';
 
 interface ThreadProps<Message> {
@@ -24,7 +24,7 @@ interface ThreadProps<Message> {
   /** The newest-first query behind `messages`. */
   history: Omit<LiveList<unknown>, 'items'>;
   empty: StateMessageProps;
-  /** Should return a memoized component: it runs for every mounted row when a message arrives. */
+  /** Should be memoized: a new function renders every mounted row again. */
   renderMessage(message: Message, position: GroupPosition): ReactNode;
   /** Rows are recycled among messages of one type. */
   getMessageType?(message: Message): string;
@@ -38,7 +38,8 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
   const { label, messages, history, renderMessage, getMessageType } = props;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const rows = useMemo(() => buildThreadRows(messages, history.hasMore), [messages, history.hasMore]);
+  const [buildRows] = useState(createRowBuilder<Message>);
+  const rows = useMemo(() => buildRows(messages, history.hasMore), [buildRows, messages, history.hasMore]);
   const { listProps, newMessageCount, scrollToEnd } = useThreadScroll(messages);
 
   const renderRow = useCallback<ListRenderItem<ThreadRow<Message>>>(
@@ -56,7 +57,7 @@ function MessageList<Message extends ThreadMessage>(props: ThreadProps<Message>)
       <FlashList
         {...listProps}
         data={rows}
-        keyExtractor={({ message }) => message.id}
+        keyExtractor={({ id }) => id}
         getItemType={({ message }) => getMessageType?.(message)}
         renderItem={renderRow}
         CellRendererComponent={ListCell}

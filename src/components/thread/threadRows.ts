@@ -1,4 +1,5 @@
 import type { Delivery } from '@/sync/outbox';
+import { reuseEqualItems } from '@/sync/reuseEqualItems';
 
 /** A longer pause starts a new group, so that its time is shown. */
 export const MAX_GROUP_GAP_MS = 5 * 60_000;
@@ -17,6 +18,7 @@ export interface GroupPosition {
 }
 
 export interface ThreadRow<Message> extends GroupPosition {
+  id: string;
   message: Message;
   startsDay: boolean;
 }
@@ -42,12 +44,22 @@ export function buildThreadRows<Message extends ThreadMessage>(
   return messages.map((message, index) => {
     const previous = messages[index - 1];
     return {
+      id: message.id,
       message,
       startsDay: previous ? !isSameLocalDay(previous, message) : !hasEarlierMessages,
       startsGroup: groupStarts[index] ?? true,
       endsGroup: groupStarts[index + 1] ?? true,
     };
   });
+}
+
+/** Returns a `buildThreadRows` whose unchanged rows keep their instances, so that the list does not render them again. */
+export function createRowBuilder<Message extends ThreadMessage>() {
+  let rows: ThreadRow<Message>[] = [];
+  return (messages: readonly Message[], hasEarlierMessages: boolean) => {
+    rows = reuseEqualItems(rows, buildThreadRows(messages, hasEarlierMessages));
+    return rows;
+  };
 }
 
 /** Counts the messages after `messageId`, without system lines. Returns 0 when that message is not in the thread. */
