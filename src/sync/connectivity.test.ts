@@ -8,6 +8,7 @@ import { useSessionStore } from '@/session/sessionStore';
 import { setDocument } from './companyDatabase';
 import { isOffline, reportServerReachability, startConnectivityMonitor } from './connectivity';
 
+vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove: noop }) } }));
 vi.useFakeTimers();
 
 let reportNetwork;
