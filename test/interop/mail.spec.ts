@@ -1,6 +1,7 @@
 import '@dev/emulatorEnvironment';
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { MAILBOX_SUMMARY_PATH } from '@/domain/mail/mail';
 import { composeMessage, MAILBOX_ADDRESS } from '@dev/mail/mailboxes';
 import { mailStandIn } from '@dev/mail/standIn';
 import { runImapSession } from '@functions/mail/imapSession';
@@ -112,14 +113,20 @@ test('reading a thread marks it read on the server, and listing marks nothing', 
   expect(await readMailboxStatus(agent, 'INBOX')).toMatchObject({ messages: 2, unseen: 1 });
 });
 
-test('the mailbox’s version changes only when the mailbox does', async ({ agent }) => {
+test('the mailbox’s version changes only when the mailbox does', async ({ company, agent }) => {
+  async function pollSummary() {
+    await pollMailbox(agent.companyId);
+    return company.readDocument(MAILBOX_SUMMARY_PATH);
+  }
   await appendMessages(agent, { subject: 'Older' });
   const { version } = await readNewestThread(agent);
 
   expect(await readNewestThread(agent)).toMatchObject({ version });
-  expect(await pollMailbox(agent.companyId)).toBe(version);
+  expect(await pollSummary()).toMatchObject({ version });
   await appendMessages(agent, { subject: 'Newer' });
-  expect(await pollMailbox(agent.companyId)).not.toBe(version);
+  const summary = await pollSummary();
+  expect(summary.unreadCount).toBe(1);
+  expect(summary.version).not.toBe(version);
 });
 
 test('a repeated reply is sent once, kept once in the Sent mailbox and joins the thread', async ({
