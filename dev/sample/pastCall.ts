@@ -68,6 +68,9 @@ export async function savePastCall(company: CompanyCredentials, pastCall: PastCa
     ...parties,
     ...(recording && analysisState === 'ready' && { summary: script.summary.en, sentiment: script.sentiment }),
     remoteNumber: number,
+    transfers: transferredToId
+      ? [{ fromUserId: userId, toUserId: transferredToId, toExtension: findExtension(transferredToId) }]
+      : [],
     participantIds: compact([userId, transferredToId, recording && parties.calleeId]),
     attempts,
     ringTimeoutSec: RING_TIMEOUT_SEC,

@@ -78,6 +78,7 @@ test.each(['before', 'after'])(
     expect(await held.readLog()).toMatchObject({
       outcome: 'transferred',
       transferredToId: 'zeynep',
+      transfers: [{ fromUserId: 'deniz', toUserId: 'zeynep', toExtension: '105' }],
       audiences: { all: ['sales', '@deniz', '@zeynep'] },
     });
     expect((await consultation.readLog()).heldCall.isTransferred).toBe(true);

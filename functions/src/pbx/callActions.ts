@@ -35,12 +35,13 @@ async function completeTransfer(caller: Access, callId: string, consultationCall
   }
 
   const now = Date.now();
+  const transfer = { fromUserId: userId, toUserId: calleeId, toExtension: consultation.toNumber };
   await changeOwnCall(caller, callId, (call) => {
     if (call.isEndReported && (call.endedAt ?? now) < (consultation.answeredAt ?? consultation.startedAt)) {
       throw new AppError('conflict', 'callId: the call ended before the teammate answered');
     }
     // A transfer implies both answers, whose reports may still be on their way.
-    return transferCall(answerCall(call, userId, now), userId, calleeId, now);
+    return transferCall(answerCall(call, userId, now), transfer, now);
   });
   await changeCall(companyId, consultationCallId, (call) => ({
     ...closeCall(answerCall(call, calleeId, now), now),

@@ -33,6 +33,9 @@ const ringAttemptSchema = z.object({
 });
 export type RingAttempt = z.infer<typeof ringAttemptSchema>;
 
+const transferSchema = z.object({ fromUserId: z.string(), toUserId: z.string(), toExtension: z.string() });
+export type Transfer = z.infer<typeof transferSchema>;
+
 export const callSchema = z.object({
   id: z.string(),
   /** An internal call is stored as `out`. `getCallView` gives the direction for each of its ends. */
@@ -45,7 +48,10 @@ export const callSchema = z.object({
   userId: makeNullable(z.string()),
   /** The user whose extension was dialled, by a teammate or from outside. */
   calleeId: makeNullable(z.string()),
+  /** The recipient of the last transfer, which the panel's change feed reports. */
   transferredToId: makeNullable(z.string()),
+  /** Oldest first. */
+  transfers: z.array(transferSchema).default([]),
   /** The users who placed the call, answered it or received it by transfer. */
   participantIds: z.array(z.string()).default([]),
   /** The participants who have not transferred the call away. */

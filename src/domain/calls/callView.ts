@@ -7,27 +7,55 @@ export interface CallView extends Pick<Call, 'direction' | 'outcome' | 'remoteNu
   teammateId: string | null;
 }
 
-/** Returns the user who transferred `call` away. Either end of an internal call can. */
-export function getTransferorId(call: Call): string | null {
-  const isCallerConnected = call.connectedUserIds.some((userId) => userId === call.userId);
-  return isInternalCall(call) && isCallerConnected ? call.calleeId : call.userId;
+interface CallEnd {
+  userId: string | null;
+  extension: string;
+}
+
+/** Returns the two ends of an internal call at the time when `viewerId` joined it. */
+function getEndsAtJoin(call: Call, viewerId: string | null): Record<'caller' | 'callee', CallEnd> {
+  const ends = {
+    caller: { userId: call.userId, extension: call.fromNumber },
+    callee: { userId: call.calleeId, extension: call.remoteNumber },
+  };
+  if (viewerId === call.userId || viewerId === call.calleeId) return ends;
+  const joinIndex = call.transfers.findIndex(({ toUserId }) => toUserId === viewerId);
+  for (const { fromUserId, toUserId, toExtension } of call.transfers.slice(0, joinIndex + 1)) {
+    const transferredEnd = fromUserId === ends.caller.userId ? 'caller' : 'callee';
+    ends[transferredEnd] = { userId: toUserId, extension: toExtension };
+  }
+  return ends;
 }
 
 /** Returns `call` as the user `viewerId` sees it: an internal call is incoming, and may be missed, for its callee. */
 export function getCallView(call: Call, viewerId: string | null): CallView {
   const { direction, outcome, remoteNumber } = call;
   if (!isInternalCall(call)) return { direction, outcome, remoteNumber, teammateId: null };
-  // The recipient of a transfer takes the transferor's end.
-  const isRecipient = viewerId !== null && viewerId !== call.userId && viewerId !== call.calleeId;
-  const endUserId = isRecipient ? getTransferorId(call) : viewerId;
-  if (endUserId !== call.calleeId) return { direction, outcome, remoteNumber, teammateId: call.calleeId };
+  const { caller, callee } = getEndsAtJoin(call, viewerId);
+  if (viewerId !== callee.userId)
+    return { direction, outcome, remoteNumber: callee.extension, teammateId: callee.userId };
   const isMissed = call.endedAt !== null && call.answeredAt === null;
   return {
     direction: 'in',
     outcome: isMissed ? 'missed' : outcome,
-    remoteNumber: call.fromNumber,
-    teammateId: call.userId,
+    remoteNumber: caller.extension,
+    teammateId: caller.userId,
   };
+}
+
+interface OtherAgent {
+  relation: 'from' | 'to' | 'by';
+  userId: string | null;
+}
+
+/** Returns the other party to the viewer's last transfer of `call`, or else the teammate who handled it last. */
+export function findOtherAgent(call: Call, viewerId: string): OtherAgent | null {
+  const transfer =
+    call.transfers.findLast(({ fromUserId, toUserId }) => fromUserId === viewerId || toUserId === viewerId) ??
+    call.transfers.at(-1);
+  if (transfer?.toUserId === viewerId) return { relation: 'from', userId: transfer.fromUserId };
+  if (transfer) return { relation: 'to', userId: transfer.toUserId };
+  return call.userId === viewerId || isInternalCall(call) ? null : { relation: 'by', userId: call.userId };
 }
 
 /** Returns the other end of a live internal call, which a transfer changes. */

@@ -1,6 +1,6 @@
-import { compact, union, without } from 'es-toolkit';
+import { compact, isEqual, union, without } from 'es-toolkit';
 import { CALL_RENEWAL_INTERVAL_MS } from './actions';
-import { isInternalCall, type Call, type RingAttempt } from './call';
+import { isInternalCall, type Call, type RingAttempt, type Transfer } from './call';
 import { getFailureOutcome, type EndCause } from './outcome';
 import { stopRinging } from './ringOrder';
 
@@ -61,11 +61,14 @@ function getFinalRingResult(call: Call): RingAttempt['result'] {
   return call.outcome === 'busy' ? 'declined' : 'no_answer';
 }
 
-export function transferCall(call: Call, fromUserId: string, toUserId: string, now: number): Call {
+export function transferCall(call: Call, transfer: Transfer, now: number): Call {
+  if (isEqual(call.transfers.at(-1), transfer)) return call;
+  const { fromUserId, toUserId } = transfer;
   const transferred: Call = {
     ...call,
     outcome: 'transferred',
     transferredToId: toUserId,
+    transfers: [...call.transfers, transfer],
     participantIds: union(call.participantIds, [toUserId]),
     connectedUserIds: call.connectedUserIds.map((userId) => (userId === fromUserId ? toUserId : userId)),
   };
