@@ -1,12 +1,19 @@
 import { getLeadPath, leadSchema, type Lead } from '@/domain/leads/lead';
-import type { Notification, NotificationKind } from '@/domain/notifications/notification';
+import type { NotificationKind } from '@/domain/notifications/notification';
 import { isFollowUpOverdue } from '@/domain/leads/workflow';
 import { toPreview } from '@/domain/text';
 import { readDocument } from '../core/firestore';
 import { clearNotifications, notifyDepartment, notifyUser } from '../notifications/notify';
 import { getLeadRef } from './leadRef';
 
-function isAlertStale({ kind, userId, createdAt }: Notification, lead: Lead, readAt: number): boolean {
+interface SentAlert {
+  kind: NotificationKind;
+  /** Null stands for every member of the department. */
+  userId: string | null;
+  createdAt: number;
+}
+
+function isAlertStale({ kind, userId, createdAt }: SentAlert, lead: Lead, readAt: number): boolean {
   if (kind === 'lead_new') return lead.assigneeId !== null;
   // An alert that was created after the lead was read may belong to its next owner.
   if (createdAt > readAt) return false;
@@ -37,5 +44,8 @@ export async function sendLeadAlert(
   const alert = { kind, eventKey, departmentId, name, subjectPath: getLeadPath(id), preview: toPreview(message) };
   await (assigneeId ? notifyUser(companyId, assigneeId, alert) : notifyDepartment(companyId, alert));
   // The lead may have been taken while the alerts were being written.
-  await clearStaleAlerts(companyId, id);
+  const readAt = Date.now();
+  const lead = await readDocument(getLeadRef(companyId, id), leadSchema);
+  if (lead && isAlertStale({ kind, userId: assigneeId, createdAt: readAt }, lead, readAt))
+    await clearStaleAlerts(companyId, id);
 }
