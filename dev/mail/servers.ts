@@ -28,14 +28,14 @@ async function listenTcp(server: Server, port: number): Promise<() => void> {
 export function startImapServer(port: number): Promise<() => void> {
   const loginServer = createImapServer({});
   loginServer.setCommandHandler('LOGIN', (connection, command, data, done) => {
-    // The connection moves to its company's server, and would leave its listener behind on this one.
-    loginServer.removeAllListeners('notify');
     connection.server = getMailbox(command.attributes?.[0]?.value ?? '').imapServer;
     connection.server.getCommandHandler('LOGIN')(connection, command, data, done);
   });
   const server = createServer({ noDelay: true }, async (socket) => {
     if (await failureSwitch.waitUntilSettled()) loginServer.createClient(socket);
     else socket.destroy();
+    // LOGIN moves the connection to its company's server, which would leave its listener behind on this one.
+    loginServer.removeAllListeners('notify');
   });
   return listenTcp(server, port);
 }
