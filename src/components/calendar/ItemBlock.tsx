@@ -17,9 +17,9 @@ import { Row } from '../Flex';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { BlockSurface, type BlockFrame } from './BlockSurface';
+import { BlockTitle, LINE_HEIGHT } from './BlockTitle';
 import { showEventSheet } from './EventSheet';
 
-const LINE_HEIGHT = 15;
 const VERTICAL_INSET = 13;
 /** A narrower block shows only its title. */
 const MIN_DETAILED_WIDTH = 64;
@@ -74,15 +74,13 @@ export function ItemBlock({ item, frame, showsAssignee }: ItemBlockProps) {
       ]}
       onPress={() => (isFollowUp ? openLead(item.id) : showEventSheet(item))}
     >
-      <Text
-        variant="caption"
-        weight={isDetailed ? 'semibold' : 'medium'}
-        isChrome
-        numberOfLines={lineCount - compact([detail, isDetailed || syncState]).length}
-        style={[{ color }, !isDetailed && styles.small]}
-      >
-        {item.title}
-      </Text>
+      <BlockTitle
+        title={item.title}
+        color={color}
+        blockWidth={frame.width}
+        lineCount={lineCount - compact([detail, isDetailed || syncState]).length}
+        isSmall={!isDetailed}
+      />
       {detail && (
         <Text variant="caption" color="text" isChrome numberOfLines={1} style={styles.supporting}>
           {detail}
