@@ -29,7 +29,7 @@ export function StateMessage({ icon, color, title, message, action }: StateMessa
   return (
     <View style={[styles.message, isCompact && styles.compact, isInline && styles.inline]}>
       <IconTile icon={icon} color={color} size={isCompact ? 44 : 56} isRound />
-      <View style={styles.text}>
+      <View style={[styles.text, isInline && styles.inlineText]}>
         <Text variant="subheading" align={textAlign}>
           {title}
         </Text>
@@ -92,5 +92,7 @@ const styles = StyleSheet.create({
   },
   compact: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xl },
   inline: { flexDirection: 'row', gap: SPACE.lg, maxWidth: '100%', paddingVertical: SPACE.lg },
-  text: { flexShrink: 1, gap: SPACE.xs, maxWidth: 400 },
+  text: { flexShrink: 1, gap: SPACE.xs },
+  // Stays clear of a floating button in the corner.
+  inlineText: { maxWidth: 300 },
 });

@@ -81,7 +81,10 @@ test.describe('a long thread', () => {
     for (const intervalMs of range(10, 130, 10)) {
       const lastBody = `After ${intervalMs} ms`;
       for (const body of ['Tall\n'.repeat(20), 'Short', lastBody]) {
-        await company.getRef('chats/oliver').collection('messages').add(buildMessage('oliver', body, new Date()));
+        await company
+          .getRef('chats/oliver')
+          .collection('messages')
+          .add(buildMessage('oliver', body, new Date()));
         await delay(intervalMs);
       }
       await expect(getBubble(page, lastBody)).toBeInViewport();

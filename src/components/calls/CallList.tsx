@@ -7,6 +7,7 @@ import { useCallBadgeCount } from '@/calls/history/useCallBadgeCount';
 import { useCallHistory } from '@/calls/history/useCallHistory';
 import type { CallFilter } from '@/domain/calls/callView';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useShellGeometry } from '@/navigation/shellContext';
 import { GUTTER, SPACE } from '@/theme/metrics';
 import { defineStyles } from '@/theme/theme';
 import { ExtensionStatusTag } from '../availability/ExtensionStatusTag';
@@ -29,6 +30,8 @@ export function CallList({ selectedId, onSelect }: { selectedId: string | null; 
   const [filter, setFilter] = useState<CallFilter>('all');
   const { list, todayCalls, loadMoreCallBacks } = useCallHistory(filter);
   const callBackCount = useCallBadgeCount();
+  // In an upright window, a floating button could cover the text of an empty list.
+  const isKeypadFloating = useShellGeometry().navigation === 'rail' || list.items.length > 0;
 
   const subtitleParts = compact([
     todayCalls && t(todayCalls.isLowerBound ? 'calls.todayAtLeast' : 'calls.today', { count: todayCalls.count }),
@@ -62,7 +65,7 @@ export function CallList({ selectedId, onSelect }: { selectedId: string | null; 
       list={list}
       renderItem={renderRow}
       getItemType={(row) => row.kind}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isKeypadFloating && styles.content}
       empty={{
         icon: filter === 'missed' ? 'checkmark-done-outline' : 'call-outline',
         title: t(`calls.empty.${filter}.title`),
@@ -87,7 +90,7 @@ export function CallList({ selectedId, onSelect }: { selectedId: string | null; 
           icon="keypad"
           label={t('calls.keypad')}
           onPress={() => router.navigate('/dialer')}
-          style={styles.keypad}
+          style={[styles.keypad, isKeypadFloating && styles.floating]}
         />
       }
     />
@@ -98,10 +101,11 @@ const useStyles = defineStyles(({ colors }) => ({
   content: { paddingBottom: KEYPAD_CLEARANCE },
   control: { marginHorizontal: GUTTER },
   keypad: {
-    position: 'absolute',
-    right: GUTTER,
-    bottom: SPACE.md,
+    alignSelf: 'flex-end',
+    marginRight: GUTTER,
+    marginBottom: SPACE.md,
     paddingHorizontal: 20,
     boxShadow: `0 6px 12px ${colors.shadow}`,
   },
+  floating: { position: 'absolute', right: 0, bottom: 0 },
 }));
