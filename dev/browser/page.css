@@ -12,6 +12,12 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Scrolling sideways past the edge of a list must not go back in the browser's history. */
+html,
+body {
+  overscroll-behavior: none;
+}
+
 /* A covered screen keeps its layout. With `display: none`, its list would measure zero and lose its scroll position. */
 #root div[style*='display: none'] {
   display: flex !important;
