@@ -13,9 +13,8 @@ import {
   waitUntilStored,
 } from '@test/support/browserTest';
 import { refuseReads } from '@test/support/refuseReads';
+import { getToday } from '@test/support/today';
 
-/** In the test devices' default zone, Europe/Istanbul. */
-const getToday = () => moment().utcOffset('+03:00').startOf('day');
 const getTodayAt = (hour: number) => getToday().add(hour, 'hours').toDate();
 
 const selectOption = (page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();

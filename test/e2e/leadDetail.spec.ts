@@ -3,6 +3,7 @@ import { expect, getButton, getVisibleText, test, waitUntilStored } from '@test/
 import { putLead } from '@test/support/leads';
 import { getTrayAlerts } from '@test/support/notifications';
 import { addNote, getStepper, openLead } from '@test/support/leadScreens';
+import { getToday } from '@test/support/today';
 
 test('the stepper moves one step at a time and asks before closing', async ({ company, openApp }) => {
   const id = await putLead(company);
@@ -68,7 +69,7 @@ test('a follow-up stays scheduled when a manager reassigns the lead', async ({ c
 
   await expect(getVisibleText(page, /· Assigned to Emre Koç/)).toBeVisible();
   await expect(getVisibleText(page, 'Follow up tomorrow, 10:00')).toBeVisible();
-  const expected = moment().utcOffset('+03:00').add(1, 'day').startOf('day').hour(10).valueOf();
+  const expected = getToday().add(1, 'day').hour(10).valueOf();
   expect((await company.readDocument(`leads/${id}`)).reminderAt.toMillis()).toBe(expected);
 });
 

@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Locator, type Page, type Route } from '@playwright/test';
 import { PORTS } from '@dev/ports';
 import { createTestCompany } from './company';
+import { waitIfNearMidnight } from './today';
 
 export { expect };
 
@@ -35,8 +36,10 @@ export const test = baseTest.extend({
   /** The sample data sets to load, as a comma-separated list or `all`: `test.use({ sampleSets: 'customers,chats' })`. */
   sampleSets: ['', { option: true }],
 
-  company: async ({ sampleSets }, provide) =>
-    provide(await createTestCompany(sampleSets === 'all' ? 'all' : sampleSets.split(','))),
+  company: async ({ sampleSets }, provide) => {
+    await waitIfNearMidnight();
+    await provide(await createTestCompany(sampleSets === 'all' ? 'all' : sampleSets.split(',')));
+  },
 
   /** Console errors, warnings and exceptions of every opened page. A test that expects one removes it from this array. */
   pageErrors: async ({}, provide) => {
