@@ -2,7 +2,8 @@ import { range, sumBy } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { startQueueSession } from '@test/doubles/queueSession';
-import { readMirror, writeMirror } from './mirror';
+import { findCachedItem } from './cachedItems';
+import { clearMirror, readMirror, writeMirror } from './mirror';
 
 vi.useFakeTimers();
 
@@ -28,4 +29,23 @@ test('one malformed item does not blank a mirrored list', async () => {
   await startQueueSession();
   writeMirror('list', ['first', 2, 'third']);
   expect(readMirror('list', z.string())).toEqual(['first', 'third']);
+});
+
+test('after a restart, a document is read from the entry that was saved last', async () => {
+  const { restartApp } = await startQueueSession();
+  writeMirror('chats?open', [{ id: 'oliver', status: 'waiting' }]);
+  writeMirror('chats?waiting', [{ id: 'oliver', status: 'waiting' }]);
+  vi.advanceTimersByTime(1000);
+  writeMirror('chats?open', [{ id: 'oliver', status: 'mine' }]);
+
+  await restartApp();
+
+  expect(findCachedItem('chats', 'oliver', z.looseObject({}))).toMatchObject({ status: 'mine' });
+});
+
+test('clearing the mirror leaves none of its entries in storage', async () => {
+  const { storage } = await startQueueSession();
+  writeMirror('list', ['first']);
+  await clearMirror();
+  expect([...storage.entries.keys()].filter((key) => key.includes('mirror'))).toEqual([]);
 });
