@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import { PORTS } from '@dev/ports';
 import { MAX_FILE_BYTES } from '@/domain/files/fileRules';
-import { expect, getButton, getVisibleText, test } from '@test/support/browserTest';
+import { expect, getButton, getVisibleText, test, waitUntilStored } from '@test/support/browserTest';
 import {
   chooseMenuItem,
   getComposer,
@@ -12,6 +12,7 @@ import {
   readAgentMessages,
   sendText,
 } from '@test/support/chatScreens';
+import { getField, submitForm } from '@test/support/customers';
 
 const FILE_STORE_URL_PATTERN = new RegExp(`:${PORTS.fileStore}/`);
 const PRICE_LIST = {
@@ -51,6 +52,16 @@ test('a poll with three options shows no votes on each, then the visitor’s vot
   const [poll] = await readAgentMessages(company, 'oliver');
   await company.callApi('site', 'PUT', `/v1/chats/oliver/messages/${poll.id}/vote`, { option: 1 });
   await expect(options).toHaveText(['Graphite0', 'Sand1', 'Ocean blue0']);
+});
+
+test('a poll is refused and stays in its form after the chat is reassigned', async ({ company }) => {
+  await chooseMenuItem(page, 'Attach', 'Poll');
+  await company.getRef('chats/oliver').update({ assigneeId: 'emre' });
+  await waitUntilStored(page, '"assigneeId":"emre"');
+  await submitForm(page, { Question: 'Which finish?', 'Option 1': 'Oak', 'Option 2': 'Walnut' }, 'Send poll');
+
+  await expect(page.getByRole('status').filter({ hasText: 'This chat is no longer yours' })).toBeVisible();
+  await expect(getField(page, 'Question')).toHaveValue('Which finish?');
 });
 
 test('a product found in the catalog is sent as a card', async ({ company }) => {

@@ -7,9 +7,10 @@ import { createPollFormSchema } from '@/chats/pollForm';
 import { chatSchema, isChatOwner } from '@/domain/chats/chat';
 import { MAX_POLL_OPTION_COUNT, MIN_POLL_OPTION_COUNT, type PollInput } from '@/domain/chats/message';
 import { buildPollContent } from '@/domain/chats/writes';
-import { showToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/toast';
 import { goBack } from '@/navigation/goBack';
 import { useAccess } from '@/session/sessionStore';
+import { fetchDocument } from '@/sync/companyDatabase';
 import { isOffline } from '@/sync/connectivity';
 import { useDraftedForm } from '@/sync/useDraftedForm';
 import { useLiveDocument } from '@/sync/useLiveDocument';
@@ -33,9 +34,16 @@ export function PollScreen({ chatId }: { chatId: string }) {
   // The screen stays under the user's finger while it slides away.
   const [isSent, setIsSent] = useState(false);
 
-  function sendPoll(poll: PollInput): void {
+  async function checkOwnership(): Promise<boolean> {
+    if (chat && isChatOwner(chat, userId)) return true;
+    // Just after a start, `chat` can be absent, or a cached copy from before the take-over.
+    const currentChat = await fetchDocument(getChatPath(chatId), chatSchema);
+    return currentChat !== null && isChatOwner(currentChat, userId);
+  }
+
+  async function sendPoll(poll: PollInput): Promise<void> {
     if (isOffline()) return showToast(t('chats.notices.offlineOwner'), 'negative');
-    if (!chat || !isChatOwner(chat, userId)) return showToast(t('chats.failures.notOwner'), 'negative');
+    if (!(await checkOwnership())) return showToast(t('chats.failures.notOwner'), 'negative');
     messageOutbox.enqueueEntry(chatId, buildPollContent(poll));
     draft.closeDraft();
     setIsSent(true);
@@ -49,7 +57,7 @@ export function PollScreen({ chatId }: { chatId: string }) {
       draft={draft}
       isSubmitting={formState.isSubmitting || isSent}
       submitLabel={t('chats.poll.send')}
-      onSubmit={handleSubmit(sendPoll)}
+      onSubmit={() => handleSubmit(sendPoll)().catch(showErrorToast)}
     >
       <FormTextField control={control} name="question" label={t('chats.poll.question')} autoFocus />
       {fields.map(({ id }, index) => (
